@@ -1,0 +1,12 @@
+from typing import Any
+
+MAX_FRAME_BYTES = 128 * 1024
+
+UVICORN_OPTIONS: dict[str, Any] = {
+    # Access log lines would contain sign-in tokens and media signatures.
+    "access_log": False,
+    "timeout_graceful_shutdown": 10,
+    "ws_max_size": MAX_FRAME_BYTES,
+    # Compression runs per recipient, and multiplies the cost of a broadcast.
+    "ws_per_message_deflate": False,
+}
