@@ -1,0 +1,76 @@
+"""Publishes to sockets on every server process.
+
+NOTIFY is issued inside the caller's transaction, so nothing is delivered unless it commits.
+"""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import orjson
+from sqlalchemy import delete, insert, text
+
+from rostrum.clock import get_current_time
+from rostrum.context import Context
+from rostrum.realtime import topics
+from rostrum.realtime.models import RealtimeEvent
+from rostrum.realtime.protocol import (
+    NOTIFY_CHANNEL,
+    STORED_PAYLOAD_PREFIX,
+    Action,
+    CloseCode,
+    InvalidateEvent,
+)
+from rostrum.schemas import Schema
+
+MAX_NOTIFY_BYTES = 7999
+STORED_PAYLOAD_LIFETIME = timedelta(minutes=1)
+NOTIFY_STATEMENT = text(f"SELECT pg_notify('{NOTIFY_CHANNEL}', :payload)")
+
+
+async def publish_action(
+    context: Context, topic_names: Sequence[str], action: Action, argument: str
+) -> None:
+    """The payload is a JSON header line followed by `argument`, which is not encoded again."""
+    if not topic_names:
+        return
+    payload = f"{orjson.dumps([action, topic_names]).decode()}\n{argument}"
+    if len(payload.encode()) > MAX_NOTIFY_BYTES:
+        event_id = uuid4()
+        await context.session.execute(insert(RealtimeEvent).values(id=event_id, payload=payload))
+        payload = f"{STORED_PAYLOAD_PREFIX}{event_id}"
+    await context.session.execute(NOTIFY_STATEMENT, {"payload": payload})
+
+
+async def publish_event(context: Context, topic_names: Sequence[str], event: Schema) -> None:
+    await publish_action(context, topic_names, Action.SEND, event.model_dump_json())
+
+
+async def publish_invalidation(
+    context: Context, topic_names: Sequence[str], *resources: str
+) -> None:
+    await publish_event(context, topic_names, InvalidateEvent(resources=list(resources)))
+
+
+async def subscribe_profiles(context: Context, profile_ids: Sequence[UUID], topic: str) -> None:
+    profile_topics = [topics.get_profile_topic(profile_id) for profile_id in profile_ids]
+    await publish_action(context, profile_topics, Action.SUBSCRIBE, topic)
+
+
+async def unsubscribe_profiles(context: Context, profile_ids: Sequence[UUID], topic: str) -> None:
+    profile_topics = [topics.get_profile_topic(profile_id) for profile_id in profile_ids]
+    await publish_action(context, profile_topics, Action.UNSUBSCRIBE, topic)
+
+
+async def close_sockets(context: Context, topic_names: Sequence[str], code: CloseCode) -> None:
+    await publish_action(context, topic_names, Action.CLOSE, str(code))
+
+
+async def publish_access_change(context: Context, profile_id: UUID) -> None:
+    """Reconnect a member's sockets. Required after a change of status, role or chapter."""
+    await close_sockets(context, [topics.get_profile_topic(profile_id)], CloseCode.RESYNCHRONIZE)
+
+
+async def delete_delivered_events(context: Context) -> None:
+    cutoff = get_current_time() - STORED_PAYLOAD_LIFETIME
+    await context.session.execute(delete(RealtimeEvent).where(RealtimeEvent.created_at < cutoff))
