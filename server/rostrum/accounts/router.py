@@ -1,0 +1,87 @@
+from typing import Annotated
+from urllib.parse import unquote
+
+from fastapi import APIRouter, Depends, Header
+
+from rostrum.accounts import emails, sessions
+from rostrum.accounts.authentication import SignedInCaller, SignedInProfile
+from rostrum.accounts.schemas import (
+    EmailConfirmation,
+    LoginRequest,
+    MagicLinkRequest,
+    MagicLoginRead,
+    MagicLoginRequest,
+    MagicSignUpRequest,
+    PasswordUpdate,
+    SessionRead,
+    SignUpRequest,
+)
+from rostrum.context import RequestContext
+from rostrum.members.schemas import PrivateProfileRead
+from rostrum.workflows import applications, email_confirmation, magic_links
+
+open_router = APIRouter(tags=["accounts"])
+
+
+async def get_device_name(x_device_name: Annotated[str, Header(max_length=200)] = "") -> str:
+    return unquote(x_device_name)
+
+
+DeviceName = Annotated[str, Depends(get_device_name)]
+
+
+@open_router.post("/auth/signup")
+async def sign_up(
+    context: RequestContext, body: SignUpRequest, device_name: DeviceName
+) -> SessionRead:
+    return await applications.sign_up_with_password(context, body, device_name)
+
+
+@open_router.post("/auth/login")
+async def log_in(
+    context: RequestContext, body: LoginRequest, device_name: DeviceName
+) -> SessionRead:
+    return await sessions.log_in(context, body, device_name)
+
+
+@open_router.post("/auth/logout", status_code=204)
+async def log_out(context: RequestContext, caller: SignedInCaller) -> None:
+    await sessions.log_out(context, caller)
+
+
+@open_router.post("/auth/magic", status_code=204)
+async def send_magic_link(context: RequestContext, body: MagicLinkRequest) -> None:
+    await emails.send_magic_link(context, body)
+
+
+@open_router.post("/auth/magic/login")
+async def log_in_with_magic_link(
+    context: RequestContext, body: MagicLoginRequest, device_name: DeviceName
+) -> MagicLoginRead:
+    return await magic_links.log_in(context, body, device_name)
+
+
+@open_router.post("/auth/magic/signup")
+async def sign_up_with_magic_link(
+    context: RequestContext, body: MagicSignUpRequest, device_name: DeviceName
+) -> SessionRead:
+    return await magic_links.sign_up(context, body, device_name)
+
+
+@open_router.post("/me/email/code", status_code=204)
+async def resend_confirmation_code(context: RequestContext, viewer: SignedInProfile) -> None:
+    await emails.resend_confirmation_code(context, viewer)
+
+
+@open_router.post("/me/email/confirm")
+async def confirm_email(
+    context: RequestContext, viewer: SignedInProfile, body: EmailConfirmation
+) -> PrivateProfileRead:
+    return await email_confirmation.confirm_email(context, viewer, body.code)
+
+
+@open_router.put("/me/password", status_code=204)
+async def change_password(
+    context: RequestContext, caller: SignedInCaller, body: PasswordUpdate
+) -> None:
+    await sessions.change_password(context, caller, body)

@@ -1,0 +1,66 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from rostrum.database import Model, Record
+
+
+class NotificationType(StrEnum):
+    NEW_APPLICANT = "new_applicant"
+    APPLICATION_APPROVED = "application_approved"
+    APPLICATION_REJECTED = "application_rejected"
+    ROLE_CHANGED = "role_changed"
+    STANDING_CHANGED = "standing_changed"
+    MENTION = "mention"
+    REPLY = "reply"
+    DIRECT_MESSAGE = "direct_message"
+    CALL = "call"
+    FRIEND_REQUEST = "friend_request"
+    FRIEND_ACCEPTED = "friend_accepted"
+    POST_COMMENT = "post_comment"
+    THREAD_REPLY = "thread_reply"
+    STATE_ANNOUNCEMENT = "state_announcement"
+    STATE_EVENT = "state_event"
+    CONVENTION_PUBLISHED = "convention_published"
+    CHAPTER_NEWS = "chapter_news"
+    CHAPTER_EVENT = "chapter_event"
+    EVENT_CHANGED = "event_changed"
+    EVENT_CANCELLED = "event_cancelled"
+    TICKET_PAID = "ticket_paid"
+    TICKET_REFUNDED = "ticket_refunded"
+    REPORT_OUTCOME = "report_outcome"
+    SUPPORT_REPLY = "support_reply"
+    NEW_REPORT = "new_report"
+    NEW_SUPPORT_TICKET = "new_support_ticket"
+
+
+class Notification(Record):
+    """An inbox row. The app builds its text from `type`, the actor's name and `subject`."""
+
+    __tablename__ = "notification"
+    __table_args__ = (Index(None, "profile_id", "created_at", "id"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
+    profile_id: Mapped[UUID] = mapped_column(ForeignKey("profile.id", ondelete="CASCADE"))
+    type: Mapped[NotificationType]
+    # The id of what the notification opens; its table depends on `type`.
+    ref_id: Mapped[UUID] = mapped_column(index=True)
+    actor_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("profile.id", ondelete="CASCADE"), index=True
+    )
+    subject: Mapped[str]
+    read: Mapped[bool] = mapped_column(default=False)
+
+
+class PushToken(Model):
+    """A device's push address. It belongs to a session, so signing out removes it."""
+
+    __tablename__ = "push_token"
+
+    token: Mapped[str] = mapped_column(primary_key=True)
+    session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("auth_session.id", ondelete="CASCADE"), unique=True
+    )
+    platform: Mapped[str]
