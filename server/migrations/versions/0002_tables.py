@@ -1,0 +1,438 @@
+"""Create every table."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "attempt_counter",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_attempt_counter")),
+    )
+    op.create_index(
+        op.f("ix_attempt_counter_expires_at"), "attempt_counter", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "chapter",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("campus", sa.Text(), nullable=False),
+        sa.Column("president_id", sa.Uuid(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chapter")),
+        sa.UniqueConstraint("president_id", name=op.f("uq_chapter_president_id")),
+    )
+    op.create_table(
+        "federation",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("code_of_conduct", sa.Text(), nullable=False),
+        sa.Column("payment_instructions", sa.Text(), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_federation_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_federation")),
+    )
+    op.create_table(
+        "forum_category",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forum_category")),
+        sa.UniqueConstraint("name", name=op.f("uq_forum_category_name")),
+    )
+    op.create_table(
+        "queued_email",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_email")),
+    )
+    op.create_index(
+        op.f("ix_queued_email_next_attempt_at"), "queued_email", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_queued_email_recipient"), "queued_email", ["recipient"], unique=False)
+    op.create_table(
+        "realtime_event",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("payload", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_realtime_event")),
+    )
+    op.create_table(
+        "profile",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(collation="C"),
+            sa.Computed("normalize_search_text(name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("email_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("chapter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "member",
+                "chapter_officer",
+                "chapter_president",
+                "state_officer",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "active",
+                "rejected",
+                "suspended",
+                name="status",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_reason", sa.Text(), nullable=True),
+        sa.Column(
+            "standing",
+            sa.Enum("good", "lapsed", "probation", name="standing", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("grad_year", sa.Integer(), nullable=True),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("avatar_id", sa.Uuid(), nullable=True),
+        sa.Column("banner_id", sa.Uuid(), nullable=True),
+        sa.Column("applied_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["chapter_id"], ["chapter.id"], name=op.f("fk_profile_chapter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_profile")),
+        sa.UniqueConstraint("email", name=op.f("uq_profile_email")),
+    )
+    op.create_index(op.f("ix_profile_avatar_id"), "profile", ["avatar_id"], unique=False)
+    op.create_index(op.f("ix_profile_banner_id"), "profile", ["banner_id"], unique=False)
+    op.create_index(
+        op.f("ix_profile_chapter_id_status"), "profile", ["chapter_id", "status"], unique=False
+    )
+    op.create_index(op.f("ix_profile_role"), "profile", ["role"], unique=False)
+    op.create_index(
+        op.f("ix_profile_search_name_id"), "profile", ["search_name", "id"], unique=False
+    )
+    op.create_index(
+        "ix_profile_search_name_trigram",
+        "profile",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_profile_status_applied_at_id"),
+        "profile",
+        ["status", "applied_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "audit_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("detail", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["profile.id"], name=op.f("fk_audit_entry_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"],
+            ["profile.id"],
+            name=op.f("fk_audit_entry_subject_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entry")),
+    )
+    op.create_index(op.f("ix_audit_entry_actor_id"), "audit_entry", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entry_created_at_id"), "audit_entry", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_audit_entry_subject_id"), "audit_entry", ["subject_id"], unique=False)
+    op.create_table(
+        "auth_session",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("password_reset_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_auth_session_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_session")),
+    )
+    op.create_index(
+        op.f("ix_auth_session_profile_id"), "auth_session", ["profile_id"], unique=False
+    )
+    op.create_table(
+        "channel",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "chapter",
+                "state_board",
+                "statewide",
+                "committee",
+                "dm",
+                "group",
+                name="channelkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("chapter_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("public", sa.Boolean(), nullable=False),
+        sa.Column("read_only", sa.Boolean(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["chapter_id"], ["chapter.id"], name=op.f("fk_channel_chapter_id")),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["profile.id"], name=op.f("fk_channel_created_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channel")),
+    )
+    op.create_index(op.f("ix_channel_chapter_id"), "channel", ["chapter_id"], unique=False)
+    op.create_index(op.f("ix_channel_created_by"), "channel", ["created_by"], unique=False)
+    op.create_table(
+        "email_challenge",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "sign_in",
+                "reset_password",
+                "confirm_email",
+                name="challengepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=True),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_email_challenge_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_challenge")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_email_challenge_token_hash")),
+    )
+    op.create_index(op.f("ix_email_challenge_email"), "email_challenge", ["email"], unique=False)
+    op.create_index(
+        op.f("ix_email_challenge_profile_id"), "email_challenge", ["profile_id"], unique=False
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("mime_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["profile.id"], name=op.f("fk_media_uploader_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
+    op.create_table(
+        "notification",
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "new_applicant",
+                "application_approved",
+                "application_rejected",
+                "role_changed",
+                "standing_changed",
+                "mention",
+                "reply",
+                "direct_message",
+                "call",
+                "friend_request",
+                "friend_accepted",
+                "post_comment",
+                "thread_reply",
+                "state_announcement",
+                "state_event",
+                "convention_published",
+                "chapter_news",
+                "chapter_event",
+                "event_changed",
+                "event_cancelled",
+                "ticket_paid",
+                "ticket_refunded",
+                "report_outcome",
+                "support_reply",
+                "new_report",
+                "new_support_ticket",
+                name="notificationtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["profile.id"], name=op.f("fk_notification_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_notification_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
+    )
+    op.create_index(op.f("ix_notification_actor_id"), "notification", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notification_profile_id_created_at_id"),
+        "notification",
+        ["profile_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_notification_ref_id"), "notification", ["ref_id"], unique=False)
+    op.create_table(
+        "post",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum("chapter", "state", name="postscope", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("chapter_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["profile.id"], name=op.f("fk_post_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["chapter_id"], ["chapter.id"], name=op.f("fk_post_chapter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_post")),
+    )
+    op.create_index(op.f("ix_post_author_id"), "post", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_post_scope_chapter_id_created_at_id"),
+        "post",
+        ["scope", "chapter_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "channel_member",
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channel.id"],
+            name=op.f("fk_channel_member_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_channel_member_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("channel_id", "profile_id", name=op.f("pk_channel_member")),
+    )
+    op.create_index(
+        op.f("ix_channel_member_profile_id"), "channel_member", ["profile_id"], unique=False
+    )
+    op.create_table(
+        "message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["channel.id"], name=op.f("fk_message_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["profile.id"], name=op.f("fk_message_sender_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message")),
+        sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_message_channel_id_sequence")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_message_sender_id_client_id")),
+    )
+    op.create_table(
+        "push_token",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_session.id"],
+            name=op.f("fk_push_token_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_token")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_push_token_session_id")),
+    )
+    # These foreign keys form cycles, so they follow the tables.
+    op.create_foreign_key(
+        op.f("fk_chapter_president_id"),
+        "chapter",
+        "profile",
+        ["president_id"],
+        ["id"],
+        ondelete="SET NULL",
+    )
+    op.create_foreign_key(
+        op.f("fk_profile_avatar_id"), "profile", "media", ["avatar_id"], ["id"], ondelete="SET NULL"
+    )
+    op.create_foreign_key(
+        op.f("fk_profile_banner_id"), "profile", "media", ["banner_id"], ["id"], ondelete="SET NULL"
+    )

@@ -1,0 +1,63 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.responses import RedirectResponse
+
+from rostrum.config import Settings
+from rostrum.context import Runtime
+from rostrum.error_handlers import add_error_handlers
+from rostrum.jobs import create_scheduler
+from rostrum.mail.smtp import SmtpMailer
+from rostrum.middleware import BodyLimitMiddleware
+from rostrum.realtime.hub import Hub
+from rostrum.realtime.listener import run_listener
+from rostrum.routes import add_routes
+from rostrum.schemas import ErrorResponse
+from rostrum.services import Services
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    scheduler = create_scheduler(runtime)
+    async with run_listener(runtime, app.state.hub):
+        scheduler.start()
+        yield
+        scheduler.shutdown(wait=False)
+    await runtime.close()
+
+
+async def redirect_to_client() -> RedirectResponse:
+    return RedirectResponse("/app/")
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = FastAPI(
+        title="Rostrum",
+        version="0.1.0",
+        lifespan=lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}},
+        openapi_url=None,
+    )
+    app.state.runtime = Runtime(settings, services)
+    app.state.hub = Hub()
+    app.add_middleware(BodyLimitMiddleware)
+    add_error_handlers(app)
+    add_routes(app)
+    if settings.web_directory.is_dir():
+        app.add_api_route("/", redirect_to_client, include_in_schema=False)
+        app.frontend("/app", directory=settings.web_directory, fallback="index.html")
+    return app
+
+
+def create_production_services(settings: Settings) -> Services:
+    return Services(mailer=SmtpMailer(settings.smtp_url))
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    return create_app(settings, create_production_services(settings))
