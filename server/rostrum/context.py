@@ -73,6 +73,9 @@ class Context:
         await self.session.commit()
 
 
+Job = Callable[[Context], Awaitable[None]]
+
+
 async def open_request_context(connection: HTTPConnection) -> AsyncIterator[Context]:
     async with connection.app.state.runtime.open_context() as context:
         yield context

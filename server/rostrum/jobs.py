@@ -1,22 +1,28 @@
 """Periodic jobs. Every server process runs all of them, so each must tolerate concurrent runs."""
 
-from collections.abc import Awaitable, Callable
-
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from rostrum.accounts.challenges import delete_expired_challenges
-from rostrum.context import Context, Runtime
+from rostrum.context import Job, Runtime
+from rostrum.convention import jobs as convention
 from rostrum.mail.service import deliver_due_emails
+from rostrum.media import jobs as media
+from rostrum.meetings import jobs as meetings
+from rostrum.notifications import jobs as notifications
+from rostrum.previews import jobs as previews
 from rostrum.rate_limits import delete_expired_counters
 from rostrum.realtime.publishing import delete_delivered_events
-
-Job = Callable[[Context], Awaitable[None]]
 
 INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     deliver_due_emails: 30,
     delete_delivered_events: 60,
     delete_expired_challenges: 600,
     delete_expired_counters: 600,
+    **convention.INTERVAL_SECONDS_BY_JOB,
+    **media.INTERVAL_SECONDS_BY_JOB,
+    **meetings.INTERVAL_SECONDS_BY_JOB,
+    **notifications.INTERVAL_SECONDS_BY_JOB,
+    **previews.INTERVAL_SECONDS_BY_JOB,
 }
 
 

@@ -9,12 +9,25 @@ from fastapi import Depends, FastAPI
 from rostrum import health
 from rostrum.accounts import router as accounts
 from rostrum.accounts.authentication import get_active_member
+from rostrum.administration import router as administration
 from rostrum.chapters import router as chapters
 from rostrum.chat import channel_router, message_router
+from rostrum.convention import router as convention
+from rostrum.emoji import router as emoji
+from rostrum.events import router as events
 from rostrum.federation import router as federation
+from rostrum.forum import router as forum
+from rostrum.friends import router as friends
+from rostrum.hub import router as hub
+from rostrum.media import router as media
+from rostrum.meetings import router as meetings
 from rostrum.members import applicant_router, directory_router, own_profile_router
+from rostrum.moderation import router as moderation
 from rostrum.notifications import router as notifications
 from rostrum.posts import router as posts
+from rostrum.previews import router as previews
+from rostrum.roster import router as roster
+from rostrum.support import router as support
 from rostrum.websocket import endpoint as websocket
 
 OPEN_ROUTERS = [
@@ -22,17 +35,31 @@ OPEN_ROUTERS = [
     chapters.open_router,
     federation.open_router,
     health.open_router,
+    media.open_router,
     notifications.open_router,
     own_profile_router.open_router,
+    support.open_router,
     websocket.open_router,
 ]
 
 MEMBER_ROUTERS = [
+    administration.router,
     applicant_router.router,
     channel_router.router,
+    convention.router,
     directory_router.router,
+    emoji.router,
+    events.router,
+    forum.router,
+    friends.router,
+    hub.router,
+    media.router,
+    meetings.router,
     message_router.router,
+    moderation.router,
     posts.router,
+    previews.router,
+    roster.router,
 ]
 
 

@@ -7,11 +7,12 @@ from rostrum.chat import socket_handlers as chat
 from rostrum.context import Runtime
 from rostrum.error_handlers import describe_error
 from rostrum.errors import InvalidInputError
+from rostrum.meetings import socket_handlers as meetings
 from rostrum.realtime.protocol import AcknowledgementEvent, ErrorEvent
 from rostrum.schemas import Schema
 
 # Event type to (schema, handler). A handler takes the context, the caller and the parsed event.
-HANDLERS = {**chat.HANDLERS}
+HANDLERS = {**chat.HANDLERS, **meetings.HANDLERS}
 
 
 async def run_handler(runtime: Runtime, caller: Caller, frame: dict[str, Any]) -> Schema | None:

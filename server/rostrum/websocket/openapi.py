@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from pydantic.json_schema import JsonSchemaMode, models_json_schema
 
 from rostrum.chat import events as chat
+from rostrum.meetings import events as meetings
 from rostrum.members.schemas import ProfileUpdatedEvent
 from rostrum.notifications.schemas import NotificationEvent
 from rostrum.realtime import protocol
@@ -19,6 +20,7 @@ SERVER_EVENTS: list[type[Schema]] = [
     NotificationEvent,
     ProfileUpdatedEvent,
     *chat.SERVER_EVENTS,
+    *meetings.SERVER_EVENTS,
 ]
 CLIENT_EVENTS: list[type[Schema]] = [
     protocol.AuthenticateEvent,

@@ -1,0 +1,5 @@
+from dev.seed.demo import Demo
+
+
+async def seed_convention(demo: Demo) -> None:
+    pass

@@ -1,0 +1,5 @@
+from dev.seed.demo import Demo
+
+
+async def seed_support(demo: Demo) -> None:
+    pass

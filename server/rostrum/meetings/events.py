@@ -1,0 +1,3 @@
+from rostrum.schemas import Schema
+
+SERVER_EVENTS: list[type[Schema]] = []

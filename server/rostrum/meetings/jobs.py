@@ -1,0 +1,3 @@
+from rostrum.context import Job
+
+INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {}

@@ -1,0 +1,3 @@
+from rostrum.websocket.handler_types import HandlerTable
+
+HANDLERS: HandlerTable = {}

@@ -1,0 +1,3 @@
+from fastapi import APIRouter
+
+open_router = APIRouter(tags=["support"])
