@@ -44,9 +44,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("normalize_search_text(name)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("position", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_forum_category")),
-        sa.UniqueConstraint("name", name=op.f("uq_forum_category_name")),
+        sa.UniqueConstraint("search_name", name=op.f("uq_forum_category_search_name")),
     )
     op.create_table(
         "queued_email",
@@ -262,6 +268,71 @@ def upgrade() -> None:
         op.f("ix_email_challenge_profile_id"), "email_challenge", ["profile_id"], unique=False
     )
     op.create_table(
+        "forum_thread",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_search_text(title || ' ' || body)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("pinned", sa.Boolean(), nullable=False),
+        sa.Column("locked", sa.Boolean(), nullable=False),
+        sa.Column("last_reply_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["profile.id"],
+            name=op.f("fk_forum_thread_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["forum_category.id"], name=op.f("fk_forum_thread_category_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forum_thread")),
+    )
+    op.create_index(op.f("ix_forum_thread_author_id"), "forum_thread", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_forum_thread_category_id_pinned_last_reply_at_id"),
+        "forum_thread",
+        ["category_id", "pinned", "last_reply_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_forum_thread_last_reply_at"), "forum_thread", ["last_reply_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_forum_thread_pinned_last_reply_at_id"),
+        "forum_thread",
+        ["pinned", "last_reply_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_forum_thread_search_text_trigram",
+        "forum_thread",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "forum_visit",
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("visited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_forum_visit_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("profile_id", name=op.f("pk_forum_visit")),
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -340,31 +411,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notification_ref_id"), "notification", ["ref_id"], unique=False)
     op.create_table(
-        "post",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column(
-            "scope",
-            sa.Enum("chapter", "state", name="postscope", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("chapter_id", sa.Uuid(), nullable=True),
-        sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["author_id"], ["profile.id"], name=op.f("fk_post_author_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(["chapter_id"], ["chapter.id"], name=op.f("fk_post_chapter_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_post")),
-    )
-    op.create_index(op.f("ix_post_author_id"), "post", ["author_id"], unique=False)
-    op.create_index(
-        op.f("ix_post_scope_chapter_id_created_at_id"),
-        "post",
-        ["scope", "chapter_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_table(
         "channel_member",
         sa.Column("channel_id", sa.Uuid(), nullable=False),
         sa.Column("profile_id", sa.Uuid(), nullable=False),
@@ -385,6 +431,49 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_channel_member_profile_id"), "channel_member", ["profile_id"], unique=False
+    )
+    op.create_table(
+        "forum_reply",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("normalize_search_text(body)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["profile.id"],
+            name=op.f("fk_forum_reply_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["forum_thread.id"],
+            name=op.f("fk_forum_reply_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forum_reply")),
+    )
+    op.create_index(op.f("ix_forum_reply_author_id"), "forum_reply", ["author_id"], unique=False)
+    op.create_index(
+        "ix_forum_reply_search_text_trigram",
+        "forum_reply",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_forum_reply_thread_id_created_at_id"),
+        "forum_reply",
+        ["thread_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "message",
@@ -408,6 +497,45 @@ def upgrade() -> None:
         sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_message_sender_id_client_id")),
     )
     op.create_table(
+        "post",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum("chapter", "state", "profile", name="postscope", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("chapter_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(scope = 'chapter') = (chapter_id IS NOT NULL)", name=op.f("ck_post_chapter_scope")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["profile.id"], name=op.f("fk_post_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["chapter_id"], ["chapter.id"], name=op.f("fk_post_chapter_id")),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["media.id"], name=op.f("fk_post_image_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_post")),
+    )
+    op.create_index(
+        op.f("ix_post_author_id_scope_created_at_id"),
+        "post",
+        ["author_id", "scope", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_post_image_id"), "post", ["image_id"], unique=False)
+    op.create_index(
+        op.f("ix_post_scope_chapter_id_created_at_id"),
+        "post",
+        ["scope", "chapter_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "push_token",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=False),
@@ -421,6 +549,61 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token", name=op.f("pk_push_token")),
         sa.UniqueConstraint("session_id", name=op.f("uq_push_token_session_id")),
     )
+    op.create_table(
+        "thread_visit",
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("visited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_thread_visit_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["forum_thread.id"],
+            name=op.f("fk_thread_visit_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("profile_id", "thread_id", name=op.f("pk_thread_visit")),
+    )
+    op.create_index(op.f("ix_thread_visit_thread_id"), "thread_visit", ["thread_id"], unique=False)
+    op.create_table(
+        "comment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["profile.id"], name=op.f("fk_comment_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["post.id"], name=op.f("fk_comment_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comment")),
+    )
+    op.create_index(op.f("ix_comment_author_id"), "comment", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_comment_post_id_created_at_id"),
+        "comment",
+        ["post_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "post_like",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["post.id"], name=op.f("fk_post_like_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"], ["profile.id"], name=op.f("fk_post_like_profile_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("post_id", "profile_id", name=op.f("pk_post_like")),
+    )
+    op.create_index(op.f("ix_post_like_profile_id"), "post_like", ["profile_id"], unique=False)
     # These foreign keys form cycles, so they follow the tables.
     op.create_foreign_key(
         op.f("fk_chapter_president_id"),
