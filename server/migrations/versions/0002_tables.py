@@ -78,6 +78,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_realtime_event")),
     )
     op.create_table(
+        "event",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "chapter",
+                "state",
+                "tabling",
+                "convention",
+                name="eventkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("chapter_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=True),
+        sa.Column("published", sa.Boolean(), nullable=False),
+        sa.Column("cancelled", sa.Boolean(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_event_ends_after_start")),
+        sa.ForeignKeyConstraint(["chapter_id"], ["chapter.id"], name=op.f("fk_event_chapter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_event")),
+    )
+    op.create_index(
+        op.f("ix_event_chapter_id_ends_at"), "event", ["chapter_id", "ends_at"], unique=False
+    )
+    op.create_index(op.f("ix_event_ends_at"), "event", ["ends_at"], unique=False)
+    op.create_index(op.f("ix_event_series_id"), "event", ["series_id"], unique=False)
+    op.create_index(op.f("ix_event_starts_at_id"), "event", ["starts_at", "id"], unique=False)
+    op.create_table(
         "profile",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -411,6 +448,108 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notification_ref_id"), "notification", ["ref_id"], unique=False)
     op.create_table(
+        "report_case",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "message",
+                "post",
+                "comment",
+                "thread",
+                "reply",
+                "profile",
+                name="targettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("chapter_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "escalated",
+                "actioned",
+                "dismissed",
+                name="reportstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("handled_by", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["chapter_id"], ["chapter.id"], name=op.f("fk_report_case_chapter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["handled_by"],
+            ["profile.id"],
+            name=op.f("fk_report_case_handled_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_id"],
+            ["profile.id"],
+            name=op.f("fk_report_case_subject_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_case")),
+    )
+    op.create_index(
+        op.f("ix_report_case_chapter_id_created_at_id"),
+        "report_case",
+        ["chapter_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_report_case_created_at_id"), "report_case", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_report_case_handled_by"), "report_case", ["handled_by"], unique=False)
+    op.create_index(op.f("ix_report_case_subject_id"), "report_case", ["subject_id"], unique=False)
+    op.create_index(
+        op.f("ix_report_case_target_id"),
+        "report_case",
+        ["target_id"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
+        "rsvp",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["event.id"], name=op.f("fk_rsvp_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"], ["profile.id"], name=op.f("fk_rsvp_profile_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("event_id", "profile_id", name=op.f("pk_rsvp")),
+    )
+    op.create_index(op.f("ix_rsvp_profile_id"), "rsvp", ["profile_id"], unique=False)
+    op.create_table(
+        "tabling_slot",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("max_volunteers", sa.Integer(), nullable=False),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_tabling_slot_ends_after_start")),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["event.id"], name=op.f("fk_tabling_slot_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tabling_slot")),
+    )
+    op.create_index(op.f("ix_tabling_slot_event_id"), "tabling_slot", ["event_id"], unique=False)
+    op.create_table(
         "channel_member",
         sa.Column("channel_id", sa.Uuid(), nullable=False),
         sa.Column("profile_id", sa.Uuid(), nullable=False),
@@ -550,6 +689,38 @@ def upgrade() -> None:
         sa.UniqueConstraint("session_id", name=op.f("uq_push_token_session_id")),
     )
     op.create_table(
+        "report",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "spam",
+                "impersonation",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("copy_title", sa.Text(), nullable=False),
+        sa.Column("copy_text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["report_case.id"], name=op.f("fk_report_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["profile.id"], name=op.f("fk_report_reporter_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report")),
+        sa.UniqueConstraint("case_id", "reporter_id", name=op.f("uq_report_case_id_reporter_id")),
+    )
+    op.create_index(op.f("ix_report_reporter_id"), "report", ["reporter_id"], unique=False)
+    op.create_table(
         "thread_visit",
         sa.Column("profile_id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -569,6 +740,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("profile_id", "thread_id", name=op.f("pk_thread_visit")),
     )
     op.create_index(op.f("ix_thread_visit_thread_id"), "thread_visit", ["thread_id"], unique=False)
+    op.create_table(
+        "volunteer",
+        sa.Column("slot_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["profile_id"], ["profile.id"], name=op.f("fk_volunteer_profile_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["slot_id"], ["tabling_slot.id"], name=op.f("fk_volunteer_slot_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("slot_id", "profile_id", name=op.f("pk_volunteer")),
+    )
+    op.create_index(op.f("ix_volunteer_profile_id"), "volunteer", ["profile_id"], unique=False)
     op.create_table(
         "comment",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
+from rostrum.events import models  # noqa: F401
+
 router = APIRouter(tags=["events"])

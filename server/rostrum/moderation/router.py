@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
+from rostrum.moderation import models  # noqa: F401
+
 router = APIRouter(tags=["moderation"])
