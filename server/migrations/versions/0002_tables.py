@@ -237,6 +237,20 @@ def upgrade() -> None:
         op.f("ix_auth_session_profile_id"), "auth_session", ["profile_id"], unique=False
     )
     op.create_table(
+        "block",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_block_distinct_profiles")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["profile.id"], name=op.f("fk_block_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["profile.id"], name=op.f("fk_block_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_block")),
+    )
+    op.create_index(op.f("ix_block_blocked_id"), "block", ["blocked_id"], unique=False)
+    op.create_table(
         "channel",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -257,8 +271,11 @@ def upgrade() -> None:
         ),
         sa.Column("chapter_id", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
         sa.Column("public", sa.Boolean(), nullable=False),
         sa.Column("read_only", sa.Boolean(), nullable=False),
+        sa.Column("archived", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("pair_key", sa.Text(), nullable=True),
         sa.Column("created_by", sa.Uuid(), nullable=True),
         sa.Column("last_sequence", sa.BigInteger(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
@@ -267,9 +284,18 @@ def upgrade() -> None:
             ["created_by"], ["profile.id"], name=op.f("fk_channel_created_by"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_channel")),
+        sa.UniqueConstraint("chapter_id", "name", name=op.f("uq_channel_chapter_id_name")),
+        sa.UniqueConstraint("pair_key", name=op.f("uq_channel_pair_key")),
     )
-    op.create_index(op.f("ix_channel_chapter_id"), "channel", ["chapter_id"], unique=False)
     op.create_index(op.f("ix_channel_created_by"), "channel", ["created_by"], unique=False)
+    op.create_index(op.f("ix_channel_kind"), "channel", ["kind"], unique=False)
+    op.create_index(
+        "uq_channel_public_name",
+        "channel",
+        ["name"],
+        unique=True,
+        postgresql_where=sa.text("public"),
+    )
     op.create_table(
         "email_challenge",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -369,6 +395,37 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("profile_id", name=op.f("pk_forum_visit")),
     )
+    op.create_table(
+        "friendship",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("to_id", sa.Uuid(), nullable=False),
+        sa.Column("pair_key", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                name="friendshipstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint("from_id <> to_id", name=op.f("ck_friendship_distinct_profiles")),
+        sa.ForeignKeyConstraint(
+            ["from_id"], ["profile.id"], name=op.f("fk_friendship_from_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_id"], ["profile.id"], name=op.f("fk_friendship_to_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_friendship")),
+        sa.UniqueConstraint("pair_key", name=op.f("uq_friendship_pair_key")),
+    )
+    op.create_index(op.f("ix_friendship_from_id"), "friendship", ["from_id"], unique=False)
+    op.create_index(op.f("ix_friendship_to_id"), "friendship", ["to_id"], unique=False)
     op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -554,6 +611,7 @@ def upgrade() -> None:
         sa.Column("channel_id", sa.Uuid(), nullable=False),
         sa.Column("profile_id", sa.Uuid(), nullable=False),
         sa.Column("last_read_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("muted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(
             ["channel_id"],
             ["channel.id"],

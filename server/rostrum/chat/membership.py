@@ -1,9 +1,22 @@
-from sqlalchemy import literal, or_, select
+"""Adds and removes channel members, and keeps their open sockets in step."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, literal, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rostrum.chat.models import Channel, ChannelKind, ChannelMember
 from rostrum.context import Context
 from rostrum.members.models import Profile
+from rostrum.realtime import topics
+from rostrum.realtime.publishing import (
+    publish_invalidation,
+    subscribe_profiles,
+    unsubscribe_profiles,
+)
+
+MEMBER_COLUMNS = ["channel_id", "profile_id", "last_read_sequence"]
 
 
 async def join_default_channels(context: Context, profile: Profile) -> None:
@@ -18,7 +31,54 @@ async def join_default_channels(context: Context, profile: Profile) -> None:
         )
     )
     await context.session.execute(
-        insert(ChannelMember)
-        .from_select(["channel_id", "profile_id", "last_read_sequence"], rows)
-        .on_conflict_do_nothing()
+        insert(ChannelMember).from_select(MEMBER_COLUMNS, rows).on_conflict_do_nothing()
     )
+
+
+async def update_chapter_channels(context: Context, profile: Profile) -> None:
+    """Apply a change of `profile.chapter_id` or `profile.role` to its chapter channels.
+
+    Only a state officer keeps other chapters' channels. The caller publishes an access change.
+    """
+    if not profile.is_state_officer:
+        other_channel_ids = select(Channel.id).where(Channel.chapter_id != profile.chapter_id)
+        await context.session.execute(
+            delete(ChannelMember).where(
+                ChannelMember.profile_id == profile.id,
+                ChannelMember.channel_id.in_(other_channel_ids),
+            )
+        )
+    await join_default_channels(context, profile)
+
+
+async def publish_channel_list_change(context: Context, profile_ids: Sequence[UUID]) -> None:
+    profile_topics = [topics.get_profile_topic(profile_id) for profile_id in profile_ids]
+    await publish_invalidation(context, profile_topics, "channels")
+
+
+async def publish_channel_change(context: Context, channel: Channel) -> None:
+    await publish_invalidation(context, [topics.get_channel_topic(channel.id)], "channels")
+
+
+async def add_members(context: Context, channel: Channel, profiles: ColumnElement[bool]) -> None:
+    """Add each `Profile` that matches `profiles` and is not in `channel`, with nothing unread."""
+    rows = select(literal(channel.id), Profile.id, literal(channel.last_sequence)).where(profiles)
+    result = await context.session.scalars(
+        insert(ChannelMember)
+        .from_select(MEMBER_COLUMNS, rows)
+        .on_conflict_do_nothing()
+        .returning(ChannelMember.profile_id)
+    )
+    added_ids = result.all()
+    await subscribe_profiles(context, added_ids, topics.get_channel_topic(channel.id))
+    await publish_channel_list_change(context, added_ids)
+
+
+async def remove_member(context: Context, channel: Channel, profile_id: UUID) -> None:
+    await context.session.execute(
+        delete(ChannelMember).where(
+            ChannelMember.channel_id == channel.id, ChannelMember.profile_id == profile_id
+        )
+    )
+    await unsubscribe_profiles(context, [profile_id], topics.get_channel_topic(channel.id))
+    await publish_channel_list_change(context, [profile_id])
