@@ -202,6 +202,7 @@ def upgrade() -> None:
         sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column("subject_id", sa.Uuid(), nullable=True),
         sa.Column("detail", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["actor_id"], ["profile.id"], name=op.f("fk_audit_entry_actor_id"), ondelete="SET NULL"
         ),
@@ -212,6 +213,12 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entry")),
+    )
+    op.create_index(
+        op.f("ix_audit_entry_action_created_at_id"),
+        "audit_entry",
+        ["action", "created_at", "id"],
+        unique=False,
     )
     op.create_index(op.f("ix_audit_entry_actor_id"), "audit_entry", ["actor_id"], unique=False)
     op.create_index(

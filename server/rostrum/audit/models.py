@@ -10,7 +10,10 @@ class AuditEntry(Record):
     """One leader action. Members appear only by id, so account deletion anonymizes the entry."""
 
     __tablename__ = "audit_entry"
-    __table_args__ = (Index(None, "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        Index(None, "action", "created_at", "id"),
+    )
 
     action: Mapped[str]
     actor_id: Mapped[UUID | None] = mapped_column(
@@ -19,4 +22,7 @@ class AuditEntry(Record):
     subject_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("profile.id", ondelete="SET NULL"), index=True
     )
+    # An enum value, a title or an amount, depending on `action`.
     detail: Mapped[str]
+    # The leader's free text. It may name the subject, so account deletion erases it.
+    note: Mapped[str] = mapped_column(default="")

@@ -1,14 +1,33 @@
 from uuid import UUID
 
+from sqlalchemy import update
+
 from rostrum.audit.models import AuditEntry
 from rostrum.context import Context
 from rostrum.members.models import Profile
 
 
 def record_action(
-    context: Context, actor: Profile, action: str, subject_id: UUID | None, detail: str = ""
+    context: Context,
+    actor: Profile,
+    action: str,
+    subject_id: UUID | None,
+    detail: str = "",
+    *,
+    note: str = "",
 ) -> None:
-    """Log a leader's `action` on the member `subject_id`. `detail` must not name a member."""
+    """Log a leader's `action` on the member `subject_id`.
+
+    `detail` must not name a member. Text that the leader typed belongs in `note`.
+    """
     context.session.add(
-        AuditEntry(action=action, actor_id=actor.id, subject_id=subject_id, detail=detail)
+        AuditEntry(
+            action=action, actor_id=actor.id, subject_id=subject_id, detail=detail, note=note
+        )
+    )
+
+
+async def erase_audit_notes(context: Context, subject_id: UUID) -> None:
+    await context.session.execute(
+        update(AuditEntry).where(AuditEntry.subject_id == subject_id).values(note="")
     )

@@ -1,0 +1,15 @@
+from rostrum.context import Context
+from rostrum.members.models import Profile
+from rostrum.members.presentation import publish_profile_change
+from rostrum.realtime import topics
+from rostrum.realtime.publishing import publish_access_change, publish_invalidation
+
+
+async def publish_membership_change(context: Context, member: Profile) -> None:
+    """Publish a change to the status, role or chapter of `member`, and reconnect their sockets."""
+    await publish_access_change(context, member.id)
+    await publish_profile_change(context, member)
+    await publish_invalidation(
+        context, topics.list_reader_topics(member.chapter_id), "profiles", "chapters"
+    )
+    await publish_invalidation(context, topics.list_leader_topics(member.chapter_id), "roster")
