@@ -1,20 +1,51 @@
 """The chat events of the socket."""
 
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
 
-from rostrum.chat.message_schemas import MessageRead
+from rostrum.chat.message_schemas import MessageRead, MessageViewerState
 from rostrum.realtime.protocol import ClientEvent
 from rostrum.schemas import Schema, TrimmedText
+
+# May be empty only in a message that has an image.
+MessageText = Annotated[TrimmedText, Field(max_length=4000)]
 
 
 class MessageSendEvent(ClientEvent):
     type: Literal["message.send"]
     channel_id: UUID
     client_id: str = Field(min_length=1, max_length=64)
-    text: TrimmedText = Field(min_length=1, max_length=4000)
+    text: MessageText = ""
+    image_id: UUID | None = None
+    reply_to_id: UUID | None = None
+
+
+class MessageEditEvent(ClientEvent):
+    type: Literal["message.edit"]
+    message_id: UUID
+    text: MessageText
+
+
+class MessageDeleteEvent(ClientEvent):
+    type: Literal["message.delete"]
+    message_id: UUID
+
+
+class MessagePinEvent(ClientEvent):
+    type: Literal["message.pin"]
+    message_id: UUID
+    pinned: bool
+
+
+class ReactEvent(ClientEvent):
+    """Sets the caller's reaction rather than toggling it, so that a repeat changes nothing."""
+
+    type: Literal["react"]
+    message_id: UUID
+    emoji: str = Field(min_length=1, max_length=34)
+    active: bool = True
 
 
 class ReadEvent(ClientEvent):
@@ -28,6 +59,19 @@ class MessageNewEvent(Schema):
     message: MessageRead
 
 
+class MessageUpdatedEvent(Schema):
+    type: Literal["message.updated"] = "message.updated"
+    message: MessageRead
+
+
+class MessageViewerEvent(Schema):
+    """Sent only to the devices of the member whose own state changed."""
+
+    type: Literal["message.viewer"] = "message.viewer"
+    channel_id: UUID
+    state: MessageViewerState
+
+
 class UnreadEvent(Schema):
     """`unreadCount` covers the messages after `lastReadSequence`, up to `lastSequence`."""
 
@@ -38,4 +82,9 @@ class UnreadEvent(Schema):
     unread_count: int
 
 
-SERVER_EVENTS: list[type[Schema]] = [MessageNewEvent, UnreadEvent]
+SERVER_EVENTS: list[type[Schema]] = [
+    MessageNewEvent,
+    MessageUpdatedEvent,
+    MessageViewerEvent,
+    UnreadEvent,
+]

@@ -1,10 +1,23 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
+from sqlalchemy import BigInteger, Computed, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
+from rostrum.clock import get_current_time
 from rostrum.database import Model
+
+# Mentions are left out, so that a search for "face" does not match inside a profile id.
+SEARCH_VECTOR = (
+    "to_tsvector('simple', normalize_search_text("
+    "regexp_replace(text, '<@[0-9a-f-]{36}>', ' ', 'g')))"
+)
+
+
+def create_partial_index(name: str, column_name: str, *index_columns: str) -> Index:
+    """Index only rows whose `column_name` is set, so that a plain message writes no entry."""
+    return Index(name, *index_columns, postgresql_where=text(f"{column_name} IS NOT NULL"))
 
 
 class Message(Model):
@@ -12,6 +25,12 @@ class Message(Model):
     __table_args__ = (
         UniqueConstraint("channel_id", "sequence"),
         UniqueConstraint("sender_id", "client_id"),
+        Index(None, "search_vector", postgresql_using="gin"),
+        Index(None, "sent_at"),
+        create_partial_index("ix_message_image_id", "image_id", "image_id"),
+        create_partial_index("ix_message_reply_to_id", "reply_to_id", "reply_to_id"),
+        create_partial_index("ix_message_images", "image_id", "channel_id", "sequence"),
+        create_partial_index("ix_message_pins", "pinned_at", "channel_id", "pinned_at"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -19,9 +38,32 @@ class Message(Model):
     sender_id: Mapped[UUID | None] = mapped_column(ForeignKey("profile.id", ondelete="SET NULL"))
     # Chosen by the sending device, so that a retry finds the original.
     client_id: Mapped[str]
+    # Starts at 1 in each channel and has no gaps.
     sequence: Mapped[int] = mapped_column(BigInteger)
     # The channel's revision at this message's latest change.
     revision: Mapped[int] = mapped_column(BigInteger)
+    # A mention is written `<@profile id>`.
     text: Mapped[str]
+    search_vector: Mapped[str] = mapped_column(
+        TSVECTOR, Computed(SEARCH_VECTOR, persisted=True), deferred=True, deferred_raiseload=True
+    )
+    image_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"))
+    reply_to_id: Mapped[UUID | None] = mapped_column(ForeignKey("message.id", ondelete="SET NULL"))
     deleted: Mapped[bool] = mapped_column(default=False)
     sent_at: Mapped[datetime]
+    edited_at: Mapped[datetime | None]
+    pinned_at: Mapped[datetime | None]
+
+
+class Reaction(Model):
+    __tablename__ = "reaction"
+
+    message_id: Mapped[UUID] = mapped_column(
+        ForeignKey("message.id", ondelete="CASCADE"), primary_key=True
+    )
+    # A Unicode emoji, or the `:shortcode:` of a custom one.
+    emoji: Mapped[str] = mapped_column(primary_key=True)
+    profile_id: Mapped[UUID] = mapped_column(
+        ForeignKey("profile.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,9 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
+from rostrum.media.references import ImageRead
 from rostrum.members.schemas import ProfileSummary
 from rostrum.pagination import Page
 from rostrum.schemas import Schema
+
+
+class ReactionCount(Schema):
+    emoji: str
+    count: int
 
 
 class MessageRead(Schema):
@@ -16,13 +22,39 @@ class MessageRead(Schema):
     sequence: int
     revision: int
     text: str
-    deleted: bool
+    image: ImageRead | None = None
+    reply_to_id: UUID | None = None
+    reactions: tuple[ReactionCount, ...] = ()
+    pinned: bool = False
+    deleted: bool = False
+    # Under review after several reports. The content is withheld.
+    hidden: bool = False
     sent_at: datetime
+    edited_at: datetime | None = None
 
 
-class MessagePage(Page[MessageRead]):
+class MessageViewerState(Schema):
+    """What differs between readers of one message, as of the message's `revision`."""
+
+    message_id: UUID
+    revision: int
+    reactions: list[str]
+    reported: bool
+
+
+class MessageList(Page[MessageRead]):
+    """A page of messages, with the profiles and quoted messages that they refer to."""
+
+    quoted_messages: list[MessageRead]
+    profiles: list[ProfileSummary]
+    # Omits the messages that the viewer has neither reacted to nor reported.
+    viewer_states: list[MessageViewerState]
+
+
+class MessagePage(MessageList):
     """`items` is oldest first, and `nextCursor` leads to older messages."""
 
     # The channel's revision, read before `items`: the page is at least this new.
     revision: int
-    profiles: list[ProfileSummary]
+    # The channel's newest sequence at that revision.
+    last_sequence: int
