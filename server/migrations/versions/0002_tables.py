@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -688,10 +689,32 @@ def upgrade() -> None:
         sa.Column("sequence", sa.BigInteger(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('simple', normalize_search_text(regexp_replace(text, '<@[0-9a-f-]{36}>', ' ', 'g')))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
         sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pinned_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["channel_id"], ["channel.id"], name=op.f("fk_message_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["media.id"], name=op.f("fk_message_image_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reply_to_id"],
+            ["message.id"],
+            name=op.f("fk_message_reply_to_id"),
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["sender_id"], ["profile.id"], name=op.f("fk_message_sender_id"), ondelete="SET NULL"
@@ -700,6 +723,42 @@ def upgrade() -> None:
         sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_message_channel_id_sequence")),
         sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_message_sender_id_client_id")),
     )
+    op.create_index(
+        "ix_message_image_id",
+        "message",
+        ["image_id"],
+        unique=False,
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_images",
+        "message",
+        ["channel_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_pins",
+        "message",
+        ["channel_id", "pinned_at"],
+        unique=False,
+        postgresql_where=sa.text("pinned_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_reply_to_id",
+        "message",
+        ["reply_to_id"],
+        unique=False,
+        postgresql_where=sa.text("reply_to_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_message_search_vector"),
+        "message",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_message_sent_at"), "message", ["sent_at"], unique=False)
     op.create_table(
         "post",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -854,6 +913,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("post_id", "profile_id", name=op.f("pk_post_like")),
     )
     op.create_index(op.f("ix_post_like_profile_id"), "post_like", ["profile_id"], unique=False)
+    op.create_table(
+        "reaction",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.Text(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["message.id"], name=op.f("fk_reaction_message_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"], ["profile.id"], name=op.f("fk_reaction_profile_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("message_id", "emoji", "profile_id", name=op.f("pk_reaction")),
+    )
+    op.create_index(op.f("ix_reaction_profile_id"), "reaction", ["profile_id"], unique=False)
     # These foreign keys form cycles, so they follow the tables.
     op.create_foreign_key(
         op.f("fk_chapter_president_id"),

@@ -4,10 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from rostrum.accounts.authentication import ActiveMember
-from rostrum.chat import history, message_search
-from rostrum.chat.message_schemas import MessageList, MessagePage
+from rostrum.chat import history, message_search, reactions
+from rostrum.chat.message_schemas import MessageList, MessagePage, ReactorRead
 from rostrum.context import RequestContext
-from rostrum.pagination import PageQuery
+from rostrum.pagination import Page, PageQuery
 from rostrum.schemas import SearchQuery
 
 SequenceQuery = Annotated[int | None, Query(ge=0, lt=2**53)]
@@ -59,3 +59,10 @@ async def get_message(
     context: RequestContext, viewer: ActiveMember, message_id: UUID
 ) -> MessageList:
     return await history.get_message(context, viewer, message_id)
+
+
+@router.get("/messages/{message_id}/reactions")
+async def list_reactors(
+    context: RequestContext, viewer: ActiveMember, message_id: UUID, page_request: PageQuery
+) -> Page[ReactorRead]:
+    return await reactions.list_reactors(context, viewer, message_id, page_request)

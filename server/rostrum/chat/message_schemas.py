@@ -12,6 +12,11 @@ class ReactionCount(Schema):
     count: int
 
 
+class ReactorRead(Schema):
+    emoji: str
+    profile: ProfileSummary
+
+
 class MessageRead(Schema):
     """The same for every reader, so that one broadcast serves the whole channel."""
 
