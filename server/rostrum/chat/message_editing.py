@@ -48,7 +48,7 @@ async def delete_message(context: Context, actor: Profile, message_id: UUID) -> 
     if message.deleted:
         return await load_message(context, message.id)
     if not is_sender:
-        await record_action(context, actor, "message_deleted", subject_id=message.sender_id)
+        record_action(context, actor, "message_deleted", message.sender_id, channel.name)
     return await erase_message(context, message)
 
 

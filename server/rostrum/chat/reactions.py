@@ -16,7 +16,7 @@ from rostrum.pagination import Page, PageRequest, fetch_page
 
 MAX_EMOJI_PER_MESSAGE = 20
 
-# One emoji as Unicode TS #51 defines it. Pydantic's regex engine has these properties; `re` has not.
+# One emoji, after Unicode TS #51. Pydantic's regex engine has these properties; `re` has not.
 PICTOGRAPH = r"\p{Extended_Pictographic}(\p{Emoji_Modifier}|\uFE0F|[\x{E0020}-\x{E007F}]+)?"
 FLAG = r"\p{Regional_Indicator}{2}"
 KEYCAP = r"[0-9#*]\uFE0F?\u20E3"
