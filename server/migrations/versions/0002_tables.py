@@ -681,6 +681,32 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "meeting",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("session_name", sa.Text(), nullable=False),
+        sa.Column("started_by", sa.Uuid(), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["channel.id"], name=op.f("fk_meeting_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["started_by"], ["profile.id"], name=op.f("fk_meeting_started_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting")),
+    )
+    op.create_index(op.f("ix_meeting_channel_id"), "meeting", ["channel_id"], unique=False)
+    op.create_index(op.f("ix_meeting_started_by"), "meeting", ["started_by"], unique=False)
+    op.create_index(
+        "uq_meeting_live_channel_id",
+        "meeting",
+        ["channel_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "message",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("channel_id", sa.Uuid(), nullable=False),
@@ -898,6 +924,50 @@ def upgrade() -> None:
         op.f("ix_comment_post_id_created_at_id"),
         "comment",
         ["post_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "meeting_participant",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=True),
+        sa.Column("session_id", sa.Uuid(), nullable=True),
+        sa.Column("join_revision", sa.Integer(), nullable=False),
+        sa.Column("microphone_on", sa.Boolean(), nullable=False),
+        sa.Column("camera_on", sa.Boolean(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meeting.id"],
+            name=op.f("fk_meeting_participant_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_meeting_participant_profile_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_session.id"],
+            name=op.f("fk_meeting_participant_session_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting_participant")),
+        sa.UniqueConstraint("profile_id", name=op.f("uq_meeting_participant_profile_id")),
+    )
+    op.create_index(
+        op.f("ix_meeting_participant_meeting_id"),
+        "meeting_participant",
+        ["meeting_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_meeting_participant_session_id"),
+        "meeting_participant",
+        ["session_id"],
         unique=False,
     )
     op.create_table(
