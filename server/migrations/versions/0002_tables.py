@@ -305,6 +305,36 @@ def upgrade() -> None:
         postgresql_where=sa.text("public"),
     )
     op.create_table(
+        "disabled_notification_category",
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "messages",
+                "social",
+                "membership",
+                "state",
+                "chapter",
+                "sign_ups",
+                "outcomes",
+                "leadership",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_disabled_notification_category_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "profile_id", "category", name=op.f("pk_disabled_notification_category")
+        ),
+    )
+    op.create_table(
         "email_challenge",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -443,75 +473,13 @@ def upgrade() -> None:
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("width", sa.Integer(), nullable=True),
         sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("was_attached", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(
             ["uploader_id"], ["profile.id"], name=op.f("fk_media_uploader_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
-    op.create_table(
-        "notification",
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
-        sa.Column("profile_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "type",
-            sa.Enum(
-                "new_applicant",
-                "application_approved",
-                "application_rejected",
-                "role_changed",
-                "standing_changed",
-                "mention",
-                "reply",
-                "direct_message",
-                "call",
-                "friend_request",
-                "friend_accepted",
-                "post_comment",
-                "thread_reply",
-                "state_announcement",
-                "state_event",
-                "convention_published",
-                "chapter_news",
-                "chapter_event",
-                "event_changed",
-                "event_cancelled",
-                "ticket_paid",
-                "ticket_refunded",
-                "report_outcome",
-                "support_reply",
-                "new_report",
-                "new_support_ticket",
-                name="notificationtype",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("ref_id", sa.Uuid(), nullable=False),
-        sa.Column("actor_id", sa.Uuid(), nullable=True),
-        sa.Column("subject", sa.Text(), nullable=False),
-        sa.Column("read", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["actor_id"], ["profile.id"], name=op.f("fk_notification_actor_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["profile_id"],
-            ["profile.id"],
-            name=op.f("fk_notification_profile_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
-    )
-    op.create_index(op.f("ix_notification_actor_id"), "notification", ["actor_id"], unique=False)
-    op.create_index(
-        op.f("ix_notification_profile_id_created_at_id"),
-        "notification",
-        ["profile_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_notification_ref_id"), "notification", ["ref_id"], unique=False)
     op.create_table(
         "report_case",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -638,6 +606,27 @@ def upgrade() -> None:
         op.f("ix_channel_member_profile_id"), "channel_member", ["profile_id"], unique=False
     )
     op.create_table(
+        "custom_emoji",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("shortcode", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["created_by"],
+            ["profile.id"],
+            name=op.f("fk_custom_emoji_created_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["image_id"], ["media.id"], name=op.f("fk_custom_emoji_image_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_custom_emoji")),
+        sa.UniqueConstraint("shortcode", name=op.f("uq_custom_emoji_shortcode")),
+    )
+    op.create_index(
+        op.f("ix_custom_emoji_created_by"), "custom_emoji", ["created_by"], unique=False
+    )
+    op.create_index(op.f("ix_custom_emoji_image_id"), "custom_emoji", ["image_id"], unique=False)
+    op.create_table(
         "forum_reply",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -679,6 +668,22 @@ def upgrade() -> None:
         "forum_reply",
         ["thread_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "link_preview",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("host", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["image_id"], ["media.id"], name=op.f("fk_link_preview_image_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_link_preview")),
+    )
+    op.create_index(op.f("ix_link_preview_image_id"), "link_preview", ["image_id"], unique=False)
+    op.create_index(
+        op.f("ix_link_preview_url"), "link_preview", ["url"], unique=False, postgresql_using="hash"
     )
     op.create_table(
         "meeting",
@@ -785,6 +790,99 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_index(op.f("ix_message_sent_at"), "message", ["sent_at"], unique=False)
+    op.create_table(
+        "notification",
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "new_applicant",
+                "application_approved",
+                "application_rejected",
+                "role_changed",
+                "standing_changed",
+                "mention",
+                "reply",
+                "direct_message",
+                "call",
+                "friend_request",
+                "friend_accepted",
+                "post_comment",
+                "thread_reply",
+                "state_announcement",
+                "state_event",
+                "convention_published",
+                "chapter_news",
+                "chapter_event",
+                "event_changed",
+                "event_cancelled",
+                "ticket_paid",
+                "ticket_refunded",
+                "report_outcome",
+                "support_reply",
+                "new_report",
+                "new_support_ticket",
+                name="notificationtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=True),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("item_count", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["profile.id"], name=op.f("fk_notification_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channel.id"],
+            name=op.f("fk_notification_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_notification_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
+    )
+    op.create_index(op.f("ix_notification_actor_id"), "notification", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notification_channel_id"), "notification", ["channel_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notification_created_at"), "notification", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notification_profile_id_channel_id"),
+        "notification",
+        ["profile_id", "channel_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
+        op.f("ix_notification_profile_id_created_at_id"),
+        "notification",
+        ["profile_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notification_profile_id_ref_id"),
+        "notification",
+        ["profile_id", "ref_id"],
+        unique=True,
+        postgresql_where=sa.text("type = 'direct_message'"),
+    )
+    op.create_index(op.f("ix_notification_ref_id"), "notification", ["ref_id"], unique=False)
+    op.create_index(op.f("ix_notification_source_id"), "notification", ["source_id"], unique=False)
     op.create_table(
         "post",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rostrum.database import Record
@@ -19,3 +19,5 @@ class Media(Record):
     # Null for a PDF.
     width: Mapped[int | None]
     height: Mapped[int | None]
+    # Distinguishes an upload whose parent was deleted from one that has no parent yet.
+    was_attached: Mapped[bool] = mapped_column(default=False, server_default=false())

@@ -19,9 +19,11 @@ class ImageRead(Schema):
 
 
 async def get_own_upload(context: Context, uploader: Profile, media_id: UUID) -> Media:
+    """Return an upload that the caller is about to attach to a row."""
     media = await context.session.get(Media, media_id)
     if media is None or media.uploader_id != uploader.id:
         raise InvalidInputError("upload_not_found", f"The caller did not upload media {media_id}")
+    media.was_attached = True
     return media
 
 
@@ -32,13 +34,15 @@ async def get_own_image(context: Context, uploader: Profile, media_id: UUID) -> 
     return media
 
 
-def build_image(context: Context, media: Media | None) -> ImageRead | None:
+def build_image(
+    context: Context, media: Media | None, *, for_review: bool = False
+) -> ImageRead | None:
     if media is None or media.width is None or media.height is None:
         return None
     return ImageRead(
         id=media.id,
-        url=sign_media_url(context.settings, media.id),
-        thumbnail_url=sign_thumbnail_url(context.settings, media.id),
+        url=sign_media_url(context.settings, media.id, for_review=for_review),
+        thumbnail_url=sign_thumbnail_url(context.settings, media.id, for_review=for_review),
         width=media.width,
         height=media.height,
     )

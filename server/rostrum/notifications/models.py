@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, func
+from sqlalchemy import ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rostrum.database import Model, Record
@@ -36,11 +36,32 @@ class NotificationType(StrEnum):
     NEW_SUPPORT_TICKET = "new_support_ticket"
 
 
+class NotificationCategory(StrEnum):
+    """One toggle in the member's settings."""
+
+    MESSAGES = "messages"
+    SOCIAL = "social"
+    MEMBERSHIP = "membership"
+    STATE = "state"
+    CHAPTER = "chapter"
+    SIGN_UPS = "sign_ups"
+    OUTCOMES = "outcomes"
+    LEADERSHIP = "leadership"
+
+
+IS_DIRECT_MESSAGE = text("type = 'direct_message'")
+
+
 class Notification(Record):
     """An inbox row. The app builds its text from `type`, the actor's name and `subject`."""
 
     __tablename__ = "notification"
-    __table_args__ = (Index(None, "profile_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "profile_id", "created_at", "id"),
+        Index(None, "profile_id", "channel_id", postgresql_where=text("NOT read")),
+        Index(None, "profile_id", "ref_id", unique=True, postgresql_where=IS_DIRECT_MESSAGE),
+        Index(None, "created_at"),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
     profile_id: Mapped[UUID] = mapped_column(ForeignKey("profile.id", ondelete="CASCADE"))
@@ -51,7 +72,26 @@ class Notification(Record):
         ForeignKey("profile.id", ondelete="CASCADE"), index=True
     )
     subject: Mapped[str]
+    # The conversation of a message or call.
+    channel_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("channel.id", ondelete="CASCADE"), index=True
+    )
+    # The message, comment or reply that `subject` quotes.
+    source_id: Mapped[UUID | None] = mapped_column(index=True)
+    # How many direct messages share this row.
+    item_count: Mapped[int] = mapped_column(server_default="1")
     read: Mapped[bool] = mapped_column(default=False)
+
+
+class DisabledCategory(Model):
+    """A toggle that a member turned off."""
+
+    __tablename__ = "disabled_notification_category"
+
+    profile_id: Mapped[UUID] = mapped_column(
+        ForeignKey("profile.id", ondelete="CASCADE"), primary_key=True
+    )
+    category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
 
 
 class PushToken(Model):

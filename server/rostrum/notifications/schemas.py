@@ -1,9 +1,11 @@
+from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
 
-from rostrum.notifications.models import NotificationType
+from rostrum.members.schemas import ProfileSummary
+from rostrum.notifications.models import NotificationCategory, NotificationType
 from rostrum.schemas import RequestSchema, Schema
 
 
@@ -15,8 +17,36 @@ class NotificationEvent(Schema):
     delivery_id: UUID
     notification_type: NotificationType
     ref_id: UUID
+    channel_id: UUID | None
     actor_name: str | None
     subject: str
+
+
+class NotificationRead(Schema):
+    id: UUID
+    type: NotificationType
+    ref_id: UUID
+    channel_id: UUID | None
+    channel_name: str | None
+    actor: ProfileSummary | None
+    subject: str
+    item_count: int
+    read: bool
+    created_at: datetime
+
+
+class NotificationCountRead(Schema):
+    """`count` stops at 100."""
+
+    count: int
+
+
+class NotificationPreferencesRead(Schema):
+    disabled_categories: list[NotificationCategory]
+
+
+class NotificationPreferenceUpdate(RequestSchema):
+    enabled: bool
 
 
 class PushTokenUpdate(RequestSchema):
