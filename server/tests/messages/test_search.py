@@ -1,0 +1,68 @@
+import pytest
+
+from tests.support.messages import connect_participant, file_report
+
+
+async def search_texts(participant, query, **params):
+    items = await participant.client.list_items("/messages", query=query, **params)
+    return [message["text"] for message in items]
+
+
+@pytest.mark.parametrize("query", ["cafe", "CAFÉ", "jose cafe", "caf"])
+async def test_search_ignores_case_accents_and_order(sender, query):
+    await sender.send_message("Café with José")
+
+    assert await search_texts(sender, query) == ["Café with José"]
+
+
+async def test_search_requires_every_word(sender):
+    await sender.send_message("Debate night")
+
+    assert await search_texts(sender, "debate morning") == []
+
+
+@pytest.mark.parametrize("query", ["", " ", "%", "!a | b", "'", "\\", "a:*&(", "\x00", "🎉"])
+async def test_operators_are_plain_text(sender, message, query):
+    assert await search_texts(sender, query) == []
+
+
+async def test_search_omits_channels_that_the_member_cannot_read(outsider, message):
+    assert await search_texts(outsider, "hello") == []
+
+
+async def test_search_can_be_limited_to_one_channel(sender, message):
+    channel_id = (await sender.client.find_channel("statewide"))["id"]
+    await (await connect_participant(sender.client, channel_id)).send_message("Hello, state")
+
+    assert await search_texts(sender, "hello", channelId=channel_id) == ["Hello, state"]
+
+
+async def test_search_follows_an_edit(sender, message):
+    await sender.change_message("message.edit", message, text="Goodbye")
+
+    results = [await search_texts(sender, query) for query in ("hello", "goodbye")]
+
+    assert results == [[], ["Goodbye"]]
+
+
+async def test_search_omits_a_message_that_the_member_reported(runtime, reader, message):
+    await file_report(runtime, reader.client, message)
+
+    assert await search_texts(reader, "hello") == []
+
+
+async def test_search_does_not_match_inside_a_mention(sender):
+    await sender.send_message("Hi <@face0000-0000-4000-8000-000000000000>")
+
+    assert await search_texts(sender, "face") == []
+
+
+async def test_search_pages_newest_first(sender):
+    for text in ("vote one", "vote two", "vote three"):
+        await sender.send_message(text)
+
+    page = await sender.client.get_json("/messages", query="vote", limit=2)
+
+    first_texts = [message["text"] for message in page["items"]]
+    next_texts = await search_texts(sender, "vote", cursor=page["nextCursor"])
+    assert first_texts + next_texts == ["vote three", "vote two", "vote one"]
