@@ -1,0 +1,22 @@
+"""Word search and excerpts for members' text."""
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, true
+
+from rostrum.members.filters import escape_like_pattern
+
+EXCERPT_LENGTH = 140
+
+
+def match_words(search_text: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
+    """Match rows whose `search_text`, already normalized, contains every word of `query`."""
+    conditions = [
+        search_text.like(func.concat("%", escape_like_pattern(word), "%"), escape="/")
+        for word in query.split()
+    ]
+    return and_(true(), *conditions)
+
+
+def build_excerpt(text: str) -> str:
+    """Return `text` on one line, with at most `EXCERPT_LENGTH` code points."""
+    line = " ".join(text.split())
+    return line if len(line) <= EXCERPT_LENGTH else f"{line[: EXCERPT_LENGTH - 1]}…"
