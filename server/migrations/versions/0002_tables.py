@@ -481,6 +481,35 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
+        "meeting_note",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("chapter_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("meeting_date", sa.Date(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["profile.id"],
+            name=op.f("fk_meeting_note_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["chapter_id"], ["chapter.id"], name=op.f("fk_meeting_note_chapter_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting_note")),
+    )
+    op.create_index(op.f("ix_meeting_note_author_id"), "meeting_note", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_meeting_note_chapter_id_meeting_date_created_at_id"),
+        "meeting_note",
+        ["chapter_id", "meeting_date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "report_case",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -968,6 +997,30 @@ def upgrade() -> None:
         sa.UniqueConstraint("case_id", "reporter_id", name=op.f("uq_report_case_id_reporter_id")),
     )
     op.create_index(op.f("ix_report_reporter_id"), "report", ["reporter_id"], unique=False)
+    op.create_table(
+        "resource",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("chapter_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("link_url", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(file_id IS NULL) <> (link_url IS NULL)", name=op.f("ck_resource_file_or_link")
+        ),
+        sa.ForeignKeyConstraint(
+            ["chapter_id"], ["chapter.id"], name=op.f("fk_resource_chapter_id")
+        ),
+        sa.ForeignKeyConstraint(["file_id"], ["media.id"], name=op.f("fk_resource_file_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_resource")),
+    )
+    op.create_index(
+        op.f("ix_resource_chapter_id_created_at_id"),
+        "resource",
+        ["chapter_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_resource_file_id"), "resource", ["file_id"], unique=False)
     op.create_table(
         "thread_visit",
         sa.Column("profile_id", sa.Uuid(), nullable=False),

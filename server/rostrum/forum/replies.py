@@ -22,7 +22,7 @@ from rostrum.members.filters import IS_ACTIVE
 from rostrum.members.models import Profile
 from rostrum.members.presentation import build_author_summary
 from rostrum.moderation.visibility import match_visible_to
-from rostrum.notifications.delivery import notify_profiles
+from rostrum.notifications.delivery import delete_notifications, notify_profiles
 from rostrum.notifications.models import NotificationType
 from rostrum.pagination import Page, PageRequest, fetch_page
 
@@ -81,6 +81,7 @@ async def create_reply(
         ref_id=thread_id,
         actor=author,
         subject=thread.title,
+        source_id=reply.id,
     )
     await publish_forum_change(context)
     return build_reply(context, author, thread, reply)
@@ -114,6 +115,7 @@ async def remove_reply(context: Context, reply_id: UUID) -> None:
         select(func.max(ForumReply.created_at)).where(ForumReply.thread_id == thread.id)
     )
     thread.last_reply_at = last_reply_at or thread.created_at
+    await delete_notifications(context, reply_id)
     await publish_forum_change(context)
 
 

@@ -17,7 +17,7 @@ from rostrum.forum.models import ForumThread
 from rostrum.forum.schemas import ThreadContent, ThreadModeration, ThreadRead
 from rostrum.forum.thread_list import load_thread
 from rostrum.members.models import Profile
-from rostrum.notifications.retraction import delete_notifications
+from rostrum.notifications.delivery import delete_notifications, replace_excerpt
 
 
 async def create_thread(context: Context, author: Profile, values: ThreadContent) -> ThreadRead:
@@ -46,7 +46,7 @@ async def update_thread(
         thread.title = values.title
         thread.body = values.body
         thread.edited_at = get_current_time()
-        await replace_subjects(context, thread_id, thread.title)
+        await replace_excerpt(context, thread_id, thread.title)
     await publish_forum_change(context)
     return await load_thread(context, editor, thread_id)
 

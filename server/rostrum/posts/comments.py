@@ -10,15 +10,16 @@ from rostrum.members.filters import IS_ACTIVE
 from rostrum.members.models import Profile
 from rostrum.members.presentation import build_profile_summary
 from rostrum.moderation.visibility import match_visible_to
-from rostrum.notifications.delivery import notify_profiles
+from rostrum.notifications.delivery import delete_notifications, notify_profiles
 from rostrum.notifications.models import NotificationType
 from rostrum.pagination import Page, PageRequest, fetch_page
 from rostrum.posts.access import can_delete_comment, get_readable_comment, get_readable_post
 from rostrum.posts.models import Comment, Post, PostScope
 from rostrum.posts.schemas import CommentCreate, CommentRead
-from rostrum.posts.service import build_excerpt, publish_post_activity
+from rostrum.posts.service import publish_post_activity
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_invalidation
+from rostrum.text_search import build_excerpt
 
 
 def build_comment(context: Context, viewer: Profile, post: Post, comment: Comment) -> CommentRead:
@@ -72,7 +73,8 @@ async def create_comment(
             NotificationType.POST_COMMENT,
             ref_id=post_id,
             actor=author,
-            subject=build_excerpt(post),
+            subject=build_excerpt(post.text),
+            source_id=comment.id,
         )
     await publish_comment_change(context, post, comment)
     return build_comment(context, author, post, comment)
@@ -85,6 +87,7 @@ async def remove_comment(context: Context, comment_id: UUID) -> None:
     )
     if comment:
         post = await context.session.get_one(Post, comment.post_id)
+        await delete_notifications(context, comment_id)
         await publish_comment_change(context, post, comment)
 
 

@@ -11,22 +11,15 @@ from rostrum.errors import ForbiddenError
 from rostrum.media.references import get_own_image
 from rostrum.members.filters import IS_ACTIVE, match_chapter_members
 from rostrum.members.models import Profile
-from rostrum.notifications.delivery import notify_profiles
+from rostrum.notifications.delivery import delete_notifications, notify_profiles, replace_excerpt
 from rostrum.notifications.models import NotificationType
-from rostrum.notifications.retraction import delete_notifications
 from rostrum.posts.access import can_delete_post, can_edit_post, get_readable_post
 from rostrum.posts.feeds import load_post
 from rostrum.posts.models import Post, PostLike, PostScope
 from rostrum.posts.schemas import PostContent, PostCreate, PostRead
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_invalidation
-
-EXCERPT_LENGTH = 100
-
-
-def build_excerpt(post: Post) -> str:
-    text = " ".join(post.text.split())
-    return text if len(text) <= EXCERPT_LENGTH else f"{text[: EXCERPT_LENGTH - 1]}…"
+from rostrum.text_search import build_excerpt
 
 
 async def publish_post_activity(context: Context, post: Post, actor_id: UUID) -> None:
@@ -54,7 +47,7 @@ async def announce_post(context: Context, author: Profile, post: Post) -> None:
         NotificationType.CHAPTER_NEWS if post.chapter_id else NotificationType.STATE_ANNOUNCEMENT,
         ref_id=post.id,
         actor=author,
-        subject=build_excerpt(post),
+        subject=build_excerpt(post.text),
     )
     await publish_post_change(context, post)
 
@@ -96,7 +89,7 @@ async def update_post(
         )
     post.text = values.text
     post.edited_at = get_current_time()
-    await replace_subjects(context, post.id, build_excerpt(post))
+    await replace_excerpt(context, post.id, build_excerpt(post.text))
     await publish_post_change(context, post)
     return await load_post(context, editor, post_id)
 
