@@ -39,6 +39,10 @@ class Event(Record):
     cancelled: Mapped[bool] = mapped_column(default=False)
     # Shared by the occurrences of a weekly repeat.
     series_id: Mapped[UUID | None] = mapped_column(index=True)
+    # The number of weeks since the first occurrence.
+    week_index: Mapped[int] = mapped_column(default=0)
+    # Rises with every edit, so that a stale editor cannot overwrite a newer one unawares.
+    revision: Mapped[int] = mapped_column(default=0)
 
 
 class Rsvp(Model):

@@ -1,0 +1,159 @@
+"""What leaders do: create, edit and cancel events, with their weekly repeats and shifts."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, and_, false, or_
+
+from rostrum.chapters.models import Chapter
+from rostrum.context import Context
+from rostrum.errors import ConflictError, NotFoundError
+from rostrum.events import announcements
+from rostrum.events.access import lock_editable_events, require_chapter_leader
+from rostrum.events.attendance import count_rsvps, count_volunteers
+from rostrum.events.detail import list_slots, load_event
+from rostrum.events.models import Event, EventKind, TablingSlot
+from rostrum.events.schedule import add_weeks, validate_schedule
+from rostrum.events.schemas import EventCreate, EventFields, EventRead, EventUpdate, SlotFields
+from rostrum.members.models import Profile
+from rostrum.notifications.models import NotificationType
+
+EDITABLE_FIELDS = ("title", "starts_at", "ends_at", "location", "description", "capacity")
+# A change to one of these notifies everyone who joined the event.
+ANNOUNCED_FIELDS = ("title", "starts_at", "ends_at", "location")
+
+
+def assign_fields(event: Event, values: EventFields) -> None:
+    for name in EDITABLE_FIELDS:
+        setattr(event, name, getattr(values, name))
+
+
+def build_slot(event: Event, values: SlotFields) -> TablingSlot:
+    return TablingSlot(
+        event_id=event.id,
+        starts_at=values.starts_at,
+        ends_at=values.ends_at,
+        max_volunteers=values.max_volunteers,
+    )
+
+
+async def create_event(context: Context, leader: Profile, values: EventCreate) -> EventRead:
+    chapter_id = None if values.kind == EventKind.STATE else values.chapter_id or leader.chapter_id
+    require_chapter_leader(leader, chapter_id)
+    if chapter_id and not await context.session.get(Chapter, chapter_id):
+        raise NotFoundError("Chapter", chapter_id)
+    validate_schedule(values.kind, values)
+
+    zone = await announcements.get_federation_zone(context)
+    series_id = uuid4() if values.week_count > 1 else None
+    events: list[Event] = []
+    slots: list[TablingSlot] = []
+    for week_index in range(values.week_count):
+        week_values = add_weeks(values, week_index, zone)
+        event = Event(
+            id=uuid4(),
+            kind=values.kind,
+            chapter_id=chapter_id,
+            series_id=series_id,
+            week_index=week_index,
+        )
+        assign_fields(event, week_values)
+        events.append(event)
+        slots += [build_slot(event, slot_values) for slot_values in week_values.slots]
+    context.session.add_all(events)
+    await context.session.flush()
+    context.session.add_all(slots)
+
+    await announcements.announce_new_event(context, leader, events[0])
+    await announcements.publish_event_change(context, chapter_id)
+    return await load_event(context, leader, events[0])
+
+
+async def update_slots(
+    context: Context,
+    leader: Profile,
+    event: Event,
+    slots_by_id: dict[UUID, TablingSlot],
+    slot_values: list[SlotFields],
+) -> list[TablingSlot]:
+    """Make the event's slots equal `slot_values`, and return those whose times changed."""
+    unmatched_slots = dict(slots_by_id)
+    moved_slots = []
+    for values in slot_values:
+        slot = unmatched_slots.pop(values.id, None) if values.id else None
+        if slot is None:
+            context.session.add(build_slot(event, values))
+            continue
+        is_smaller = values.max_volunteers < slot.max_volunteers
+        if is_smaller and values.max_volunteers < await count_volunteers(context, slot):
+            raise ConflictError(
+                "shift_below_volunteers", f"Slot {slot.id} has more volunteers than maxVolunteers"
+            )
+        if (slot.starts_at, slot.ends_at) != (values.starts_at, values.ends_at):
+            moved_slots.append(slot)
+        slot.starts_at, slot.ends_at = values.starts_at, values.ends_at
+        slot.max_volunteers = values.max_volunteers
+    for slot in unmatched_slots.values():
+        await announcements.announce_cancelled_shift(context, leader, event, slot)
+        await context.session.delete(slot)
+    return moved_slots
+
+
+async def update_occurrence(
+    context: Context, leader: Profile, event: Event, values: EventFields, slot_ids: list[UUID]
+) -> ColumnElement[bool]:
+    """Apply `values` to `event`, and return a condition on the members whom the change affects.
+
+    `slot_ids` are the slots, in time order, of the occurrence that the leader opened. Each stands
+    for the slot at the same index in `event`.
+    """
+    if values.capacity is not None and values.capacity < await count_rsvps(context, event):
+        raise ConflictError("capacity_below_rsvps", f"Event {event.id} has more RSVPs")
+    is_announced = any(getattr(event, name) != getattr(values, name) for name in ANNOUNCED_FIELDS)
+    assign_fields(event, values)
+    event.revision += 1
+
+    slots = await list_slots(context, event)
+    slots_by_id = dict(zip(slot_ids, slots, strict=False))
+    slots_by_id |= {slot.id: slot for slot in slots[len(slot_ids) :]}
+    moved_slots = await update_slots(context, leader, event, slots_by_id, values.slots)
+    if is_announced:
+        return announcements.match_participants([event])
+    return announcements.match_volunteers(moved_slots)
+
+
+async def update_event(
+    context: Context, leader: Profile, event_id: UUID, values: EventUpdate
+) -> EventRead:
+    events = await lock_editable_events(
+        context, leader, event_id, include_later_weeks=values.include_later_weeks
+    )
+    first_event = events[0]
+    if values.revision != first_event.revision:
+        raise ConflictError("event_edited", f"The current revision is {first_event.revision}")
+    validate_schedule(first_event.kind, values)
+
+    zone = await announcements.get_federation_zone(context)
+    slot_ids = [slot.id for slot in await list_slots(context, first_event)]
+    is_notified: ColumnElement[bool] = false()
+    for event in events:
+        week_values = add_weeks(values, event.week_index - first_event.week_index, zone)
+        is_affected = await update_occurrence(context, leader, event, week_values, slot_ids)
+        await announcements.notify_about_event(
+            context, leader, event, and_(is_affected, ~is_notified), NotificationType.EVENT_CHANGED
+        )
+        is_notified = or_(is_notified, is_affected)
+    await announcements.publish_event_change(context, first_event.chapter_id)
+    return await load_event(context, leader, first_event)
+
+
+async def cancel_event(
+    context: Context, leader: Profile, event_id: UUID, *, include_later_weeks: bool
+) -> EventRead:
+    events = await lock_editable_events(
+        context, leader, event_id, include_later_weeks=include_later_weeks
+    )
+    for event in events:
+        event.cancelled = True
+    await announcements.announce_cancellation(context, leader, events)
+    await announcements.publish_event_change(context, events[0].chapter_id)
+    return await load_event(context, leader, events[0])
