@@ -743,85 +743,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("ended_at IS NULL"),
     )
     op.create_table(
-        "message",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("channel_id", sa.Uuid(), nullable=False),
-        sa.Column("sender_id", sa.Uuid(), nullable=True),
-        sa.Column("client_id", sa.Text(), nullable=False),
-        sa.Column("sequence", sa.BigInteger(), nullable=False),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column(
-            "search_vector",
-            postgresql.TSVECTOR(),
-            sa.Computed(
-                "to_tsvector('simple', normalize_search_text(regexp_replace(text, '<@[0-9a-f-]{36}>', ' ', 'g')))",
-                persisted=True,
-            ),
-            nullable=False,
-        ),
-        sa.Column("image_id", sa.Uuid(), nullable=True),
-        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
-        sa.Column("deleted", sa.Boolean(), nullable=False),
-        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("pinned_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["channel_id"], ["channel.id"], name=op.f("fk_message_channel_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["image_id"], ["media.id"], name=op.f("fk_message_image_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["reply_to_id"],
-            ["message.id"],
-            name=op.f("fk_message_reply_to_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["sender_id"], ["profile.id"], name=op.f("fk_message_sender_id"), ondelete="SET NULL"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_message")),
-        sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_message_channel_id_sequence")),
-        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_message_sender_id_client_id")),
-    )
-    op.create_index(
-        "ix_message_image_id",
-        "message",
-        ["image_id"],
-        unique=False,
-        postgresql_where=sa.text("image_id IS NOT NULL"),
-    )
-    op.create_index(
-        "ix_message_images",
-        "message",
-        ["channel_id", "sequence"],
-        unique=False,
-        postgresql_where=sa.text("image_id IS NOT NULL"),
-    )
-    op.create_index(
-        "ix_message_pins",
-        "message",
-        ["channel_id", "pinned_at"],
-        unique=False,
-        postgresql_where=sa.text("pinned_at IS NOT NULL"),
-    )
-    op.create_index(
-        "ix_message_reply_to_id",
-        "message",
-        ["reply_to_id"],
-        unique=False,
-        postgresql_where=sa.text("reply_to_id IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_message_search_vector"),
-        "message",
-        ["search_vector"],
-        unique=False,
-        postgresql_using="gin",
-    )
-    op.create_index(op.f("ix_message_sent_at"), "message", ["sent_at"], unique=False)
-    op.create_table(
         "notification",
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -1123,6 +1044,96 @@ def upgrade() -> None:
         ["session_id"],
         unique=False,
     )
+    op.create_table(
+        "message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('simple', normalize_search_text(regexp_replace(text, '<@[0-9a-f-]{36}>', ' ', 'g')))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("link_preview_id", sa.Uuid(), nullable=True),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pinned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["channel.id"], name=op.f("fk_message_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["media.id"], name=op.f("fk_message_image_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["link_preview_id"], ["link_preview.id"], name=op.f("fk_message_link_preview_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reply_to_id"],
+            ["message.id"],
+            name=op.f("fk_message_reply_to_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["profile.id"], name=op.f("fk_message_sender_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message")),
+        sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_message_channel_id_sequence")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_message_sender_id_client_id")),
+    )
+    op.create_index(
+        "ix_message_image_id",
+        "message",
+        ["image_id"],
+        unique=False,
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_images",
+        "message",
+        ["channel_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_link_preview_id",
+        "message",
+        ["link_preview_id"],
+        unique=False,
+        postgresql_where=sa.text("link_preview_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_pins",
+        "message",
+        ["channel_id", "pinned_at"],
+        unique=False,
+        postgresql_where=sa.text("pinned_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_message_reply_to_id",
+        "message",
+        ["reply_to_id"],
+        unique=False,
+        postgresql_where=sa.text("reply_to_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_message_search_vector"),
+        "message",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_message_sent_at"), "message", ["sent_at"], unique=False)
     op.create_table(
         "post_like",
         sa.Column("post_id", sa.Uuid(), nullable=False),

@@ -7,12 +7,15 @@ from rostrum.audit.recording import record_action
 from rostrum.chat.access import can_moderate, require_posting_access
 from rostrum.chat.message_access import get_readable_message, require_visible_content
 from rostrum.chat.message_moderation import erase_message
+from rostrum.chat.message_previews import schedule_preview
 from rostrum.chat.message_schemas import MessageRead
+from rostrum.chat.message_text import build_excerpt, find_first_link
 from rostrum.chat.message_updates import load_message, publish_message_update
 from rostrum.clock import get_current_time
 from rostrum.context import Context
 from rostrum.errors import ForbiddenError, InvalidInputError
 from rostrum.members.models import Profile
+from rostrum.notifications.delivery import replace_excerpt
 
 EDIT_WINDOW = timedelta(minutes=15)
 
@@ -33,8 +36,12 @@ async def edit_message(
     if not text and not message.image_id:
         raise InvalidInputError("message_empty", "text is required in a message with no image")
 
+    if find_first_link(text) != find_first_link(message.text):
+        message.link_preview_id = None
+        schedule_preview(context, editor.id, message.id, text)
     message.text = text
     message.edited_at = now
+    await replace_excerpt(context, message.id, build_excerpt(text))
     return await publish_message_update(context, message)
 
 

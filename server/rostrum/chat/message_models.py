@@ -28,6 +28,7 @@ class Message(Model):
         Index(None, "search_vector", postgresql_using="gin"),
         Index(None, "sent_at"),
         create_partial_index("ix_message_image_id", "image_id", "image_id"),
+        create_partial_index("ix_message_link_preview_id", "link_preview_id", "link_preview_id"),
         create_partial_index("ix_message_reply_to_id", "reply_to_id", "reply_to_id"),
         create_partial_index("ix_message_images", "image_id", "channel_id", "sequence"),
         create_partial_index("ix_message_pins", "pinned_at", "channel_id", "pinned_at"),
@@ -48,6 +49,7 @@ class Message(Model):
         TSVECTOR, Computed(SEARCH_VECTOR, persisted=True), deferred=True, deferred_raiseload=True
     )
     image_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"))
+    link_preview_id: Mapped[UUID | None] = mapped_column(ForeignKey("link_preview.id"))
     reply_to_id: Mapped[UUID | None] = mapped_column(ForeignKey("message.id", ondelete="SET NULL"))
     deleted: Mapped[bool] = mapped_column(default=False)
     sent_at: Mapped[datetime]

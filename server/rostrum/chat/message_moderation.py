@@ -10,6 +10,8 @@ from rostrum.chat.message_models import Message, Reaction
 from rostrum.chat.message_schemas import MessageRead
 from rostrum.chat.message_updates import publish_message_update
 from rostrum.context import Context
+from rostrum.notifications.delivery import delete_notifications, replace_excerpt
+from rostrum.notifications.models import Notification
 
 
 async def erase_message(context: Context, message: Message) -> MessageRead:
@@ -17,9 +19,13 @@ async def erase_message(context: Context, message: Message) -> MessageRead:
     message.deleted = True
     message.text = ""
     message.image_id = None
+    message.link_preview_id = None
     message.reply_to_id = None
     message.pinned_at = None
     await context.session.execute(delete(Reaction).where(Reaction.message_id == message.id))
+    # A DM's inbox row may stand for earlier messages too. Then only its excerpt is erased.
+    await delete_notifications(context, message.id, Notification.item_count == 1)
+    await replace_excerpt(context, message.id)
     return await publish_message_update(context, message)
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import JSON, ColumnElement, Row, Uuid, bindparam, func, select, tuple_
 from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import aliased
 
 from rostrum.chat.message_models import Message, Reaction
 from rostrum.chat.message_schemas import MessageList, MessageRead, MessageViewerState
@@ -16,8 +17,12 @@ from rostrum.media.references import build_image
 from rostrum.members.directory import list_profile_summaries
 from rostrum.members.models import Profile
 from rostrum.moderation.visibility import match_hidden_from_everyone, match_reported_by
+from rostrum.previews.models import LinkPreview
+from rostrum.previews.service import build_link_preview
 
 MessageRow = Row[*tuple[Any, ...]]
+
+PreviewImage = aliased(Media, name="PreviewImage")
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 REACTION_GROUPS = (
@@ -46,12 +51,16 @@ SELECT_MESSAGES = (
     select(
         *(column for column in Message.__table__.c if column.name != "search_vector"),
         Media,
+        LinkPreview,
+        PreviewImage,
         REACTIONS.label("reactions"),
         match_hidden_from_everyone(Message.id).label("hidden"),
         match_reported_by(VIEWER_ID, Message.id).label("reported"),
     )
     .select_from(Message)
     .outerjoin(Media, Media.id == Message.image_id)
+    .outerjoin(LinkPreview, LinkPreview.id == Message.link_preview_id)
+    .outerjoin(PreviewImage, PreviewImage.id == LinkPreview.image_id)
     .order_by(Message.sequence)
 )
 
@@ -66,8 +75,8 @@ async def list_message_rows(
 
 
 def withhold_content(message: MessageRead) -> MessageRead:
-    empty_content = {"text": "", "image": None, "reply_to_id": None, "reactions": ()}
-    return message.model_copy(update={**empty_content, "hidden": True})
+    references = dict.fromkeys(["image", "link_preview", "reply_to_id"])
+    return message.model_copy(update={**references, "text": "", "reactions": (), "hidden": True})
 
 
 def build_message(context: Context, row: MessageRow) -> MessageRead:
@@ -80,6 +89,7 @@ def build_message(context: Context, row: MessageRow) -> MessageRead:
         revision=row.revision,
         text=row.text,
         image=build_image(context, row.Media),
+        link_preview=build_link_preview(context, row.LinkPreview, row.PreviewImage),
         reply_to_id=row.reply_to_id,
         reactions=row.reactions or (),
         pinned=row.pinned_at is not None,

@@ -4,6 +4,7 @@ from uuid import UUID
 from rostrum.media.references import ImageRead
 from rostrum.members.schemas import ProfileSummary
 from rostrum.pagination import Page
+from rostrum.previews.schemas import LinkPreviewRead
 from rostrum.schemas import Schema
 
 
@@ -28,6 +29,7 @@ class MessageRead(Schema):
     revision: int
     text: str
     image: ImageRead | None = None
+    link_preview: LinkPreviewRead | None = None
     reply_to_id: UUID | None = None
     reactions: tuple[ReactionCount, ...] = ()
     pinned: bool = False

@@ -6,7 +6,6 @@ from uuid import UUID
 MENTION_PATTERN = re.compile(r"<@([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})>")
 LINK_PATTERN = re.compile(r"\bhttps?://[^\s<>]+", re.IGNORECASE)
 TRAILING_PUNCTUATION = ".,;:!?'\"’”"
-MAX_EXCERPT_LENGTH = 120
 
 
 def list_mentioned_ids(text: str) -> set[UUID]:
@@ -26,5 +25,4 @@ def find_first_link(text: str) -> str | None:
 
 def build_excerpt(text: str) -> str:
     """Return one line for a notification. Mentions are dropped, because it must name no member."""
-    line = " ".join(MENTION_PATTERN.sub("", text).split())
-    return line if len(line) <= MAX_EXCERPT_LENGTH else f"{line[: MAX_EXCERPT_LENGTH - 1]}…"
+    return " ".join(MENTION_PATTERN.sub("", text).split())

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from pydantic_core import SchemaValidator, core_schema
-from sqlalchemy import select
+from sqlalchemy import exists, func, select
 
 from rostrum.chat.access import require_posting_access
 from rostrum.chat.message_access import get_readable_message, require_visible_content
@@ -9,6 +9,7 @@ from rostrum.chat.message_models import Reaction
 from rostrum.chat.message_schemas import MessageRead, ReactorRead
 from rostrum.chat.message_updates import load_message, publish_message_update
 from rostrum.context import Context
+from rostrum.emoji.models import CustomEmoji
 from rostrum.errors import ConflictError, InvalidInputError
 from rostrum.members.models import Profile
 from rostrum.members.presentation import build_profile_summary
@@ -30,7 +31,11 @@ async def require_new_emoji(context: Context, emoji: str, emoji_count: int) -> N
         raise ConflictError(
             "too_many_reactions", f"A message takes {MAX_EMOJI_PER_MESSAGE} different emoji"
         )
-    if not UNICODE_EMOJI_VALIDATOR.isinstance_python(emoji):
+    is_custom = exists().where(func.concat(":", CustomEmoji.shortcode, ":") == emoji)
+    if not (
+        UNICODE_EMOJI_VALIDATOR.isinstance_python(emoji)
+        or await context.session.scalar(select(is_custom))
+    ):
         raise InvalidInputError("unknown_emoji", "emoji must be one emoji or a custom :shortcode:")
 
 

@@ -10,6 +10,7 @@ from rostrum.chat.message_models import Message
 from rostrum.chat.models import Channel, ChannelMember
 from rostrum.context import Context
 from rostrum.members.models import Profile
+from rostrum.notifications.delivery import mark_channel_notifications_read
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_event
 
@@ -54,5 +55,6 @@ async def mark_read(context: Context, viewer: Profile, channel_id: UUID, sequenc
         .join(Channel)
         .where(is_own_row)
     )
+    await mark_channel_notifications_read(context, viewer.id, channel.id)
     event = UnreadEvent.model_validate(result.one())
     await publish_event(context, [topics.get_profile_topic(viewer.id)], event)

@@ -1,13 +1,15 @@
 """Stores and broadcasts a message. A plain channel message takes three statements."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select, text
+from sqlalchemy import text
 
 from rostrum.chat.access import get_readable_channel, require_posting_access
 from rostrum.chat.events import MessageNewEvent, MessageSendEvent
 from rostrum.chat.message_models import Message
+from rostrum.chat.message_notifications import notify_recipients
 from rostrum.chat.message_presentation import build_message, list_message_rows
+from rostrum.chat.message_previews import schedule_preview
 from rostrum.chat.message_schemas import MessageRead
 from rostrum.chat.models import Channel
 from rostrum.clock import get_current_time
@@ -37,13 +39,11 @@ INSERT_MESSAGE = text(
 )
 
 
-async def require_reply_target(context: Context, event: MessageSendEvent) -> None:
-    is_target = exists().where(
-        Message.id == event.reply_to_id, Message.channel_id == event.channel_id
-    )
-    if not await context.session.scalar(select(is_target)):
+async def require_reply_target(context: Context, channel: Channel, reply_to_id: UUID) -> None:
+    message = await context.session.get(Message, reply_to_id)
+    if message is None or message.channel_id != channel.id:
         raise InvalidInputError(
-            "reply_not_found", f"replyToId {event.reply_to_id} is not a message of this channel"
+            "reply_not_found", f"replyToId {reply_to_id} is not a message of channel {channel.id}"
         )
 
 
@@ -55,7 +55,7 @@ async def insert_message(
         raise InvalidInputError("message_empty", "text or imageId is required")
     image = await get_own_image(context, sender, event.image_id) if event.image_id else None
     if event.reply_to_id:
-        await require_reply_target(context, event)
+        await require_reply_target(context, channel, event.reply_to_id)
 
     values = {
         "id": uuid4(),
@@ -84,6 +84,8 @@ async def send_message(context: Context, sender: Profile, event: MessageSendEven
         if originals := await list_message_rows(context, is_original):
             return build_message(context, originals[0])
         raise
+    await notify_recipients(context, sender, channel, message)
+    schedule_preview(context, sender.id, message.id, message.text)
     await publish_event(
         context, [topics.get_channel_topic(channel.id)], MessageNewEvent(message=message)
     )

@@ -1,0 +1,144 @@
+import pytest
+from sqlalchemy import update
+
+from dev.app import create_dev_app
+from dev.fakes import FakeMailer
+from rostrum.chat.models import Channel, ChannelKind, ChannelMember
+from rostrum.friends.models import Block
+from rostrum.notifications.models import Notification
+from tests.support.messages import connect_participant
+from tests.support.server import run_server
+
+
+@pytest.fixture
+def list_notifications(factory):
+    async def list_chat_notifications(participant, field_name="type"):
+        rows = await factory.list_rows(
+            Notification,
+            Notification.profile_id == participant.client.uuid,
+            Notification.channel_id.is_not(None),
+        )
+        return [getattr(row, field_name) for row in rows]
+
+    return list_chat_notifications
+
+
+@pytest.fixture
+async def group(runtime, sender, reader, moderator):
+    """`sender`, in a group with `reader` and `moderator`."""
+    async with runtime.open_context() as context:
+        channel = Channel(kind=ChannelKind.GROUP, name="Carpool")
+        context.session.add(channel)
+        await context.session.flush()
+        context.session.add_all(
+            ChannelMember(channel_id=channel.id, profile_id=participant.client.uuid)
+            for participant in (sender, reader, moderator)
+        )
+    return await connect_participant(sender.client, str(channel.id))
+
+
+async def mute_channels(runtime, participant):
+    is_own_row = ChannelMember.profile_id == participant.client.uuid
+    async with runtime.open_context() as context:
+        await context.session.execute(update(ChannelMember).where(is_own_row).values(muted=True))
+
+
+async def test_plain_channel_message_notifies_nobody(list_notifications, reader, message):
+    assert await list_notifications(reader) == []
+
+
+async def test_mention_passes_a_mute(runtime, list_notifications, sender, reader):
+    await mute_channels(runtime, reader)
+
+    await sender.send_message(f"<@{reader.client.id}> hello")
+
+    assert await list_notifications(reader) == ["mention"]
+
+
+async def test_mention_outside_the_channel_notifies_nobody(list_notifications, sender, outsider):
+    await sender.send_message(f"<@{outsider.client.id}> hello")
+
+    assert await list_notifications(outsider) == []
+
+
+async def test_block_stops_a_mention(runtime, list_notifications, sender, reader):
+    async with runtime.open_context() as context:
+        context.session.add(Block(blocker_id=reader.client.uuid, blocked_id=sender.client.uuid))
+
+    await sender.send_message(f"<@{reader.client.id}> hello")
+
+    assert await list_notifications(reader) == []
+
+
+async def test_reply_notifies_the_quoted_member(list_notifications, sender, reader, message):
+    await reader.send_message("Hi", replyToId=message["id"])
+
+    assert await list_notifications(sender) == ["reply"]
+
+
+async def test_reply_with_a_mention_notifies_once(list_notifications, sender, reader, message):
+    await reader.send_message(f"<@{sender.client.id}> hi", replyToId=message["id"])
+
+    assert await list_notifications(sender) == ["mention"]
+
+
+async def test_group_message_skips_a_muted_member(
+    runtime, list_notifications, group, reader, moderator
+):
+    await mute_channels(runtime, reader)
+
+    await group.send_message()
+
+    types = [await list_notifications(participant) for participant in (group, reader, moderator)]
+    assert types == [[], [], ["direct_message"]]
+
+
+async def test_mention_in_a_group_notifies_once(list_notifications, group, reader):
+    await group.send_message(f"<@{reader.client.id}> hello")
+
+    assert await list_notifications(reader) == ["mention"]
+
+
+async def test_resend_to_a_restarted_server_notifies_once(
+    settings, list_notifications, sender, reader
+):
+    text = f"<@{reader.client.id}> hello"
+    await sender.send_message(text, clientId="retry")
+
+    async with run_server(create_dev_app(settings, FakeMailer())) as restarted_server:
+        socket = await sender.client.connect_socket(restarted_server.url)
+        await socket.send_message(sender.channel_id, text, clientId="retry")
+
+    assert (await reader.list_texts(), await list_notifications(reader)) == ([text], ["mention"])
+
+
+async def test_edit_replaces_the_excerpt(list_notifications, sender, reader):
+    message = await sender.send_message(f"<@{reader.client.id}> hello")
+
+    await sender.change_message("message.edit", message, text=f"<@{reader.client.id}> goodbye")
+
+    assert await list_notifications(reader, "subject") == ["goodbye"]
+
+
+async def test_deletion_removes_a_mention(list_notifications, sender, reader):
+    message = await sender.send_message(f"<@{reader.client.id}> hello")
+
+    await sender.change_message("message.delete", message)
+
+    assert await list_notifications(reader) == []
+
+
+async def test_deletion_erases_the_excerpt_of_a_shared_row(list_notifications, group, reader):
+    _, second = await group.send_messages(2)
+
+    await group.change_message("message.delete", second)
+
+    assert await list_notifications(reader, "subject") == [""]
+
+
+async def test_reading_the_channel_marks_its_notifications_read(list_notifications, sender, reader):
+    await sender.send_message(f"<@{reader.client.id}> hello")
+
+    await reader.socket.send_event("read", channelId=reader.channel_id, sequence=1)
+
+    assert await list_notifications(reader, "read") == [True]
