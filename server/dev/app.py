@@ -1,6 +1,6 @@
 from fastapi import FastAPI
 
-from dev.fakes import FakeMailer, FakePushSender
+from dev.fakes import FakeMailer, FakePaymentGateway, FakePushSender
 from dev.router import create_dev_router
 from rostrum.app import create_app
 from rostrum.config import Settings
@@ -9,6 +9,7 @@ from rostrum.services import Services
 
 def create_dev_app(settings: Settings, mailer: FakeMailer) -> FastAPI:
     push_sender = FakePushSender()
-    app = create_app(settings, Services(mailer=mailer, push_sender=push_sender))
+    services = Services(mailer=mailer, push_sender=push_sender, payment_gateway=FakePaymentGateway())
+    app = create_app(settings, services)
     app.include_router(create_dev_router(mailer, push_sender))
     return app

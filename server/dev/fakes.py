@@ -4,6 +4,9 @@ from collections.abc import Sequence
 from email.message import EmailMessage
 
 from rostrum.schemas import Schema
+from rostrum.services import CardDeclinedError
+
+APPROVED_CARD_TOKEN = "tok_approved"
 
 
 class FakeMailer:
@@ -35,3 +38,21 @@ class FakePushSender:
 
     def take_payloads(self, token: str) -> list[Schema]:
         return self.payloads_by_token.pop(token, [])
+
+
+class FakePaymentGateway:
+    """Approves `APPROVED_CARD_TOKEN` and declines every other token."""
+
+    def __init__(self) -> None:
+        self.amount_cents_by_reference: dict[str, int] = {}
+        self.refunded_references: set[str] = set()
+
+    async def charge_card(self, token: str, amount_cents: int, *, idempotency_key: str) -> str:
+        reference = f"ch_{idempotency_key.replace('-', '')[:16]}"
+        if token != APPROVED_CARD_TOKEN and reference not in self.amount_cents_by_reference:
+            raise CardDeclinedError
+        self.amount_cents_by_reference.setdefault(reference, amount_cents)
+        return reference
+
+    async def refund_charge(self, reference: str) -> None:
+        self.refunded_references.add(reference)

@@ -18,7 +18,25 @@ class PushSender(Protocol):
         """Deliver `payload` to the devices that `tokens` identify."""
 
 
+class CardDeclinedError(Exception):
+    """The payment processor refused the charge."""
+
+
+class PaymentGateway(Protocol):
+    """A payment processor. Both methods raise `OSError` when it cannot be reached."""
+
+    async def charge_card(self, token: str, amount_cents: int, *, idempotency_key: str) -> str:
+        """Charge US cents and return the charge's reference, or raise `CardDeclinedError`.
+
+        A key that has already been charged returns the same reference without a second charge.
+        """
+
+    async def refund_charge(self, reference: str) -> None:
+        """Refund a charge in full. Refunding it again has no effect."""
+
+
 @dataclass(frozen=True)
 class Services:
     mailer: Mailer
     push_sender: PushSender | None = None
+    payment_gateway: PaymentGateway | None = None
