@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from email.message import EmailMessage
 from typing import Protocol
 
+from rostrum.previews.web_client import WebClient
 from rostrum.schemas import Schema
 
 
@@ -40,3 +41,4 @@ class Services:
     mailer: Mailer
     push_sender: PushSender | None = None
     payment_gateway: PaymentGateway | None = None
+    web_client: WebClient | None = None

@@ -134,7 +134,8 @@ async def notify_cancellation(context: Context, officer: Profile, convention: Ev
     )
     body = (
         f"{convention.title} is cancelled. If you paid for a ticket, the state officers will "
-        f"arrange your refund.\n\nWrite to Support in the app: {context.settings.build_app_url('')}\n"
+        "arrange your refund.\n\n"
+        f"Write to Support in the app: {context.settings.build_app_url('')}\n"
     )
     emails = await context.session.scalars(
         select(Profile.email).where(match_registrants(convention))

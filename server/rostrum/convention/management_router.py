@@ -18,6 +18,7 @@ from rostrum.convention.schemas import (
     SalesTotalsRead,
     TicketTypeInput,
 )
+from rostrum.csv_export import CsvFileRead
 from rostrum.pagination import Page, PageQuery
 from rostrum.schemas import SearchQuery
 
@@ -126,6 +127,13 @@ async def list_registrations(
     query: SearchQuery = "",
 ) -> Page[ManagedRegistrationRead]:
     return await sales.list_registrations(context, officer, convention_id, status, query, page)
+
+
+@router.get("/conventions/{convention_id}/registrations/export")
+async def export_registrations(
+    context: RequestContext, officer: StateOfficer, convention_id: UUID
+) -> CsvFileRead:
+    return await sales.export_registrations(context, officer, convention_id)
 
 
 @router.get("/conventions/{convention_id}/totals")

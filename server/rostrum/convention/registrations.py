@@ -45,7 +45,9 @@ async def lock_ticket_type(
     context: Context, member: Profile, ticket_type_id: UUID
 ) -> tuple[Event, TicketType]:
     convention_id = await context.session.scalar(
-        select(TicketType.event_id).join(Event).where(TicketType.id == ticket_type_id, Event.published)
+        select(TicketType.event_id)
+        .join(Event)
+        .where(TicketType.id == ticket_type_id, Event.published)
     )
     if convention_id is None:
         raise NotFoundError("TicketType", ticket_type_id)

@@ -1,4 +1,4 @@
-"""What state officers see of a convention's registrations: the list, totals and export rows."""
+"""What state officers see of a convention's registrations: the list, totals and export."""
 
 from datetime import datetime
 from uuid import UUID
@@ -18,6 +18,7 @@ from rostrum.convention.schemas import (
     SalesTotalsRead,
     TicketTypeTotal,
 )
+from rostrum.csv_export import CsvFileRead, build_csv_file
 from rostrum.federation.service import get_federation
 from rostrum.members.filters import match_name
 from rostrum.members.models import Profile
@@ -155,9 +156,9 @@ def build_export_row(item: ManagedRegistrationRead, time_zone: ZoneInfo) -> list
     ]
 
 
-async def list_export_rows(
+async def export_registrations(
     context: Context, officer: Profile, convention_id: UUID
-) -> list[list[str]]:
+) -> CsvFileRead:
     """Read in pages, so that a large export does not block the event loop."""
     time_zone = ZoneInfo((await get_federation(context)).time_zone)
     rows = []
@@ -168,5 +169,5 @@ async def list_export_rows(
         )
         rows += [build_export_row(item, time_zone) for item in page.items]
         if page.next_cursor is None:
-            return rows
+            return build_csv_file("registrations.csv", EXPORT_HEADER, rows)
         page_request.cursor = page.next_cursor
