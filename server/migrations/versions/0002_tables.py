@@ -198,6 +198,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "agenda_item",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("room", sa.Text(), nullable=False),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_agenda_item_ends_after_start")),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["event.id"], name=op.f("fk_agenda_item_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agenda_item")),
+    )
+    op.create_index(op.f("ix_agenda_item_event_id"), "agenda_item", ["event_id"], unique=False)
+    op.create_table(
         "audit_entry",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -305,6 +322,24 @@ def upgrade() -> None:
         ["name"],
         unique=True,
         postgresql_where=sa.text("public"),
+    )
+    op.create_table(
+        "check_in_staff",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["event.id"], name=op.f("fk_check_in_staff_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_check_in_staff_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("event_id", "profile_id", name=op.f("pk_check_in_staff")),
+    )
+    op.create_index(
+        op.f("ix_check_in_staff_profile_id"), "check_in_staff", ["profile_id"], unique=False
     )
     op.create_table(
         "disabled_notification_category",
@@ -614,6 +649,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_tabling_slot_event_id"), "tabling_slot", ["event_id"], unique=False)
     op.create_table(
+        "ticket_type",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("sales_end", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("price_cents >= 0", name=op.f("ck_ticket_type_price_not_negative")),
+        sa.CheckConstraint("quantity > 0", name=op.f("ck_ticket_type_quantity_positive")),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["event.id"], name=op.f("fk_ticket_type_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_type")),
+    )
+    op.create_index(op.f("ix_ticket_type_event_id"), "ticket_type", ["event_id"], unique=False)
+    op.create_table(
         "channel_member",
         sa.Column("channel_id", sa.Uuid(), nullable=False),
         sa.Column("profile_id", sa.Uuid(), nullable=False),
@@ -889,6 +941,90 @@ def upgrade() -> None:
         sa.UniqueConstraint("session_id", name=op.f("uq_push_token_session_id")),
     )
     op.create_table(
+        "registration",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_type_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "paid",
+                "refunded",
+                "cancelled",
+                name="registrationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expired", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "payment_method",
+            sa.Enum(
+                "card",
+                "free",
+                "cash",
+                "check",
+                "transfer",
+                "other",
+                name="paymentmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "status = 'cancelled' OR NOT expired", name=op.f("ck_registration_expired_is_cancelled")
+        ),
+        sa.ForeignKeyConstraint(["event_id"], ["event.id"], name=op.f("fk_registration_event_id")),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_registration_profile_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_type_id"], ["ticket_type.id"], name=op.f("fk_registration_ticket_type_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registration")),
+    )
+    op.create_index(
+        op.f("ix_registration_event_id_created_at_id"),
+        "registration",
+        ["event_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_registration_profile_id"), "registration", ["profile_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_registration_status_expires_at"),
+        "registration",
+        ["status", "expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_registration_ticket_type_id_status_expires_at"),
+        "registration",
+        ["ticket_type_id", "status", "expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_registration_open",
+        "registration",
+        ["event_id", "profile_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending_payment', 'paid') OR expired"),
+    )
+    op.create_table(
         "report",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1147,6 +1283,55 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("post_id", "profile_id", name=op.f("pk_post_like")),
     )
     op.create_index(op.f("ix_post_like_profile_id"), "post_like", ["profile_id"], unique=False)
+    op.create_table(
+        "scan",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("registration_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column("scanned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "result",
+            sa.Enum(
+                "admitted",
+                "already_admitted",
+                "unpaid",
+                "refunded",
+                "suspended",
+                "other_convention",
+                "unknown",
+                name="scanresult",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("undone", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["event.id"], name=op.f("fk_scan_event_id")),
+        sa.ForeignKeyConstraint(
+            ["registration_id"], ["registration.id"], name=op.f("fk_scan_registration_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["profile.id"], name=op.f("fk_scan_staff_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scan")),
+    )
+    op.create_index(
+        op.f("ix_scan_event_id_result_scanned_at_id"),
+        "scan",
+        ["event_id", "result", "scanned_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_scan_registration_id"), "scan", ["registration_id"], unique=False)
+    op.create_index(op.f("ix_scan_staff_id"), "scan", ["staff_id"], unique=False)
+    op.create_index(
+        "uq_scan_admission",
+        "scan",
+        ["registration_id"],
+        unique=True,
+        postgresql_where=sa.text("result = 'admitted' AND NOT undone"),
+    )
     op.create_table(
         "reaction",
         sa.Column("message_id", sa.Uuid(), nullable=False),

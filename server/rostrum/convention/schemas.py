@@ -57,8 +57,8 @@ class RegistrationCreate(RequestSchema):
 
 
 class PaymentConfirmation(RequestSchema):
-    # The processor's token for a card. The prefix keeps a card number from being accepted.
-    payment_token: str = Field(pattern=r"^[A-Za-z][\w-]{0,254}$")
+    # The processor's token for a card. It starts with a letter, so a card number is refused.
+    payment_token: str = Field(max_length=255, pattern=r"^[A-Za-z][A-Za-z0-9_-]*$")
 
 
 class RecordedPayment(RequestSchema):
