@@ -71,6 +71,7 @@ async def notify_call_recipients(context: Context, starter: Profile, meeting: Me
         is_unmuted_member & match_unblocked_profiles(starter.id),
         NotificationType.CALL,
         ref_id=meeting.channel_id,
+        channel_id=meeting.channel_id,
         actor=starter,
         subject=meeting.session_name,
     )
