@@ -1046,8 +1046,22 @@ def upgrade() -> None:
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("copy_title", sa.Text(), nullable=False),
         sa.Column("copy_text", sa.Text(), nullable=False),
+        sa.Column("copy_image_id", sa.Uuid(), nullable=True),
+        sa.Column("copy_banner_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["case_id"], ["report_case.id"], name=op.f("fk_report_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["copy_banner_id"],
+            ["media.id"],
+            name=op.f("fk_report_copy_banner_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["copy_image_id"],
+            ["media.id"],
+            name=op.f("fk_report_copy_image_id"),
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["reporter_id"], ["profile.id"], name=op.f("fk_report_reporter_id"), ondelete="SET NULL"
@@ -1055,6 +1069,8 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_report")),
         sa.UniqueConstraint("case_id", "reporter_id", name=op.f("uq_report_case_id_reporter_id")),
     )
+    op.create_index(op.f("ix_report_copy_banner_id"), "report", ["copy_banner_id"], unique=False)
+    op.create_index(op.f("ix_report_copy_image_id"), "report", ["copy_image_id"], unique=False)
     op.create_index(op.f("ix_report_reporter_id"), "report", ["reporter_id"], unique=False)
     op.create_table(
         "resource",

@@ -3,9 +3,11 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from rostrum.database import Record
+from rostrum.media.models import Media
+from rostrum.members.models import Profile
 
 
 class TargetType(StrEnum):
@@ -61,6 +63,9 @@ class ReportCase(Record):
     )
     resolved_at: Mapped[datetime | None]
 
+    subject: Mapped[Profile | None] = relationship(foreign_keys=[subject_id], lazy="raise")
+    handler: Mapped[Profile | None] = relationship(foreign_keys=[handled_by], lazy="raise")
+
 
 class Report(Record):
     """One member's report, with a copy of the target as that member saw it."""
@@ -74,5 +79,18 @@ class Report(Record):
     )
     reason: Mapped[ReportReason]
     note: Mapped[str]
+    # A profile's name, a thread's title, or the channel or thread that holds the target.
     copy_title: Mapped[str]
     copy_text: Mapped[str]
+    # The target's image, or a profile's avatar.
+    copy_image_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="SET NULL"), index=True
+    )
+    copy_banner_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="SET NULL"), index=True
+    )
+
+    case: Mapped[ReportCase] = relationship(lazy="raise")
+    reporter: Mapped[Profile | None] = relationship(lazy="raise")
+    copy_image: Mapped[Media | None] = relationship(foreign_keys=[copy_image_id], lazy="raise")
+    copy_banner: Mapped[Media | None] = relationship(foreign_keys=[copy_banner_id], lazy="raise")
