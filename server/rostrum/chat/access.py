@@ -31,6 +31,13 @@ def can_moderate(profile: Profile, channel: Channel) -> bool:
     return not channel.is_private and profile.can_lead_chapter(channel.chapter_id)
 
 
+def can_leave(profile: Profile, channel: Channel) -> bool:
+    """DMs and the channels that approval joins can only be muted."""
+    if channel.kind == ChannelKind.CHAPTER:
+        return channel.chapter_id != profile.chapter_id
+    return channel.kind in (ChannelKind.COMMITTEE, ChannelKind.GROUP)
+
+
 def match_channel_members(channel_id: UUID, *, include_muted: bool = True) -> ColumnElement[bool]:
     """Match each active `Profile` in the channel."""
     member_ids = select(ChannelMember.profile_id).where(ChannelMember.channel_id == channel_id)

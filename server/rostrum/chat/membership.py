@@ -53,7 +53,7 @@ async def update_chapter_channels(context: Context, profile: Profile) -> None:
 
 async def publish_channel_list_change(context: Context, profile_ids: Sequence[UUID]) -> None:
     profile_topics = [topics.get_profile_topic(profile_id) for profile_id in profile_ids]
-    await publish_invalidation(context, profile_topics, "channels")
+    await publish_invalidation(context, profile_topics, "channels", "channelCatalog")
 
 
 async def publish_channel_change(context: Context, channel: Channel) -> None:

@@ -3,9 +3,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from rostrum.accounts.authentication import ActiveMember
 from rostrum.context import RequestContext
 from rostrum.members import directory
-from rostrum.members.schemas import ProfileRead, ProfileSummary
+from rostrum.members.directory_schemas import DirectoryPage, MemberRead
+from rostrum.members.models import Role
+from rostrum.members.schemas import ProfileSummary
 from rostrum.pagination import MAX_PAGE_SIZE, Page, PageQuery
 from rostrum.schemas import SearchQuery
 
@@ -14,9 +17,16 @@ router = APIRouter(tags=["members"])
 
 @router.get("/profiles")
 async def list_profiles(
-    context: RequestContext, page: PageQuery, query: SearchQuery = ""
-) -> Page[ProfileRead]:
-    return await directory.list_profiles(context, query, page)
+    context: RequestContext,
+    viewer: ActiveMember,
+    page: PageQuery,
+    query: SearchQuery = "",
+    chapter_id: Annotated[UUID | None, Query(alias="chapterId")] = None,
+    role: Role | None = None,
+) -> DirectoryPage:
+    return await directory.list_profiles(
+        context, viewer, page, query=query, chapter_id=chapter_id, role=role
+    )
 
 
 @router.get("/profile-summaries")
@@ -27,5 +37,7 @@ async def list_profile_summaries(
 
 
 @router.get("/profiles/{profile_id}")
-async def get_profile(context: RequestContext, profile_id: UUID) -> ProfileRead:
-    return await directory.get_profile(context, profile_id)
+async def get_profile(
+    context: RequestContext, viewer: ActiveMember, profile_id: UUID
+) -> MemberRead:
+    return await directory.get_profile(context, viewer, profile_id)

@@ -1,0 +1,70 @@
+"""The channels that a member can join without an invitation."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, case, exists, func, or_, select
+
+from rostrum.chapters.models import Chapter
+from rostrum.chat.channel_presentation import MEMBER_COUNT, build_channel_summary
+from rostrum.chat.channel_schemas import CatalogChannelRead
+from rostrum.chat.membership import add_members
+from rostrum.chat.models import PRIVATE_KINDS, Channel, ChannelKind, ChannelMember
+from rostrum.context import Context
+from rostrum.errors import NotFoundError
+from rostrum.members.filters import escape_like_pattern
+from rostrum.members.models import Profile
+from rostrum.pagination import Page, PageRequest, fetch_page
+
+
+def match_catalog_channels(viewer: Profile) -> ColumnElement[bool]:
+    """Match public channels and readable chapters' channels; archived ones for moderators only."""
+    if viewer.is_state_officer:
+        return Channel.kind.not_in(PRIVATE_KINDS)
+    is_own_chapter = Channel.chapter_id == viewer.chapter_id
+    is_open = or_(Channel.public, is_own_chapter) & ~Channel.archived
+    return is_open | is_own_chapter if viewer.is_leader else is_open
+
+
+async def list_catalog_channels(
+    context: Context, viewer: Profile, query: str, page_request: PageRequest
+) -> Page[CatalogChannelRead]:
+    """List committees, statewide channels, the viewer's chapter, other chapters, then archives."""
+    section_index = case(
+        (Channel.archived, 4),
+        (Channel.kind == ChannelKind.COMMITTEE, 0),
+        (Channel.public, 1),
+        (Channel.chapter_id == viewer.chapter_id, 2),
+        else_=3,
+    )
+    is_joined = exists().where(
+        ChannelMember.channel_id == Channel.id, ChannelMember.profile_id == viewer.id
+    )
+    search_text = func.normalize_search_text(
+        func.concat_ws(" ", Channel.name, Channel.description, Chapter.name)
+    )
+    word_conditions = [
+        search_text.like(func.concat("%", escape_like_pattern(word), "%"), escape="/")
+        for word in query.replace("#", " ").split()
+    ]
+    return await fetch_page(
+        context.session,
+        select(Channel, Chapter.name, MEMBER_COUNT, is_joined)
+        .outerjoin(Chapter, Chapter.id == Channel.chapter_id)
+        .where(match_catalog_channels(viewer), *word_conditions),
+        page_request,
+        sort_columns=[section_index, Channel.name, Channel.id],
+        build_item=lambda channel, chapter_name, member_count, joined: CatalogChannelRead(
+            **dict(build_channel_summary(viewer, channel, chapter_name, member_count)),
+            joined=joined,
+        ),
+    )
+
+
+async def join_channel(context: Context, viewer: Profile, channel_id: UUID) -> None:
+    """Join a channel of the catalog. Joining twice changes nothing."""
+    channel = await context.session.scalar(
+        select(Channel).where(Channel.id == channel_id, match_catalog_channels(viewer))
+    )
+    if channel is None:
+        raise NotFoundError("Channel", channel_id)
+    await add_members(context, channel, Profile.id == viewer.id)
