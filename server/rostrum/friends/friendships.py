@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import func, select
 
 from rostrum.clock import get_current_time
 from rostrum.context import Context
@@ -14,7 +14,7 @@ from rostrum.friends.schemas import FriendCountsRead, FriendshipRead, Friendship
 from rostrum.friends.states import select_friendship_states
 from rostrum.members.directory import match_listed_profiles
 from rostrum.members.models import Profile
-from rostrum.notifications.delivery import notify_profiles
+from rostrum.notifications.delivery import delete_notifications, notify_profiles
 from rostrum.notifications.models import Notification, NotificationType
 from rostrum.rate_limits import RateLimit, count_attempt
 from rostrum.realtime import topics
@@ -51,16 +51,15 @@ async def lock_incoming_request(context: Context, viewer: Profile, sender_id: UU
 async def publish_friendship_change(context: Context, friendship: Friendship) -> None:
     profile_ids = (friendship.from_id, friendship.to_id)
     profile_topics = [topics.get_profile_topic(profile_id) for profile_id in profile_ids]
-    await publish_invalidation(context, profile_topics, "friends", "profiles", "notifications")
+    await publish_invalidation(context, profile_topics, "friends", "profiles")
 
 
 async def delete_request_notification(context: Context, friendship: Friendship) -> None:
-    await context.session.execute(
-        delete(Notification).where(
-            Notification.type == NotificationType.FRIEND_REQUEST,
-            Notification.profile_id == friendship.to_id,
-            Notification.ref_id == friendship.from_id,
-        )
+    await delete_notifications(
+        context,
+        friendship.from_id,
+        Notification.type == NotificationType.FRIEND_REQUEST,
+        Notification.profile_id == friendship.to_id,
     )
 
 
@@ -82,9 +81,7 @@ async def send_request(context: Context, viewer: Profile, other_id: UUID) -> Fri
     await count_attempt(context, FRIEND_REQUEST_LIMIT, viewer.id)
     friendship = await lock_friendship(context, viewer, other_id)
     is_listed = await context.session.scalar(
-        select(Profile.id).where(
-            Profile.id == other_id, match_listed_profiles(viewer)
-        )
+        select(Profile.id).where(Profile.id == other_id, match_listed_profiles(viewer))
     )
     if not is_listed:
         raise NotFoundError("Profile", other_id)
