@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import ColumnElement, func, insert, literal, select, update
 
 from rostrum.audit.models import AuditEntry
 from rostrum.context import Context
@@ -25,6 +25,27 @@ def record_action(
             action=action, actor_id=actor.id, subject_id=subject_id, detail=detail, note=note
         )
     )
+
+
+async def record_actions(
+    context: Context,
+    actor: Profile,
+    action: str,
+    subjects: ColumnElement[bool],
+    detail: str,
+    note: str,
+) -> None:
+    """Log `action` for every `Profile` that matches `subjects`, in one statement."""
+    rows = select(
+        func.gen_random_uuid(),
+        literal(action),
+        literal(actor.id),
+        Profile.id,
+        literal(str(detail)),
+        literal(note),
+    ).where(subjects)
+    columns = ["id", "action", "actor_id", "subject_id", "detail", "note"]
+    await context.session.execute(insert(AuditEntry).from_select(columns, rows))
 
 
 async def erase_audit_notes(context: Context, subject_id: UUID) -> None:

@@ -17,3 +17,4 @@ class Federation(Model):
     time_zone: Mapped[str]
     code_of_conduct: Mapped[str]
     payment_instructions: Mapped[str] = mapped_column(default="")
+    checklist_dismissed: Mapped[bool] = mapped_column(default=False)

@@ -9,7 +9,7 @@ from rostrum.accounts.authentication import require_active_status
 from rostrum.context import Context
 from rostrum.errors import ForbiddenError, NotFoundError
 from rostrum.members.applicants import match_profiles_led_by
-from rostrum.members.models import Profile, Status
+from rostrum.members.models import Profile, Role, Status
 from rostrum.members.state_officers import lock_leadership
 
 IS_APPROVED = Profile.status.in_([Status.ACTIVE, Status.SUSPENDED])
@@ -22,6 +22,12 @@ def match_roster(leader: Profile) -> ColumnElement[bool]:
 def can_manage_member(leader: Profile, member: Profile) -> bool:
     """Only state officers act on leaders, and nobody acts on their own account."""
     return member.id != leader.id and (leader.is_state_officer or not member.is_leader)
+
+
+def match_manageable_members(leader: Profile) -> ColumnElement[bool]:
+    """The SQL form of `can_manage_member`."""
+    is_other_member = Profile.id != leader.id
+    return is_other_member if leader.is_state_officer else Profile.role == Role.MEMBER
 
 
 def require_manageable_member(leader: Profile, member: Profile) -> None:

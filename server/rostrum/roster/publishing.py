@@ -1,8 +1,16 @@
+from collections.abc import Iterable
+from uuid import UUID
+
 from rostrum.context import Context
 from rostrum.members.models import Profile
 from rostrum.members.presentation import publish_profile_change
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_access_change, publish_invalidation
+
+
+async def publish_roster_change(context: Context, chapter_ids: Iterable[UUID]) -> None:
+    leader_topics = [topics.get_leaders_topic(chapter_id) for chapter_id in chapter_ids]
+    await publish_invalidation(context, [*leader_topics, topics.STATE_OFFICERS], "roster")
 
 
 async def publish_membership_change(context: Context, member: Profile) -> None:
@@ -12,4 +20,4 @@ async def publish_membership_change(context: Context, member: Profile) -> None:
     await publish_invalidation(
         context, topics.list_reader_topics(member.chapter_id), "profiles", "chapters"
     )
-    await publish_invalidation(context, topics.list_leader_topics(member.chapter_id), "roster")
+    await publish_roster_change(context, [member.chapter_id])
