@@ -26,7 +26,7 @@ TICKETS = [
         "drew",
         timedelta(days=1),
         "Appealing my suspension",
-        "I posted my tutoring flyer too many times, and I’m sorry. Could someone take another look?",
+        "I posted my tutoring flyer too many times, and I’m sorry. Could you take another look?",
         None,
         False,
     ),

@@ -37,6 +37,7 @@ def upgrade() -> None:
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("code_of_conduct", sa.Text(), nullable=False),
         sa.Column("payment_instructions", sa.Text(), nullable=False),
+        sa.Column("checklist_dismissed", sa.Boolean(), nullable=False),
         sa.CheckConstraint("id = 1", name=op.f("ck_federation_single_row")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_federation")),
     )
@@ -502,6 +503,39 @@ def upgrade() -> None:
     op.create_index(op.f("ix_friendship_from_id"), "friendship", ["from_id"], unique=False)
     op.create_index(op.f("ix_friendship_to_id"), "friendship", ["to_id"], unique=False)
     op.create_table(
+        "invitation",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("chapter_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("grad_year", sa.Integer(), nullable=True),
+        sa.Column(
+            "standing",
+            sa.Enum("good", "lapsed", "probation", name="standing", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("invited_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["chapter_id"], ["chapter.id"], name=op.f("fk_invitation_chapter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["invited_by"],
+            ["profile.id"],
+            name=op.f("fk_invitation_invited_by"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitation")),
+        sa.UniqueConstraint("email", name=op.f("uq_invitation_email")),
+    )
+    op.create_index(
+        op.f("ix_invitation_chapter_id_name_id"),
+        "invitation",
+        ["chapter_id", "name", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_invitation_invited_by"), "invitation", ["invited_by"], unique=False)
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -633,6 +667,41 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("event_id", "profile_id", name=op.f("pk_rsvp")),
     )
     op.create_index(op.f("ix_rsvp_profile_id"), "rsvp", ["profile_id"], unique=False)
+    op.create_table(
+        "support_ticket",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("opener_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "answered", "closed", name="supportstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["opener_id"],
+            ["profile.id"],
+            name=op.f("fk_support_ticket_opener_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_ticket")),
+    )
+    op.create_index(
+        op.f("ix_support_ticket_opener_id_updated_at_id"),
+        "support_ticket",
+        ["opener_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_ticket_status_updated_at_id"),
+        "support_ticket",
+        ["status", "updated_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "tabling_slot",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1096,6 +1165,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_resource_file_id"), "resource", ["file_id"], unique=False)
+    op.create_table(
+        "support_reply",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["profile.id"],
+            name=op.f("fk_support_reply_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"],
+            ["support_ticket.id"],
+            name=op.f("fk_support_reply_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_reply")),
+    )
+    op.create_index(
+        op.f("ix_support_reply_author_id"), "support_reply", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_support_reply_ticket_id_created_at_id"),
+        "support_reply",
+        ["ticket_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "thread_visit",
         sa.Column("profile_id", sa.Uuid(), nullable=False),

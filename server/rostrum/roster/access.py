@@ -3,7 +3,6 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
-from sqlalchemy.orm import joinedload
 
 from rostrum.accounts.authentication import require_active_status
 from rostrum.context import Context
@@ -42,13 +41,9 @@ def require_manageable_member(leader: Profile, member: Profile) -> None:
 async def get_roster_member(
     context: Context, leader: Profile, profile_id: UUID, *, lock: bool = False
 ) -> Profile:
-    statement = (
-        select(Profile)
-        .options(joinedload(Profile.chapter))
-        .where(Profile.id == profile_id, match_roster(leader))
-    )
+    statement = select(Profile).where(Profile.id == profile_id, match_roster(leader))
     if lock:
-        statement = statement.with_for_update(of=Profile, key_share=True).execution_options(
+        statement = statement.with_for_update(key_share=True).execution_options(
             populate_existing=True
         )
     member = await context.session.scalar(statement)

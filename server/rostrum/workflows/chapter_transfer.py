@@ -4,6 +4,7 @@ from rostrum.audit.recording import record_action
 from rostrum.chapters.service import get_active_chapter
 from rostrum.chat.membership import update_chapter_channels
 from rostrum.context import Context
+from rostrum.events.attendance import release_commitments
 from rostrum.members.models import Profile, Role
 from rostrum.roster.access import lock_member_for_access_change
 from rostrum.roster.presidency import release_presidency
@@ -27,6 +28,7 @@ async def move_member(
     if not member.is_state_officer:
         member.role = Role.MEMBER
     await update_chapter_channels(context, member)
+    await release_commitments(context, member)
     record_action(context, officer, "member_moved", member.id, chapter.name)
     await publish_membership_change(context, member)
     await publish_roster_change(context, [previous_chapter_id])

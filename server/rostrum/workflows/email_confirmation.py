@@ -10,6 +10,8 @@ from rostrum.context import Context
 from rostrum.members.models import Profile, Status
 from rostrum.members.presentation import load_private_profile, publish_profile_change
 from rostrum.members.schemas import PrivateProfileRead
+from rostrum.notifications.delivery import delete_notifications
+from rostrum.notifications.models import Notification, NotificationType
 from rostrum.roster.access import get_roster_member, require_manageable_member
 from rostrum.roster.models import Invitation
 from rostrum.roster.publishing import publish_roster_change
@@ -19,7 +21,7 @@ from rostrum.workflows.approval import activate_applicant
 async def accept_invitation(context: Context, profile: Profile) -> None:
     """Spend the invitation for the address of `profile`, if its chapter sent one."""
     await context.session.flush()
-    await context.session.refresh(profile, with_for_update={"key_share": True})
+    await context.session.refresh(profile, ["status"], with_for_update={"key_share": True})
     invitation = await context.session.scalar(
         delete(Invitation)
         .where(Invitation.email == profile.email, Invitation.chapter_id == profile.chapter_id)
@@ -36,6 +38,8 @@ async def accept_invitation(context: Context, profile: Profile) -> None:
             )
         )
         await activate_applicant(context, profile)
+        is_application = Notification.type == NotificationType.NEW_APPLICANT
+        await delete_notifications(context, profile.id, is_application)
 
 
 async def mark_email_confirmed(context: Context, profile: Profile) -> None:

@@ -5,6 +5,7 @@ from rostrum.chapters.models import Chapter
 from rostrum.chat.membership import update_chapter_channels
 from rostrum.context import Context
 from rostrum.errors import ConflictError
+from rostrum.events.attendance import release_commitments
 from rostrum.members.models import Profile, Role, Status
 from rostrum.members.state_officers import require_another_state_officer
 from rostrum.notifications.delivery import notify_profiles
@@ -66,5 +67,6 @@ async def assign_role(context: Context, officer: Profile, profile_id: UUID, role
         await release_presidency(context, member)
     member.role = role
     await update_chapter_channels(context, member)
+    await release_commitments(context, member)
     await announce_role(context, officer, member, role)
     return member

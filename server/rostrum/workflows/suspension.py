@@ -2,6 +2,7 @@ from uuid import UUID
 
 from rostrum.audit.recording import record_action
 from rostrum.context import Context
+from rostrum.events.attendance import release_commitments
 from rostrum.members.models import Profile, Status
 from rostrum.roster.access import lock_member_for_access_change, require_manageable_member
 from rostrum.roster.presidency import release_presidency
@@ -22,6 +23,7 @@ async def suspend_member(
         member.status = Status.SUSPENDED
         member.status_reason = reason
         await release_presidency(context, member)
+        await release_commitments(context, member)
         record_action(context, leader, "member_suspended", member.id, note=reason)
         await publish_membership_change(context, member)
     return member
