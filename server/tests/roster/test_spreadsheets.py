@@ -91,8 +91,12 @@ def test_workbook_gives_the_result_of_the_clean_file():
     assert parse_values(build_workbook([["Roster"], [], *CLEAN_RECORDS])) == EXPECTED_VALUES
 
 
+def test_first_worksheet_with_addresses_is_the_default():
+    assert parse_values(build_workbook([["Notes"]], CLEAN_RECORDS)) == EXPECTED_VALUES
+
+
 def test_sheet_index_selects_a_worksheet():
-    content = build_workbook([["Notes"]], CLEAN_RECORDS)
+    content = build_workbook(CLEAN_RECORDS[:2], CLEAN_RECORDS)
 
     assert parse_values(content, sheet_index=1) == EXPECTED_VALUES
 

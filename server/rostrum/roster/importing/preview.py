@@ -36,6 +36,7 @@ def parse_file(content: bytes, options: ImportOptions) -> ImportPreviewRead:
     missing_fields = [value for value in REQUIRED_FIELDS if value not in fields]
     return ImportPreviewRead(
         sheet_names=sheet.sheet_names,
+        sheet_index=sheet.index,
         columns=columns,
         missing_fields=missing_fields,
         rows=[] if missing_fields else parse_rows(sheet_rows, fields),

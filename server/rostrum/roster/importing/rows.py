@@ -22,7 +22,7 @@ SHORT_YEAR_PATTERN = re.compile(r"(?:[a-z ]*['’\u2018])?([0-9]{2})", re.IGNORE
 FORMATTED_YEAR_PATTERN = re.compile(r"([12])[,. '’]?([0-9]{3})(?:[.,]0+)?")
 # 2028 inside text or a date: "Spring 2028", 2028-05-15.
 EMBEDDED_YEAR_PATTERN = re.compile(r"\b[0-9]{4}\b")
-STANDING_PATTERN = re.compile(r"(?:in |on )?(good|lapsed|probation)(?: standing)?")
+STANDING_PATTERN = re.compile(r"(?:in |on )?(good|lapsed|probation)(?: standing)?\.?")
 EMPTY_MARKERS = {"", "-", "–", "—", "?", "n/a", "na", "none", "null", "tbd", "unknown"}
 
 

@@ -49,7 +49,9 @@ class ImportOptions(RequestSchema):
         pattern=rf"^({'|'.join(ImportField)})(,({'|'.join(ImportField)}))*$",
         description="The field of each column, comma-separated. Default: matched by header.",
     )
-    sheet_index: int = Field(default=0, ge=0)
+    sheet_index: int | None = Field(
+        default=None, ge=0, description="Default: the first worksheet with an email address."
+    )
     send_emails: bool = True
 
 
@@ -82,6 +84,7 @@ class ImportPreviewRead(Schema):
     """`rows` is empty while a required field has no column."""
 
     sheet_names: list[str]
+    sheet_index: int
     columns: list[ImportColumnRead]
     missing_fields: list[ImportField]
     rows: list[ImportRowRead]

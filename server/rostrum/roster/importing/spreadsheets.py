@@ -8,6 +8,7 @@ import zipfile
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from typing import Any
 
 import charset_normalizer
 import openpyxl
@@ -43,6 +44,7 @@ class SheetRow:
 class Sheet:
     rows: list[SheetRow]
     sheet_names: list[str] = field(default_factory=list)
+    index: int = 0
 
 
 def is_email(text: str) -> bool:
@@ -103,22 +105,30 @@ def read_csv(content: bytes) -> Sheet:
         raise InvalidInputError("malformed_csv", f"Line {records.line_num}: {error}") from error
 
 
-def read_worksheet(content: bytes, sheet_index: int) -> Sheet:
+def has_email_cell(worksheet: Any) -> bool:
+    records = worksheet.iter_rows(max_row=MAX_LEADING_ROWS, max_col=MAX_COLUMNS, values_only=True)
+    return any(is_email(format_cell(value)) for record in records for value in record)
+
+
+def read_worksheet(content: bytes, sheet_index: int | None) -> Sheet:
     with zipfile.ZipFile(io.BytesIO(content)) as archive:
         if sum(entry.file_size for entry in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
             raise TooLargeError("too_large", f"The workbook exceeds {MAX_UNCOMPRESSED_BYTES} bytes")
     workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)
     worksheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+    for worksheet in worksheets:
+        # Some programs write wrong dimensions, at which openpyxl would stop reading.
+        worksheet.reset_dimensions()
+    if sheet_index is None:
+        indexes = (index for index, sheet in enumerate(worksheets) if has_email_cell(sheet))
+        sheet_index = next(indexes, 0)
     if sheet_index >= len(worksheets):
         raise InvalidInputError("invalid_input", f"sheetIndex must be below {len(worksheets)}")
-    worksheet = worksheets[sheet_index]
-    # Some programs write wrong dimensions, at which openpyxl would stop reading.
-    worksheet.reset_dimensions()
-    rows = collect_rows(worksheet.iter_rows(values_only=True))
-    return Sheet(rows, [sheet.title for sheet in worksheets])
+    rows = collect_rows(worksheets[sheet_index].iter_rows(values_only=True))
+    return Sheet(rows, [sheet.title for sheet in worksheets], sheet_index)
 
 
-def read_xlsx(content: bytes, sheet_index: int) -> Sheet:
+def read_xlsx(content: bytes, sheet_index: int | None) -> Sheet:
     try:
         return read_worksheet(content, sheet_index)
     except ApiError:
@@ -128,7 +138,7 @@ def read_xlsx(content: bytes, sheet_index: int) -> Sheet:
         raise UnsupportedMediaError("unreadable_spreadsheet", "Not a valid XLSX file") from error
 
 
-def read_spreadsheet(content: bytes, sheet_index: int) -> Sheet:
+def read_spreadsheet(content: bytes, sheet_index: int | None) -> Sheet:
     if len(content) > MAX_FILE_BYTES:
         raise TooLargeError("too_large", f"The file exceeds {MAX_FILE_BYTES} bytes")
     if zipfile.is_zipfile(io.BytesIO(content)):
