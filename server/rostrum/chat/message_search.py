@@ -1,8 +1,18 @@
 """Full-text search across the conversations that a member has joined."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, cast, func, literal, literal_column, select
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Text,
+    cast,
+    func,
+    literal,
+    literal_column,
+    select,
+)
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from rostrum.chat.access import get_readable_channel
@@ -13,6 +23,9 @@ from rostrum.chat.models import ChannelMember
 from rostrum.context import Context
 from rostrum.members.models import Profile
 from rostrum.pagination import PageRequest
+
+SAMPLE_SIZE = 2000
+MIN_FREQUENT_MATCH_COUNT = 10
 
 
 async def build_text_query(context: Context, query: str) -> str:
@@ -27,6 +40,27 @@ async def build_text_query(context: Context, query: str) -> str:
     return f"{words}:*" if words else ""
 
 
+async def choose_sort_key(
+    context: Context, is_match: ColumnElement[bool]
+) -> SQLColumnExpression[datetime]:
+    """Return `sent_at` in a form that selects the faster index.
+
+    Frequent words are found fastest by walking the `sent_at` index, rare ones through the text
+    index. PostgreSQL assumes that every prefix is frequent, so the newest messages are sampled
+    instead. No index covers the `coalesce` form.
+    """
+    sample_start = (
+        select(Message.sent_at).order_by(Message.sent_at.desc()).offset(SAMPLE_SIZE).limit(1)
+    )
+    match_count = await context.session.scalar(
+        select(func.count()).where(
+            is_match, Message.sent_at > sample_start.correlate(None).scalar_subquery()
+        )
+    )
+    is_frequent = (match_count or 0) >= MIN_FREQUENT_MATCH_COUNT
+    return Message.sent_at if is_frequent else func.coalesce(Message.sent_at)
+
+
 async def search_messages(
     context: Context,
     viewer: Profile,
@@ -36,12 +70,13 @@ async def search_messages(
 ) -> MessageList:
     """Return the matches, newest first. `channel_id` limits them to one conversation."""
     text_query = cast(literal(await build_text_query(context, query), Text), TSQUERY)
-    statement = select(Message.id).where(Message.search_vector.bool_op("@@")(text_query))
     if channel_id:
         channel = await get_readable_channel(context, viewer, channel_id)
-        statement = statement.where(Message.channel_id == channel.id)
+        is_readable = Message.channel_id == channel.id
     else:
         joined_ids = select(ChannelMember.channel_id).where(ChannelMember.profile_id == viewer.id)
-        statement = statement.where(Message.channel_id.in_(joined_ids))
-    sort_columns = [Message.sent_at, Message.id]
+        is_readable = Message.channel_id.in_(joined_ids)
+    is_match = Message.search_vector.bool_op("@@")(text_query) & is_readable
+    sort_columns = [await choose_sort_key(context, is_match), Message.id]
+    statement = select(Message.id).where(is_match)
     return await fetch_message_list(context, viewer, statement, page_request, sort_columns)
