@@ -3,9 +3,9 @@ from sqlalchemy import update
 
 from dev.app import create_dev_app
 from dev.fakes import FakeMailer
-from rostrum.chat.models import Channel, ChannelKind, ChannelMember
-from rostrum.friends.models import Block
+from rostrum.chat.models import ChannelMember
 from rostrum.notifications.models import Notification
+from tests.support.channels import block_member, create_group, open_dm
 from tests.support.messages import connect_participant
 from tests.support.server import run_server
 
@@ -24,17 +24,10 @@ def list_notifications(factory):
 
 
 @pytest.fixture
-async def group(runtime, sender, reader, moderator):
+async def group(sender, reader, moderator):
     """`sender`, in a group with `reader` and `moderator`."""
-    async with runtime.open_context() as context:
-        channel = Channel(kind=ChannelKind.GROUP, name="Carpool")
-        context.session.add(channel)
-        await context.session.flush()
-        context.session.add_all(
-            ChannelMember(channel_id=channel.id, profile_id=participant.client.uuid)
-            for participant in (sender, reader, moderator)
-        )
-    return await connect_participant(sender.client, str(channel.id))
+    channel = await create_group(sender.client, reader.client, moderator.client)
+    return await connect_participant(sender.client, channel["id"])
 
 
 async def mute_channels(runtime, participant):
@@ -61,9 +54,8 @@ async def test_mention_outside_the_channel_notifies_nobody(list_notifications, s
     assert await list_notifications(outsider) == []
 
 
-async def test_block_stops_a_mention(runtime, list_notifications, sender, reader):
-    async with runtime.open_context() as context:
-        context.session.add(Block(blocker_id=reader.client.uuid, blocked_id=sender.client.uuid))
+async def test_block_stops_a_mention(list_notifications, sender, reader):
+    await block_member(reader.client, sender.client)
 
     await sender.send_message(f"<@{reader.client.id}> hello")
 
@@ -142,3 +134,12 @@ async def test_reading_the_channel_marks_its_notifications_read(list_notificatio
     await reader.socket.send_event("read", channelId=reader.channel_id, sequence=1)
 
     assert await list_notifications(reader, "read") == [True]
+
+
+async def test_messages_and_mentions_in_a_dm_share_one_row(list_notifications, member, reader):
+    dm = await connect_participant(member, (await open_dm(member, reader.client))["id"])
+
+    await dm.send_message()
+    await dm.send_message(f"<@{reader.client.id}> hello")
+
+    assert await list_notifications(reader, "item_count") == [2]
