@@ -88,9 +88,7 @@ POSTS = [
         like_count=5,
         comments=[("wen", "I can judge the first two rounds.")],
     ),
-    DemoPost(
-        "camille", PostScope.STATE, timedelta(hours=20), "Convention tickets are on sale", 7
-    ),
+    DemoPost("camille", PostScope.STATE, timedelta(hours=20), "Convention tickets are on sale", 7),
     DemoPost(
         "priya",
         PostScope.CHAPTER,
