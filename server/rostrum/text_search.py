@@ -1,6 +1,6 @@
 """Word search and excerpts for members' text."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select, true
 
 from rostrum.members.filters import escape_like_pattern
 
@@ -9,11 +9,12 @@ EXCERPT_LENGTH = 140
 
 def match_words(search_text: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
     """Match rows whose `search_text`, already normalized, contains every word of `query`."""
-    conditions = [
-        search_text.like(func.concat("%", escape_like_pattern(word), "%"), escape="/")
+    # A subquery is evaluated once. A plain expression would be normalized again for each row.
+    patterns = [
+        select(func.like_escape(func.concat("%", escape_like_pattern(word), "%"), "/"))
         for word in query.split()
     ]
-    return and_(true(), *conditions)
+    return and_(true(), *(search_text.like(pattern.scalar_subquery()) for pattern in patterns))
 
 
 def build_excerpt(text: str) -> str:

@@ -988,12 +988,15 @@ def upgrade() -> None:
         ["author_id", "scope", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_post_chapter_id_created_at_id"),
+        "post",
+        ["chapter_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_post_image_id"), "post", ["image_id"], unique=False)
     op.create_index(
-        op.f("ix_post_scope_chapter_id_created_at_id"),
-        "post",
-        ["scope", "chapter_id", "created_at", "id"],
-        unique=False,
+        op.f("ix_post_scope_created_at_id"), "post", ["scope", "created_at", "id"], unique=False
     )
     op.create_table(
         "push_token",

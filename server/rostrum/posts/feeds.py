@@ -71,11 +71,11 @@ def match_feed(
     if scope == PostScope.PROFILE:
         return and_(Post.scope == scope, Post.author_id == (author_id or viewer.id))
     if scope == PostScope.STATE:
-        return and_(Post.scope == scope, Post.chapter_id.is_(None))
+        return Post.scope == scope
     chapter_id = chapter_id or viewer.chapter_id
     if not viewer.can_read_chapter(chapter_id):
         raise NotFoundError("Chapter", chapter_id)
-    return and_(Post.scope == scope, Post.chapter_id == chapter_id)
+    return Post.chapter_id == chapter_id
 
 
 async def list_posts(

@@ -21,7 +21,8 @@ class Post(Record):
 
     __tablename__ = "post"
     __table_args__ = (
-        Index(None, "scope", "chapter_id", "created_at", "id"),
+        Index(None, "scope", "created_at", "id"),
+        Index(None, "chapter_id", "created_at", "id"),
         Index(None, "author_id", "scope", "created_at", "id"),
         CheckConstraint("(scope = 'chapter') = (chapter_id IS NOT NULL)", name="chapter_scope"),
     )
