@@ -2,13 +2,12 @@ import pytest
 
 from rostrum.chat.message_updates import expire_member_messages
 from tests.support.channels import block_member, open_dm
-from tests.support.messages import connect_participant
 
 
 @pytest.fixture
-async def dm(member, president):
-    """`member`, in a DM with `president`."""
-    return await connect_participant(member, (await open_dm(member, president))["id"])
+async def dm(sender, moderator):
+    """`sender`, in a DM with `moderator`."""
+    return sender.switch_channel(await open_dm(sender.client, moderator.client))
 
 
 async def list_received_texts(socket):

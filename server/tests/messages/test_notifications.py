@@ -6,7 +6,6 @@ from dev.fakes import FakeMailer
 from rostrum.chat.models import ChannelMember
 from rostrum.notifications.models import Notification
 from tests.support.channels import block_member, create_group, open_dm
-from tests.support.messages import connect_participant
 from tests.support.server import run_server
 
 
@@ -26,8 +25,7 @@ def list_notifications(factory):
 @pytest.fixture
 async def group(sender, reader, moderator):
     """`sender`, in a group with `reader` and `moderator`."""
-    channel = await create_group(sender.client, reader.client, moderator.client)
-    return await connect_participant(sender.client, channel["id"])
+    return sender.switch_channel(await create_group(sender.client, reader.client, moderator.client))
 
 
 async def mute_channels(runtime, participant):
@@ -136,8 +134,8 @@ async def test_reading_the_channel_marks_its_notifications_read(list_notificatio
     assert await list_notifications(reader, "read") == [True]
 
 
-async def test_messages_and_mentions_in_a_dm_share_one_row(list_notifications, member, reader):
-    dm = await connect_participant(member, (await open_dm(member, reader.client))["id"])
+async def test_messages_and_mentions_in_a_dm_share_one_row(list_notifications, sender, reader):
+    dm = sender.switch_channel(await open_dm(sender.client, reader.client))
 
     await dm.send_message()
     await dm.send_message(f"<@{reader.client.id}> hello")

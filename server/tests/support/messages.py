@@ -13,6 +13,9 @@ class Participant:
         self.socket = socket
         self.channel_id = channel_id
 
+    def switch_channel(self, channel):
+        return Participant(self.client, self.socket, channel["id"])
+
     async def send_message(self, text="Hello", **fields):
         """Send a message that must be accepted, and return it."""
         return (await self.socket.send_message(self.channel_id, text, **fields))["result"]
