@@ -3,6 +3,7 @@
 Every change to a convention's seats first locks its event row, and counts in a later statement.
 """
 
+import asyncio
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, select, true
@@ -15,6 +16,10 @@ from rostrum.events.models import Event, EventKind
 from rostrum.members.models import Profile
 
 IS_CONVENTION = Event.kind == EventKind.CONVENTION
+
+# Without this limit, a rush for tickets would fill the connection pool and stall other routes.
+MAX_LOCK_WAITER_COUNT = 3
+lock_waiter_semaphore = asyncio.Semaphore(MAX_LOCK_WAITER_COUNT)
 
 
 def match_readable_conventions(viewer: Profile) -> ColumnElement[bool]:
@@ -31,12 +36,15 @@ async def get_convention(context: Context, viewer: Profile, convention_id: UUID)
 
 
 async def lock_convention(context: Context, viewer: Profile, convention_id: UUID) -> Event:
-    convention = await context.session.scalar(
-        select(Event)
-        .where(Event.id == convention_id, match_readable_conventions(viewer))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    """Commits first, to queue without a database connection. Call it before any write."""
+    await context.release_connection()
+    async with lock_waiter_semaphore:
+        convention = await context.session.scalar(
+            select(Event)
+            .where(Event.id == convention_id, match_readable_conventions(viewer))
+            .with_for_update(key_share=True)
+            .execution_options(populate_existing=True)
+        )
     if convention is None:
         raise NotFoundError("Convention", convention_id)
     return convention
