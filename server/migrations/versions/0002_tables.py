@@ -929,7 +929,11 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notification_actor_id"), "notification", ["actor_id"], unique=False)
     op.create_index(
-        op.f("ix_notification_channel_id"), "notification", ["channel_id"], unique=False
+        op.f("ix_notification_channel_id"),
+        "notification",
+        ["channel_id"],
+        unique=False,
+        postgresql_where=sa.text("channel_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_notification_created_at"), "notification", ["created_at"], unique=False
@@ -955,7 +959,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("type = 'direct_message'"),
     )
     op.create_index(op.f("ix_notification_ref_id"), "notification", ["ref_id"], unique=False)
-    op.create_index(op.f("ix_notification_source_id"), "notification", ["source_id"], unique=False)
+    op.create_index(
+        op.f("ix_notification_source_id"),
+        "notification",
+        ["source_id"],
+        unique=False,
+        postgresql_where=sa.text("source_id IS NOT NULL"),
+    )
     op.create_table(
         "post",
         sa.Column("id", sa.Uuid(), nullable=False),

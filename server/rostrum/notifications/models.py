@@ -61,6 +61,9 @@ class Notification(Record):
         Index(None, "profile_id", "channel_id", postgresql_where=text("NOT read")),
         Index(None, "profile_id", "ref_id", unique=True, postgresql_where=IS_DIRECT_MESSAGE),
         Index(None, "created_at"),
+        # Partial, so that an announcement to every member does not write to them.
+        Index(None, "channel_id", postgresql_where=text("channel_id IS NOT NULL")),
+        Index(None, "source_id", postgresql_where=text("source_id IS NOT NULL")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
@@ -73,11 +76,9 @@ class Notification(Record):
     )
     subject: Mapped[str]
     # The conversation of a message or call.
-    channel_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("channel.id", ondelete="CASCADE"), index=True
-    )
+    channel_id: Mapped[UUID | None] = mapped_column(ForeignKey("channel.id", ondelete="CASCADE"))
     # The message, comment or reply that `subject` quotes.
-    source_id: Mapped[UUID | None] = mapped_column(index=True)
+    source_id: Mapped[UUID | None]
     # How many direct messages share this row.
     item_count: Mapped[int] = mapped_column(server_default="1")
     read: Mapped[bool] = mapped_column(default=False)
