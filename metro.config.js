@@ -1,0 +1,13 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const IGNORED_DIRECTORIES = ['server', 'build', 'screenshots', 'test-results'];
+
+function createDirectoryPattern(directory) {
+  const absolutePath = path.join(__dirname, directory) + path.sep;
+  return new RegExp(`^${absolutePath.replace(/[^\w]/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern) },
+});
