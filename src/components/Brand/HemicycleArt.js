@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { HEMICYCLE_PALETTES } from '../../constants/colors';
+import LogoMark from './LogoMark';
+
+const WIDTH = 356;
+const HEIGHT = 186;
+const CENTER = 178;
+const ROWS = [
+  { radius: 82, seatCount: 13, accents: [], highlights: [] },
+  { radius: 104, seatCount: 16, accents: [2, 13], highlights: [8] },
+  { radius: 126, seatCount: 19, accents: [9], highlights: [4, 15] },
+  { radius: 148, seatCount: 22, accents: [5, 16], highlights: [0, 11] },
+  { radius: 170, seatCount: 25, accents: [1, 12, 23], highlights: [7, 18] },
+];
+// Below this width, five rows of seats are too small to read.
+const COMPACT_WIDTH = 160;
+const COMPACT_ROWS = [
+  { radius: 72, seatCount: 8, accents: [], highlights: [] },
+  { radius: 104, seatCount: 11, accents: [2], highlights: [7] },
+  { radius: 136, seatCount: 14, accents: [5, 12], highlights: [] },
+  { radius: 168, seatCount: 17, accents: [8], highlights: [1, 14] },
+];
+
+const styles = StyleSheet.create({
+  mark: { position: 'absolute', bottom: 0, alignSelf: 'center' },
+});
+
+function getSeatColor(row, rowIndex, seatIndex, palette) {
+  if (palette.accent && row.accents.includes(seatIndex)) {
+    return palette.accent;
+  }
+  if (palette.highlight && row.highlights.includes(seatIndex)) {
+    return palette.highlight;
+  }
+  return palette.rows[rowIndex];
+}
+
+/** The brand artwork: a chamber of seats. `palette` is 'brand', 'gold', 'light' or 'dark'. */
+function HemicycleArt({
+  width,
+  palette: paletteName = 'brand',
+  hasMark = true,
+}) {
+  const palette = HEMICYCLE_PALETTES[paletteName];
+  const isCompact = width < COMPACT_WIDTH;
+  const height = (width * HEIGHT) / WIDTH;
+  return (
+    <View style={{ width, height }} aria-hidden>
+      <Svg width={width} height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+        {(isCompact ? COMPACT_ROWS : ROWS).flatMap((row, rowIndex) =>
+          Array.from({ length: row.seatCount }, (_, seatIndex) => {
+            const angle = (Math.PI * seatIndex) / (row.seatCount - 1);
+            return (
+              <Circle
+                key={`${rowIndex}-${seatIndex}`}
+                cx={CENTER + row.radius * Math.cos(angle)}
+                cy={CENTER - (isCompact ? 2 : 0) - row.radius * Math.sin(angle)}
+                r={isCompact ? 10 : 6.5}
+                fill={getSeatColor(row, rowIndex, seatIndex, palette)}
+              />
+            );
+          })
+        )}
+      </Svg>
+      {hasMark && (
+        <View style={styles.mark}>
+          <LogoMark
+            size={width * 0.19}
+            color={palette.mark}
+            microphoneColor={palette.microphone}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export default memo(HemicycleArt);

@@ -1,0 +1,73 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import CountBadge, { addCountToLabel } from '../Display/CountBadge';
+import ThemedText from '../Display/ThemedText';
+import PressableSurface from './PressableSurface';
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  content: { flexGrow: 1, paddingHorizontal: 4 },
+  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 12 },
+  label: { minHeight: 46, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  indicator: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 3,
+    borderTopLeftRadius: 3,
+    borderTopRightRadius: 3,
+  },
+});
+
+/** Underlined tabs within a screen. `tabs` holds `{key, label, count}`. */
+function SectionTabs({ tabs, selectedKey, onSelect }) {
+  const { colors } = useTheme();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
+      {tabs.map(({ key, label, count }) => {
+        const isSelected = key === selectedKey;
+        return (
+          <PressableSurface
+            key={key}
+            isRow
+            role="tab"
+            aria-label={addCountToLabel(label, count)}
+            aria-selected={isSelected}
+            onPress={() => onSelect(key)}
+            style={styles.tab}
+          >
+            <View style={styles.label}>
+              <ThemedText
+                variant="titleSmall"
+                color={isSelected ? 'primary' : 'onSurfaceVariant'}
+              >
+                {label}
+              </ThemedText>
+              <CountBadge
+                count={count}
+                tone={isSelected ? 'primary' : 'neutral'}
+              />
+              {isSelected && (
+                <View
+                  style={[
+                    styles.indicator,
+                    { backgroundColor: colors.primary },
+                  ]}
+                />
+              )}
+            </View>
+          </PressableSurface>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+export default SectionTabs;

@@ -1,0 +1,61 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal, useTheme } from 'react-native-paper';
+import { RADII } from '../../constants/layout';
+import { translate } from '../../utils/translation';
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dialog: {
+    width: '90%',
+    maxWidth: 420,
+    maxHeight: '85%',
+    borderRadius: RADII.sheet,
+    overflow: 'hidden',
+  },
+});
+
+/** A centered modal that stays above the keyboard. The backdrop and Back call `onDismiss`. */
+function DialogFrame({ label, onDismiss, style, children }) {
+  const { colors } = useTheme();
+  const dismissDialog = useEffectEvent(() => onDismiss?.());
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        dismissDialog();
+        return true;
+      }
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <Pressable
+        role="button"
+        aria-label={translate('common.close')}
+        onPress={onDismiss}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={styles.container}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={label ?? translate('common.options')}
+          style={[styles.dialog, { backgroundColor: colors.surface }, style]}
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+export default DialogFrame;

@@ -1,0 +1,20 @@
+import { translate } from '../../utils/translation';
+import StatusTag from './StatusTag';
+
+export const TONES_BY_STANDING = {
+  good: 'success',
+  probation: 'warning',
+  lapsed: 'error',
+};
+
+function StandingTag({ standing, style }) {
+  return (
+    <StatusTag
+      label={translate(`standings.${standing}`)}
+      tone={TONES_BY_STANDING[standing]}
+      style={style}
+    />
+  );
+}
+
+export default StandingTag;

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { FORM_MAX_WIDTH, SCREEN_MARGIN } from '../../constants/layout';
+import PillButton from '../Controls/PillButton';
+import ThemedText from '../Display/ThemedText';
+import ScreenFrame from '../Screens/ScreenFrame';
+import ScreenHeader from '../Screens/ScreenHeader';
+import FormError from './FormError';
+import { useDiscardGuard } from './useDiscardGuard';
+
+// Keeps the focused field's message, and what follows it, above the keyboard.
+const KEYBOARD_CLEARANCE = 96;
+
+const styles = StyleSheet.create({
+  content: { gap: 16, padding: SCREEN_MARGIN, paddingBottom: 32 },
+  actions: { gap: 12, marginTop: 8 },
+});
+
+/**
+ * A screen with one `useApiForm` form: `description`, the fields (`children`), the form's error, the
+ * submit button and `secondaryActions`. Leaving it with edits asks first, unless `confirmsDiscard` is false.
+ */
+function FormScreen({
+  form,
+  title,
+  subtitle,
+  description,
+  submitLabel,
+  secondaryActions,
+  hasBackButton,
+  confirmsDiscard = true,
+  children,
+}) {
+  useDiscardGuard(form, confirmsDiscard);
+  return (
+    <ScreenFrame
+      background="surface"
+      maxWidth={FORM_MAX_WIDTH}
+      avoidsKeyboard={false}
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          hasBackButton={hasBackButton}
+        />
+      }
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {description && (
+          <ThemedText color="onSurfaceVariant">{description}</ThemedText>
+        )}
+        {children}
+        <View style={styles.actions}>
+          <FormError form={form} />
+          <PillButton
+            label={submitLabel}
+            isBusy={form.formState.isSubmitting}
+            onPress={form.submit}
+          />
+          {secondaryActions}
+        </View>
+      </KeyboardAwareScrollView>
+    </ScreenFrame>
+  );
+}
+
+export default FormScreen;

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADII } from '../../constants/layout';
+import PressableSurface from '../Controls/PressableSurface';
+import GlyphIcon from '../Display/GlyphIcon';
+import ThemedText from '../Display/ThemedText';
+import FieldMessage from './FieldMessage';
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 15,
+    borderWidth: 1,
+    borderRadius: RADII.input,
+  },
+  label: { position: 'absolute', top: -9, left: 11, paddingHorizontal: 4 },
+  value: { flex: 1, fontSize: 16 },
+});
+
+/** Looks like a TextField, shows `valueText`, and opens a picker through `onPress`. */
+function PickerField({
+  label,
+  valueText,
+  icon = 'chevron-down',
+  error,
+  hint,
+  onPress,
+  style,
+}) {
+  const { colors } = useTheme();
+  const labelColor = error ? 'error' : 'onSurfaceVariant';
+  return (
+    <View style={style}>
+      <PressableSurface
+        isRow
+        aria-label={valueText ? `${label}, ${valueText}` : label}
+        onPress={onPress}
+        style={[
+          styles.field,
+          { borderColor: error ? colors.error : colors.outline },
+        ]}
+      >
+        {Boolean(valueText) && (
+          <ThemedText
+            variant="labelMedium"
+            weight="regular"
+            color={labelColor}
+            style={[styles.label, { backgroundColor: colors.surface }]}
+          >
+            {label}
+          </ThemedText>
+        )}
+        <ThemedText
+          color={valueText ? 'onSurface' : labelColor}
+          numberOfLines={1}
+          style={styles.value}
+        >
+          {valueText || label}
+        </ThemedText>
+        <GlyphIcon name={icon} size={22} />
+      </PressableSurface>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+export default PickerField;

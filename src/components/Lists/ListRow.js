@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN } from '../../constants/layout';
+import PressableSurface from '../Controls/PressableSurface';
+import CountBadge, { addCountToLabel } from '../Display/CountBadge';
+import GlyphIcon from '../Display/GlyphIcon';
+import ThemedText from '../Display/ThemedText';
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 8,
+  },
+  text: { flex: 1 },
+  detail: { flexShrink: 1, maxWidth: '50%' },
+});
+
+/**
+ * A row of a card, list or sheet. It starts with `icon` or a `leading` element, and ends with
+ * `detail`, `badgeCount`, a `trailing` element or a chevron. With `onPress` the row is one button.
+ */
+function ListRow({
+  icon,
+  leading,
+  title,
+  subtitle,
+  detail,
+  badgeCount,
+  trailing,
+  hasChevron,
+  isDestructive,
+  style,
+  ...props
+}) {
+  const content = (
+    <>
+      {icon && (
+        <GlyphIcon
+          name={icon}
+          color={isDestructive ? 'error' : 'onSurfaceVariant'}
+        />
+      )}
+      {leading}
+      <View style={styles.text}>
+        <ThemedText
+          variant="titleMedium"
+          weight={leading ? 'semiBold' : 'medium'}
+          color={isDestructive ? 'error' : 'onSurface'}
+          numberOfLines={2}
+        >
+          {title}
+        </ThemedText>
+        {Boolean(subtitle) && (
+          <ThemedText
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            numberOfLines={2}
+          >
+            {subtitle}
+          </ThemedText>
+        )}
+      </View>
+      {Boolean(detail) && (
+        <ThemedText
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          style={styles.detail}
+        >
+          {detail}
+        </ThemedText>
+      )}
+      <CountBadge count={badgeCount} />
+      {trailing}
+      {hasChevron && <GlyphIcon name="chevron-right" size={20} />}
+    </>
+  );
+  if (!props.onPress) {
+    return <View style={[styles.row, style]}>{content}</View>;
+  }
+  return (
+    <PressableSurface
+      isRow
+      aria-label={badgeCount ? addCountToLabel(title, badgeCount) : undefined}
+      style={[styles.row, style]}
+      {...props}
+    >
+      {content}
+    </PressableSurface>
+  );
+}
+
+export default ListRow;

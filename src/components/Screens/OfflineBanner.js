@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { SCREEN_MARGIN } from '../../constants/layout';
+import { ensureConnection } from '../../realtime/socket';
+import { useIsOffline } from '../../stores/connection';
+import { useViewer } from '../../stores/session';
+import { translate } from '../../utils/translation';
+import NoticeBanner from '../Display/NoticeBanner';
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SCREEN_MARGIN, marginVertical: 6 },
+});
+
+function OfflineBanner() {
+  const isOffline = useIsOffline();
+  const viewer = useViewer();
+  if (!isOffline) {
+    return null;
+  }
+  return (
+    <NoticeBanner
+      icon="cloud-off-outline"
+      title={translate('states.offline.title')}
+      message={translate(
+        viewer?.status === 'active'
+          ? 'states.offline.memberBanner'
+          : 'states.offline.banner'
+      )}
+      action={
+        viewer && {
+          label: translate('common.retry'),
+          onPress: ensureConnection,
+        }
+      }
+      style={styles.banner}
+    />
+  );
+}
+
+export default OfflineBanner;

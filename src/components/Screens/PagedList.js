@@ -1,0 +1,94 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { useTheme } from 'react-native-paper';
+import { CARD_GAP, SCREEN_MARGIN } from '../../constants/layout';
+import { translate } from '../../utils/translation';
+import PillButton from '../Controls/PillButton';
+import ListSkeleton from './ListSkeleton';
+import RequestState, { hasUsableData } from './RequestState';
+import { usePullToRefresh } from './usePullToRefresh';
+
+// A new first item must appear at the top of the list, not above its viewport.
+const SCROLL_ANCHORING = { disabled: true };
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },
+  footer: { minHeight: 32, alignItems: 'center', justifyContent: 'center' },
+  floatingButtonSpace: { marginBottom: 56 },
+  placeholder: { minHeight: 320 },
+});
+
+/**
+ * A virtualized list of a `usePagedQuery` result, with every request state below its `header`.
+ *
+ * `renderItem(item, index)` returns a row; `isCards` adds the margins of cards. `items` replaces
+ * `query.items`, for example to add section rows. Rows are recycled, so they must not keep state.
+ */
+function PagedList({
+  query,
+  items = query.items,
+  renderItem,
+  header,
+  emptyState,
+  isCards,
+  skeleton = <ListSkeleton isCards={isCards} />,
+  hasFloatingButton,
+  onRefresh = query.refetch,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const refreshControl = usePullToRefresh(onRefresh);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      data={hasUsableData(query) ? items : []}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <View style={isCards && styles.card}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <RequestState query={query} skeleton={skeleton}>
+          {() => <View style={styles.placeholder}>{emptyState}</View>}
+        </RequestState>
+      }
+      ListFooterComponent={
+        <View
+          style={[
+            styles.footer,
+            hasFloatingButton && styles.floatingButtonSpace,
+          ]}
+        >
+          {query.isFetchingNextPage && (
+            <ActivityIndicator
+              color={colors.primary}
+              aria-label={translate('common.loading')}
+            />
+          )}
+          {query.hasNextPage && !query.isFetchingNextPage && (
+            <PillButton
+              isSmall
+              tone="link"
+              label={translate('common.loadMore')}
+              onPress={() => query.fetchNextPage()}
+            />
+          )}
+        </View>
+      }
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
+
+export default PagedList;
