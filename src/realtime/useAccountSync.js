@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { refreshQueries, refreshResources } from '../api/queryClient';
+import { useResourceQuery } from '../api/queryHooks';
+import { zPrivateProfileRead } from '../api/schemas.gen';
+import {
+  expireProfiles,
+  getProfileSummary,
+  restoreProfiles,
+  storeProfileEntries,
+} from '../stores/profiles';
+import { updateViewer, useSessionStore } from '../stores/session';
+import { CONNECTED_EVENT, useSocketEvent } from './events';
+import { startSocket } from './socket';
+
+function handleConnected() {
+  expireProfiles();
+  refreshQueries();
+}
+
+function handleProfileUpdated({ profileId, profile }) {
+  if (getProfileSummary(profileId) !== undefined) {
+    storeProfileEntries([[profileId, profile]]);
+  }
+  // Every member receives this event, so only the queries that show the profile are refetched.
+  refreshQueries({
+    predicate: ({ state }) =>
+      JSON.stringify(state.data ?? null).includes(profileId),
+  });
+}
+
+/** Runs the socket, and keeps queries and the viewer's profile in step with the server. */
+export function useAccountSync() {
+  const token = useSessionStore((state) => state.token);
+  const accountId = useSessionStore((state) => state.profile?.id);
+  const { data: profile } = useResourceQuery({
+    resource: 'me',
+    path: '/me',
+    schema: zPrivateProfileRead,
+  });
+
+  useSocketEvent(CONNECTED_EVENT, handleConnected);
+  useSocketEvent('invalidate', (event) => refreshResources(event.resources));
+  useSocketEvent('profile.updated', handleProfileUpdated);
+
+  useEffect(() => {
+    restoreProfiles(accountId);
+    return startSocket(token);
+  }, [accountId, token]);
+
+  useEffect(() => {
+    if (profile) {
+      updateViewer(profile);
+    }
+  }, [profile]);
+}

@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export const useAppearanceStore = create(
+  persist(() => ({ colorScheme: 'system' }), {
+    name: 'appearance',
+    storage: createJSONStorage(() => AsyncStorage),
+  })
+);
+
+/** `colorScheme` is 'system', 'light' or 'dark'. */
+export function setColorScheme(colorScheme) {
+  useAppearanceStore.setState({ colorScheme });
+}

@@ -1,0 +1,25 @@
+/** The state of a passwordless sign-in. It is not in route params, which would put it in the URL. */
+import { create } from 'zustand';
+import { logInWithMagicLink } from '../api/accounts';
+import { openScreen } from '../navigation/navigationRef';
+
+const INITIAL_STATE = { email: '', proof: null, canReplaceApplication: false };
+
+export const useMagicLinkStore = create(() => INITIAL_STATE);
+
+export function resetMagicLink(email = '') {
+  useMagicLinkStore.setState({ ...INITIAL_STATE, email });
+}
+
+/** Signs in with a link or code, or opens the screen that asks for what is still missing. */
+export async function continueWithProof(proof) {
+  const { outcome, email, canReplaceApplication } = await logInWithMagicLink({
+    proof,
+  });
+  if (outcome === 'signed_in') {
+    resetMagicLink();
+  } else {
+    useMagicLinkStore.setState({ email, proof, canReplaceApplication });
+    openScreen(outcome === 'sign_up_required' ? 'SignUp' : 'LinkPassword');
+  }
+}

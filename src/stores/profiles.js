@@ -1,0 +1,100 @@
+/** Profile summaries by id, for socket data that names members only by id. */
+import { useEffect } from 'react';
+import { sendRequest } from '../api/client';
+import { zListProfileSummariesResponse } from '../api/schemas.gen';
+import { readCache, writeCache } from '../utils/accountStorage';
+import { createAccountStore } from './accountStore';
+import { getViewer } from './session';
+
+const CACHE_NAME = 'profiles';
+const MAX_CACHED_COUNT = 1000;
+const MAX_REQUEST_SIZE = 100;
+
+// `summaries[id]` is null for a deleted account. `currentIds` holds the ids that are known or
+// requested since the socket last connected; replacing it makes every mounted hook refetch.
+const useProfileStore = createAccountStore({ summaries: {}, currentIds: null });
+
+const queuedIds = new Set();
+
+function isSameSummary(first, second) {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** Stores `[id, summary]` pairs, and keeps the identity of unchanged summaries. */
+export function storeProfileEntries(entries) {
+  const { summaries, currentIds } = useProfileStore.getState();
+  entries.forEach(([id]) => currentIds?.add(id));
+  const changedEntries = entries.filter(
+    ([id, summary]) => !isSameSummary(summaries[id], summary)
+  );
+  const viewer = getViewer();
+  if (viewer && changedEntries.length > 0) {
+    const updatedSummaries = {
+      ...summaries,
+      ...Object.fromEntries(changedEntries),
+    };
+    useProfileStore.setState({ summaries: updatedSummaries });
+    writeCache(
+      viewer.id,
+      CACHE_NAME,
+      Object.entries(updatedSummaries).slice(-MAX_CACHED_COUNT)
+    );
+  }
+}
+
+export function storeProfileSummaries(profiles) {
+  storeProfileEntries(profiles.map((profile) => [profile.id, profile]));
+}
+
+async function fetchQueuedProfiles() {
+  const queue = [...queuedIds];
+  queuedIds.clear();
+  try {
+    while (queue.length > 0) {
+      const ids = queue.splice(0, MAX_REQUEST_SIZE);
+      const { items } = await sendRequest('GET', '/profile-summaries', {
+        query: { ids },
+        schema: zListProfileSummariesResponse,
+      });
+      storeProfileEntries(
+        ids.map((id) => [id, items.find((item) => item.id === id) ?? null])
+      );
+    }
+  } catch {
+    // The next connection calls `expireProfiles`, which requests them again.
+  }
+}
+
+export function expireProfiles() {
+  useProfileStore.setState({ currentIds: new Set() });
+}
+
+export async function restoreProfiles(accountId) {
+  const cachedSummaries = Object.fromEntries(
+    (await readCache(accountId, CACHE_NAME)) ?? []
+  );
+  useProfileStore.setState(({ summaries }) => ({
+    summaries: { ...cachedSummaries, ...summaries },
+  }));
+}
+
+export function getProfileSummary(profileId) {
+  return profileId ? useProfileStore.getState().summaries[profileId] : null;
+}
+
+/** Returns the summary, null for a deleted account or a null id, and undefined while it loads. */
+export function useProfileSummary(profileId) {
+  const currentIds = useProfileStore((state) => state.currentIds);
+  useEffect(() => {
+    if (profileId && currentIds && !currentIds.has(profileId)) {
+      currentIds.add(profileId);
+      if (queuedIds.size === 0) {
+        setTimeout(fetchQueuedProfiles, 0);
+      }
+      queuedIds.add(profileId);
+    }
+  }, [profileId, currentIds]);
+  return useProfileStore((state) =>
+    profileId ? state.summaries[profileId] : null
+  );
+}
