@@ -1,0 +1,5 @@
+import { createFakePushService } from './fakePushService';
+
+export function addFakeServices(services) {
+  return { ...services, push: createFakePushService(services.apiUrl) };
+}

@@ -1,0 +1,5 @@
+function ChannelListPane() {
+  return null;
+}
+
+export default ChannelListPane;

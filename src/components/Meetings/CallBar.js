@@ -1,0 +1,5 @@
+function CallBar() {
+  return null;
+}
+
+export default CallBar;

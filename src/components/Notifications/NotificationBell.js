@@ -1,0 +1,5 @@
+function NotificationBell() {
+  return null;
+}
+
+export default NotificationBell;

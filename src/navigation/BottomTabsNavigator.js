@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ErrorBoundary from '../components/Screens/ErrorBoundary';
+import BottomTabBar from '../components/Tabbar/BottomTabBar';
+import { useWideLayout } from '../utils/useWideLayout';
+import { TAB_ROUTES } from './routeTable';
+
+const Tab = createBottomTabNavigator();
+
+function BottomTabsNavigator() {
+  const isWide = useWideLayout();
+  return (
+    <Tab.Navigator
+      initialRouteName="Home"
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      tabBar={(props) => (isWide ? null : <BottomTabBar {...props} />)}
+    >
+      {TAB_ROUTES.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export default BottomTabsNavigator;

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import ChannelListPane from '../components/Channels/ChannelListPane';
+import NavigationRail from '../components/Tabbar/NavigationRail';
+import { STACK_ROUTES } from './routeTable';
+
+const styles = StyleSheet.create({
+  shell: { flex: 1, flexDirection: 'row' },
+  channelList: { width: 340, borderRightWidth: 1 },
+  content: { flex: 1 },
+});
+
+function getSelectedTabName(stackState) {
+  const tabsRoute = stackState.routes.find((route) => route.name === 'Tabs');
+  const tabsState = tabsRoute?.state;
+  return (
+    tabsState?.routes[tabsState.index ?? 0].name ??
+    tabsRoute?.params?.screen ??
+    'Home'
+  );
+}
+
+/** In the wide layout, puts the rail beside the stack, and the channel list beside chat screens. */
+function NavigationShell({ state, hasRail, children }) {
+  const { colors } = useTheme();
+  const topRoute = state.routes[state.index];
+  const tabName = getSelectedTabName(state);
+  const isChat =
+    topRoute.name === 'Tabs'
+      ? tabName === 'Chat'
+      : STACK_ROUTES.some(
+          (route) => route.name === topRoute.name && route.showsChannelList
+        );
+
+  return (
+    <View style={[styles.shell, { backgroundColor: colors.background }]}>
+      {hasRail && (
+        <NavigationRail selectedTabName={isChat ? 'Chat' : tabName} />
+      )}
+      {hasRail && isChat && (
+        <View
+          style={[styles.channelList, { borderColor: colors.outlineVariant }]}
+        >
+          <ChannelListPane selectedChannelId={topRoute.params?.channelId} />
+        </View>
+      )}
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+export default NavigationShell;

@@ -1,0 +1,31 @@
+/**
+ * Every screen, as `{name, component, path, parse, access, options, showsChannelList}`.
+ *
+ * `path` serves both `rostrum://` links and laptop URLs. `access` defaults to an active member.
+ * A route named after a tab becomes that tab. The first accessible route is the start screen.
+ */
+import { ACCOUNT_ROUTES } from './routes/accountRoutes';
+import { COMMUNITY_ROUTES } from './routes/communityRoutes';
+import { CONSOLE_ROUTES } from './routes/consoleRoutes';
+import { CONVENTION_ROUTES } from './routes/conventionRoutes';
+import { CONVERSATION_ROUTES } from './routes/conversationRoutes';
+import { EVENT_ROUTES } from './routes/eventRoutes';
+import { MEDIA_ROUTES } from './routes/mediaRoutes';
+import { MEETING_ROUTES } from './routes/meetingRoutes';
+import { PEOPLE_ROUTES } from './routes/peopleRoutes';
+import { isTabName } from './tabs';
+
+const ROUTES = [
+  ...ACCOUNT_ROUTES,
+  ...COMMUNITY_ROUTES,
+  ...CONSOLE_ROUTES,
+  ...CONVENTION_ROUTES,
+  ...CONVERSATION_ROUTES,
+  ...EVENT_ROUTES,
+  ...MEDIA_ROUTES,
+  ...MEETING_ROUTES,
+  ...PEOPLE_ROUTES,
+];
+
+export const TAB_ROUTES = ROUTES.filter((route) => isTabName(route.name));
+export const STACK_ROUTES = ROUTES.filter((route) => !isTabName(route.name));

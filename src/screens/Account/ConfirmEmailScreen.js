@@ -1,0 +1,44 @@
+import { confirmEmail, resendConfirmationCode } from '../../api/accounts';
+import { zEmailConfirmation } from '../../api/schemas.gen';
+import ResendButton from '../../components/Auth/ResendButton';
+import FormScreen from '../../components/Forms/FormScreen';
+import TextField from '../../components/Forms/TextField';
+import { useApiForm } from '../../components/Forms/useApiForm';
+import { closeScreen } from '../../navigation/navigationRef';
+import { showSnackbar } from '../../stores/overlays';
+import { useViewer } from '../../stores/session';
+import { translate } from '../../utils/translation';
+
+function ConfirmEmailScreen() {
+  const { email } = useViewer();
+  const form = useApiForm({
+    schema: zEmailConfirmation,
+    defaultValues: { code: '' },
+    fieldsByErrorCode: { invalid_code: 'code' },
+    async onSubmit(values) {
+      await confirmEmail(values);
+      showSnackbar(translate('confirmEmail.confirmed'));
+      closeScreen();
+    },
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={translate('confirmEmail.title')}
+      description={translate('confirmEmail.description', { email })}
+      submitLabel={translate('confirmEmail.submit')}
+      confirmsDiscard={false}
+      secondaryActions={<ResendButton onResend={resendConfirmationCode} />}
+    >
+      <TextField
+        form={form}
+        name="code"
+        kind="code"
+        label={translate('fields.code')}
+        autoFocus
+      />
+    </FormScreen>
+  );
+}
+
+export default ConfirmEmailScreen;

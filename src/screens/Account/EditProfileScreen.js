@@ -1,0 +1,54 @@
+import { updateOwnProfile } from '../../api/accounts';
+import { zProfileUpdate } from '../../api/schemas.gen';
+import FormScreen from '../../components/Forms/FormScreen';
+import TextField from '../../components/Forms/TextField';
+import { useApiForm } from '../../components/Forms/useApiForm';
+import { closeScreen } from '../../navigation/navigationRef';
+import { showSnackbar } from '../../stores/overlays';
+import { useViewer } from '../../stores/session';
+import { translate } from '../../utils/translation';
+
+function EditProfileScreen() {
+  const { name, gradYear, bio } = useViewer();
+  const form = useApiForm({
+    schema: zProfileUpdate,
+    defaultValues: { name, gradYear: gradYear ?? undefined, bio },
+    async onSubmit(values) {
+      await updateOwnProfile(values);
+      showSnackbar(translate('editProfile.saved'));
+      closeScreen();
+    },
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={translate('editProfile.title')}
+      submitLabel={translate('common.save')}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={translate('fields.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        nextName="gradYear"
+      />
+      <TextField
+        form={form}
+        name="gradYear"
+        kind="integer"
+        label={translate('fields.gradYear')}
+        maxLength={4}
+        nextName="bio"
+      />
+      <TextField
+        form={form}
+        name="bio"
+        label={translate('fields.bio')}
+        lineCount={4}
+      />
+    </FormScreen>
+  );
+}
+
+export default EditProfileScreen;

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { sendMagicLink } from '../../api/accounts';
+import { zEmailConfirmation } from '../../api/schemas.gen';
+import ResendButton from '../../components/Auth/ResendButton';
+import FormScreen from '../../components/Forms/FormScreen';
+import TextField from '../../components/Forms/TextField';
+import { useApiForm } from '../../components/Forms/useApiForm';
+import { continueWithProof, useMagicLinkStore } from '../../stores/magicLink';
+import { translate } from '../../utils/translation';
+
+function EmailCodeScreen({ navigation, route }) {
+  const { intent } = route.params;
+  const email = useMagicLinkStore((state) => state.email);
+  const form = useApiForm({
+    schema: zEmailConfirmation,
+    defaultValues: { code: '' },
+    fieldsByErrorCode: { invalid_code: 'code' },
+    onSubmit: ({ code }) => continueWithProof({ email, code }),
+  });
+
+  // A reloaded page has lost the address.
+  useEffect(() => {
+    if (!useMagicLinkStore.getState().email) {
+      navigation.replace('EmailLink', { intent });
+    }
+  }, [navigation, intent]);
+
+  return (
+    <FormScreen
+      form={form}
+      title={translate('emailCode.title')}
+      description={translate('emailCode.description', { email })}
+      submitLabel={translate('common.continue')}
+      confirmsDiscard={false}
+      secondaryActions={
+        <ResendButton
+          onResend={() =>
+            sendMagicLink({ email, resetPassword: intent === 'reset' })
+          }
+        />
+      }
+    >
+      <TextField
+        form={form}
+        name="code"
+        kind="code"
+        label={translate('fields.code')}
+        autoFocus
+      />
+    </FormScreen>
+  );
+}
+
+export default EmailCodeScreen;

@@ -1,0 +1,4 @@
+import { mountApp } from './mountApp';
+import { createBrowserServices } from './services';
+
+mountApp(createBrowserServices());
