@@ -1,0 +1,59 @@
+import { Linking } from 'react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import App from '../../App';
+import { addFakeServices } from '../../dev/fakeServices';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { useSessionStore } from '../../src/stores/session';
+import { createFakeConventionServices } from './fakes/conventionServices';
+import { createFakeEventServices } from './fakes/eventServices';
+import { createFakeMediaServices } from './fakes/mediaServices';
+import { createFakeMeetingServices } from './fakes/meetingServices';
+
+/**
+ * Starts the phone app against the test server, signed in as `actor` if given, at the link `path`.
+ * Resolves to its services. Storage is kept, so unmounting and calling it again is a restart.
+ */
+export async function renderApp({ actor, path, services: overrides } = {}) {
+  if (actor) {
+    await AsyncStorage.setItem(
+      'session',
+      JSON.stringify({ token: actor.token, profile: actor.profile })
+    );
+  }
+  useSessionStore.setState(useSessionStore.getInitialState());
+  Linking.getInitialURL.mockResolvedValue(
+    path ? `rostrum://app/${path}` : null
+  );
+  const services = {
+    ...addFakeServices({
+      apiUrl: process.env.TEST_API_URL,
+      deviceName: 'Test phone',
+      ...createFakeMediaServices(),
+      ...createFakeMeetingServices(),
+      ...createFakeEventServices(),
+      ...createFakeConventionServices(),
+    }),
+    ...overrides,
+  };
+  render(<App services={services} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  return services;
+}
+
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function waitForAbsence(text) {
+  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+}
