@@ -14,6 +14,6 @@ router = APIRouter(tags=["previews"])
 async def get_link_preview(
     context: RequestContext,
     member: ActiveMember,
-    url: Annotated[str, Query(max_length=service.MAX_URL_LENGTH, pattern=r"(?i)^https?://\S+$")],
+    url: Annotated[str, Query(max_length=service.MAX_URL_LENGTH, pattern=r"^https?://\S+$")],
 ) -> PreviewLookupRead:
     return await service.request_preview(context, member, url)
