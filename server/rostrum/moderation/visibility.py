@@ -11,7 +11,7 @@ from rostrum.moderation.models import Report, ReportCase
 
 IS_UNRESOLVED = ReportCase.resolved_at.is_(None)
 
-IdExpression = SQLColumnExpression[UUID] | UUID
+IdExpression = SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None] | UUID
 
 
 def match_hidden_from_everyone(target_id: IdExpression) -> ColumnElement[bool]:
