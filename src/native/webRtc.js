@@ -1,5 +1,6 @@
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
 
+import { releaseStream } from './trackStreams';
 import TrackVideoView from './TrackVideoView';
 
 const webRtc = {
@@ -21,6 +22,7 @@ const webRtc = {
   },
 
   releaseTrack(track) {
+    releaseStream(track);
     track.stop();
     // Unlike a browser's, this library's stop() leaves the device open.
     track.release();

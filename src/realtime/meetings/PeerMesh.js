@@ -6,10 +6,10 @@ export const MEDIA_TIMEOUT_MS = 35000;
 
 /** Keeps one `PeerLink` to each other participant. */
 export default class PeerMesh {
-  constructor({ services, admission, sendSignal, onChange, onTimeout }) {
+  constructor({ services, ownId, rtcConfiguration, sendSignal, onChange, onTimeout }) {
     this.services = services;
-    this.ownId = admission.participantId;
-    this.rtcConfiguration = admission.rtcConfiguration;
+    this.ownId = ownId;
+    this.rtcConfiguration = rtcConfiguration;
     this.sendSignal = sendSignal;
     this.onChange = onChange;
     this.onTimeout = onTimeout;
@@ -104,8 +104,11 @@ export default class PeerMesh {
   }
 
   removePeer(id) {
-    const { link, stopPlayback } = this.peers.get(id);
+    const { link, videoTrack, stopPlayback } = this.peers.get(id);
     stopPlayback?.();
+    if (videoTrack) {
+      this.services.webRtc.releaseTrack(videoTrack);
+    }
     link.close();
     this.peers.delete(id);
   }
