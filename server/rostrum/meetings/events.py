@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from rostrum.meetings.schemas import MeetingAdmission, MeetingRead
-from rostrum.realtime.protocol import AcknowledgementEvent, ClientEvent
+from rostrum.realtime.protocol import ClientEvent
 from rostrum.schemas import RequestSchema, Schema, TrimmedText
 
 MAX_SESSION_NAME_LENGTH = 60
@@ -88,14 +88,5 @@ class RelayedSignalEvent(Schema):
     signal: Signal
 
 
-class MeetingAdmissionEvent(AcknowledgementEvent):
-    """The acknowledgement of `meeting.start` and `meeting.join`."""
-
-    result: MeetingAdmission
-
-
-SERVER_EVENTS: list[type[Schema]] = [
-    MeetingAdmissionEvent,
-    MeetingParticipantsEvent,
-    RelayedSignalEvent,
-]
+SERVER_EVENTS: list[type[Schema]] = [MeetingParticipantsEvent, RelayedSignalEvent]
+ACKNOWLEDGEMENT_RESULTS: list[type[Schema]] = [MeetingAdmission]

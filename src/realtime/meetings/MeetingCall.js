@@ -1,4 +1,4 @@
-import { zMeetingAdmission, zMeetingRead } from '../../api/schemas.gen';
+import { zMeetingRead } from '../../api/schemas.gen';
 import { NO_MEETING, useMeetingStore } from '../../stores/meeting';
 import LocalMedia from './LocalMedia';
 import PeerMesh from './PeerMesh';
@@ -46,7 +46,7 @@ export default class MeetingCall {
             sessionName,
             ...mediaState,
           }));
-      this.acceptAdmission(zMeetingAdmission.parse(result));
+      this.acceptAdmission({ ...result, meeting: zMeetingRead.parse(result.meeting) });
     } catch (error) {
       this.fail(error.code);
     }
