@@ -5,7 +5,7 @@ const EXPECTED_CONSOLE_ERROR =
   /^Failed to load resource|^WebSocket connection to/;
 
 function collectErrors(page, errors) {
-  page.on('pageerror', (error) => errors.push(error.stack));
+  page.on('pageerror', (error) => errors.push(error.stack || error.message));
   page.on('console', (message) => {
     if (
       message.type() === 'error' &&

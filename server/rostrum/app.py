@@ -12,6 +12,7 @@ from rostrum.error_handlers import add_error_handlers
 from rostrum.jobs import create_scheduler
 from rostrum.mail.smtp import SmtpMailer
 from rostrum.middleware import BodyLimitMiddleware
+from rostrum.previews.web_client import InternetClient
 from rostrum.realtime.hub import Hub
 from rostrum.realtime.listener import run_listener
 from rostrum.routes import add_routes
@@ -55,7 +56,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
 
 def create_production_services(settings: Settings) -> Services:
-    return Services(mailer=SmtpMailer(settings.smtp_url))
+    return Services(mailer=SmtpMailer(settings.smtp_url), web_client=InternetClient())
 
 
 def create_production_app() -> FastAPI:

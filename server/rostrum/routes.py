@@ -53,7 +53,6 @@ MEMBER_ROUTERS = [
     forum.router,
     friends.router,
     hub.router,
-    media.router,
     meetings.router,
     message_router.router,
     moderation.router,

@@ -1,11 +1,15 @@
 from typing import Annotated
 from urllib.parse import unquote
+from uuid import UUID
 
 from fastapi import APIRouter, Depends, Header
 
-from rostrum.accounts import emails, sessions
-from rostrum.accounts.authentication import SignedInCaller, SignedInProfile
+from rostrum.accounts import devices, emails, sessions
+from rostrum.accounts.authentication import SignedInCaller, SignedInProfile, UnsuspendedProfile
 from rostrum.accounts.schemas import (
+    CodeProof,
+    DeviceRead,
+    EmailChangeRequest,
     EmailConfirmation,
     LoginRequest,
     MagicLinkRequest,
@@ -18,7 +22,8 @@ from rostrum.accounts.schemas import (
 )
 from rostrum.context import RequestContext
 from rostrum.members.schemas import PrivateProfileRead
-from rostrum.workflows import applications, email_confirmation, magic_links
+from rostrum.pagination import Page, PageQuery
+from rostrum.workflows import applications, email_change, email_confirmation, magic_links
 
 open_router = APIRouter(tags=["accounts"])
 
@@ -85,3 +90,31 @@ async def change_password(
     context: RequestContext, caller: SignedInCaller, body: PasswordUpdate
 ) -> None:
     await sessions.change_password(context, caller, body)
+
+
+@open_router.post("/me/email/change", status_code=204)
+async def request_email_change(
+    context: RequestContext, viewer: UnsuspendedProfile, body: EmailChangeRequest
+) -> None:
+    await email_change.request_change(context, viewer, body)
+
+
+@open_router.put("/me/email")
+async def change_email(
+    context: RequestContext, viewer: UnsuspendedProfile, body: CodeProof
+) -> PrivateProfileRead:
+    return await email_change.apply_change(context, viewer, body)
+
+
+@open_router.get("/me/devices")
+async def list_devices(
+    context: RequestContext, caller: SignedInCaller, page: PageQuery
+) -> Page[DeviceRead]:
+    return await devices.list_devices(context, caller, page)
+
+
+@open_router.delete("/me/devices/{device_id}", status_code=204)
+async def sign_out_device(
+    context: RequestContext, viewer: SignedInProfile, device_id: UUID
+) -> None:
+    await devices.sign_out_device(context, viewer, device_id)

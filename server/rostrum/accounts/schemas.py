@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -74,3 +75,15 @@ class EmailConfirmation(RequestSchema):
 class PasswordUpdate(RequestSchema):
     new_password: NewPassword
     current_password: EnteredPassword | None = None
+
+
+class EmailChangeRequest(RequestSchema):
+    email: EmailAddress
+    current_password: EnteredPassword | None = None
+
+
+class DeviceRead(Schema):
+    id: UUID
+    name: str
+    signed_in_at: datetime
+    is_current: bool

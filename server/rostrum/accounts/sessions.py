@@ -33,6 +33,7 @@ async def create_session(
     )
     context.session.add(auth_session)
     await context.session.flush()
+    await publish_invalidation(context, [topics.get_profile_topic(profile.id)], "devices")
     return SessionRead(
         token=encode_token(context.settings, TokenClaims(auth_session.id, profile.id)),
         profile=await load_private_profile(context, profile),
@@ -57,6 +58,7 @@ async def revoke_sessions(context: Context, *conditions: ColumnElement[bool]) ->
 
 async def log_out(context: Context, caller: Caller) -> None:
     await revoke_sessions(context, AuthSession.id == caller.session_id)
+    await publish_invalidation(context, [topics.get_profile_topic(caller.profile.id)], "devices")
 
 
 async def change_password(context: Context, caller: Caller, update: PasswordUpdate) -> None:
@@ -73,4 +75,4 @@ async def change_password(context: Context, caller: Caller, update: PasswordUpda
     await revoke_sessions(
         context, AuthSession.profile_id == profile.id, AuthSession.id != caller.session_id
     )
-    await publish_invalidation(context, [topics.get_profile_topic(profile.id)], "me")
+    await publish_invalidation(context, [topics.get_profile_topic(profile.id)], "me", "devices")

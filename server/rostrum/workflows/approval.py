@@ -103,7 +103,7 @@ async def reject_applicant(
     chapter = await context.session.get_one(Chapter, applicant.chapter_id)
     applicant.status = Status.REJECTED
     applicant.status_reason = reason
-    record_action(context, leader, "application_rejected", applicant.id, reason)
+    record_action(context, leader, "application_rejected", applicant.id, note=reason)
     await publish_decision(context, applicant, chapter, NotificationType.APPLICATION_REJECTED)
     body = (
         f"{chapter.name} didn’t approve your application. The reason given:\n\n{reason}\n\n"
