@@ -6,6 +6,7 @@ from rostrum.chapters.models import Chapter
 from rostrum.members.filters import IS_STATE_OFFICER
 from rostrum.members.models import Profile, Role, Status
 from rostrum.notifications.models import Notification, NotificationType
+from tests.support.channels import join_channel
 from tests.support.clients import get_error
 
 
@@ -144,7 +145,7 @@ async def test_demoted_state_officer_leaves_other_chapters_channels(
     officer, second_officer, member
 ):
     channel = await member.find_channel("chapter")
-    await officer.post_json(f"/channels/{channel['id']}/join")
+    await join_channel(officer, channel)
 
     await assign_role(second_officer, officer, "member")
 

@@ -1,0 +1,26 @@
+from dataclasses import dataclass, field
+from typing import Any
+
+
+@dataclass(frozen=True)
+class Rule:
+    """Who may use `route`: "METHOD /path" as in the OpenAPI file, or "SOCKET event.type".
+
+    `{name}` in any string stands for a value of the scenario; `ids` substitutes another value for
+    a name. Every caller outside `allowed` must be refused.
+    """
+
+    route: str
+    allowed: set[str]
+    body: Any = None
+    query: dict[str, Any] = field(default_factory=dict)
+    ids: dict[str, str] = field(default_factory=dict)
+    file: bytes | None = None
+    # The error that shows an allowed caller was authorized, where the request cannot succeed.
+    accepted_error: str | None = None
+    # An error that counts as a refusal, beside 401, 403 and 404.
+    refusal_error: str | None = None
+
+    @property
+    def name(self):
+        return " ".join([self.route, *self.ids.values(), *map(str, self.query.values())])

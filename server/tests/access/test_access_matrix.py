@@ -1,0 +1,123 @@
+"""Calls every HTTP route and socket event as every role, status and chapter."""
+
+import asyncio
+import json
+import re
+from contextlib import AsyncExitStack
+from dataclasses import dataclass
+
+import pytest
+
+from rostrum.app import create_app
+from rostrum.websocket.dispatch import HANDLERS
+from tests.access import account_rules, chat_rules, content_rules
+from tests.access.callers import ACTIVE, EVERYONE, READERS_BY_TEXT
+from tests.access.scenario import create_scenario
+from tests.access.snapshot import delete_snapshot_and_rows, restore_snapshot, save_snapshot
+from tests.support.factory import Factory
+
+RULES = [*account_rules.RULES, *chat_rules.RULES, *content_rules.RULES]
+REFUSAL_STATUSES = {401, 403, 404}
+SOCKET_REFUSAL_CODES = {"unauthorized", "inactive_account", "forbidden", "not_found"}
+
+
+@dataclass
+class Reply:
+    text: str
+    error_code: str | None = None
+    is_refusal: bool = False
+
+
+@pytest.fixture(scope="module")
+async def scenario(server):
+    async with AsyncExitStack() as exit_stack:
+        exit_stack.callback(server.runtime.services.mailer.messages.clear)
+        exit_stack.push_async_callback(delete_snapshot_and_rows, server.runtime)
+        factory = Factory(server, exit_stack)
+        await factory.bootstrap_federation()
+        scenario = await create_scenario(factory)
+        await save_snapshot(server.runtime)
+        yield scenario
+
+
+def fill_template(template, values):
+    if isinstance(template, dict):
+        return {key: fill_template(item, values) for key, item in template.items()}
+    if isinstance(template, list):
+        return [fill_template(item, values) for item in template]
+    if isinstance(template, str):
+        placeholder = re.fullmatch(r"\{(\w+)\}", template)
+        return values[placeholder[1]] if placeholder else template.format(**values)
+    return template
+
+
+async def send_socket_event(client, event_type, fields):
+    socket = await (client.connect_socket() if client.token else client.open_socket())
+    if client.token is None:
+        await socket.connection.send(json.dumps({"type": event_type, "requestId": 0, **fields}))
+        await socket.wait_for_close()
+        return Reply(json.dumps(socket.unread_events), "unauthorized", not socket.unread_events)
+    event = await socket.send_event(event_type, **fields)
+    await socket.connection.close()
+    return Reply(json.dumps(event), event.get("code"), event.get("code") in SOCKET_REFUSAL_CODES)
+
+
+async def send_request(scenario, rule, caller_name):
+    values = scenario.values | {name: scenario.values[other] for name, other in rule.ids.items()}
+    values["caller_name"] = caller_name
+    client = scenario.clients[caller_name]
+    method, path = fill_template(rule.route, values).split()
+    body = fill_template(rule.body, values)
+    if method == "SOCKET":
+        return await send_socket_event(client, path, body or {})
+    response = await client.request(
+        method,
+        path,
+        json=body,
+        params=fill_template(rule.query, values),
+        files=rule.file and {"file": rule.file},
+    )
+    if response.is_success:
+        return Reply(response.text)
+    return Reply(response.text, response.json()["code"], response.status_code in REFUSAL_STATUSES)
+
+
+def describe_outcome(rule, caller_name, reply):
+    for text, reader_names in READERS_BY_TEXT.items():
+        if text in reply.text and caller_name not in reader_names:
+            return f"disclosed {text}"
+    if reply.error_code in (None, rule.accepted_error):
+        return "allowed"
+    if reply.is_refusal or reply.error_code == rule.refusal_error:
+        return "refused"
+    return reply.text
+
+
+def group_callers(rule):
+    """Group the callers who cannot affect each other's result, to be sent concurrently."""
+    if rule.route.startswith("GET") or rule.allowed >= ACTIVE or not rule.allowed:
+        return [sorted(EVERYONE)]
+    return [sorted(EVERYONE - rule.allowed), *([name] for name in sorted(rule.allowed))]
+
+
+def test_every_route_and_socket_event_has_a_rule(settings, runtime):
+    paths = create_app(settings, runtime.services).openapi()["paths"]
+    http_routes = {f"{method.upper()} {path}" for path in paths for method in paths[path]}
+    socket_events = {f"SOCKET {event_type}" for event_type in ["ping", *HANDLERS]}
+
+    assert {rule.route for rule in RULES} == http_routes | socket_events
+
+
+@pytest.mark.parametrize("rule", RULES, ids=lambda rule: rule.name)
+async def test_only_the_listed_callers_are_allowed(scenario, runtime, rule):
+    outcomes = {}
+    for caller_names in group_callers(rule):
+        replies = await asyncio.gather(
+            *(send_request(scenario, rule, name) for name in caller_names)
+        )
+        for name, reply in zip(caller_names, replies, strict=True):
+            outcomes[name] = describe_outcome(rule, name, reply)
+        if not rule.route.startswith("GET"):
+            await restore_snapshot(runtime)
+
+    assert outcomes == {name: "allowed" if name in rule.allowed else "refused" for name in EVERYONE}
