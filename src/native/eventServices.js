@@ -1,3 +1,5 @@
+import DateTimeInput from './DateTimeInput';
+
 export function createEventServices() {
-  return {};
+  return { DateTimeInput };
 }

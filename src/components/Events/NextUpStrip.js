@@ -1,0 +1,86 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useNextEvents } from '../../api/events';
+import { CARD_GAP, RADII, SCREEN_MARGIN } from '../../constants/layout';
+import { openScreen } from '../../navigation/navigationRef';
+import { translate } from '../../utils/translation';
+import PillButton from '../Controls/PillButton';
+import NoticeBanner from '../Display/NoticeBanner';
+import SectionHeader from '../Display/SectionHeader';
+import SkeletonBlock from '../Screens/SkeletonBlock';
+import SkeletonPulse from '../Screens/SkeletonPulse';
+import NextUpCard, { CARD_WIDTH } from './NextUpCard';
+
+const EVENT_COUNT = 6;
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: SCREEN_MARGIN, paddingRight: 2 },
+  row: {
+    flexDirection: 'row',
+    gap: CARD_GAP,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  skeleton: { overflow: 'hidden' },
+  notice: { marginHorizontal: SCREEN_MARGIN },
+});
+
+function renderContent({ items, isPending, data, refetch }) {
+  if (isPending) {
+    return (
+      <SkeletonPulse style={[styles.row, styles.skeleton]}>
+        <SkeletonBlock width={CARD_WIDTH} height={134} radius={RADII.card} />
+        <SkeletonBlock width={CARD_WIDTH} height={134} radius={RADII.card} />
+      </SkeletonPulse>
+    );
+  }
+  if (items.length === 0) {
+    const retry = {
+      label: translate('common.retry'),
+      onPress: () => refetch(),
+    };
+    return (
+      <NoticeBanner
+        tone="neutral"
+        icon={data ? 'calendar-blank-outline' : 'cloud-off-outline'}
+        message={translate(
+          data ? 'events.nextUp.empty' : 'events.nextUp.failed'
+        )}
+        action={data ? undefined : retry}
+        style={styles.notice}
+      />
+    );
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
+      {items.map((event) => (
+        <NextUpCard key={event.id} event={event} />
+      ))}
+    </ScrollView>
+  );
+}
+
+/** Home's section of upcoming events. It includes its heading and the screen margin. */
+function NextUpStrip({ style }) {
+  const query = useNextEvents(EVENT_COUNT);
+  return (
+    <View style={style}>
+      <SectionHeader
+        title={translate('events.nextUp.title')}
+        style={styles.header}
+      >
+        <PillButton
+          isSmall
+          tone="link"
+          label={translate('events.nextUp.all')}
+          onPress={() => openScreen('Events', { filter: 'all' })}
+        />
+      </SectionHeader>
+      {renderContent(query)}
+    </View>
+  );
+}
+
+export default NextUpStrip;

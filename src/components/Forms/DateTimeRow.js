@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { translate } from '../../utils/translation';
+import DateTimeBox from './DateTimeBox';
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
+  date: { flex: 6 },
+  time: { flex: 5 },
+});
+
+/** The date and the time of one ISO timestamp, side by side. Other props go to both boxes. */
+function DateTimeRow({ label, accessibleLabel = label, ...props }) {
+  return (
+    <View style={styles.row}>
+      <DateTimeBox
+        mode="date"
+        label={label}
+        accessibleLabel={translate('dateTime.dateOf', {
+          label: accessibleLabel,
+        })}
+        style={styles.date}
+        {...props}
+      />
+      <DateTimeBox
+        mode="time"
+        label={translate('dateTime.time')}
+        accessibleLabel={translate('dateTime.timeOf', {
+          label: accessibleLabel,
+        })}
+        style={styles.time}
+        {...props}
+      />
+    </View>
+  );
+}
+
+export default DateTimeRow;
