@@ -1,3 +1,7 @@
+import audioRouting from './audioRouting';
+import permissions from './permissions';
+import webRtc from './webRtc';
+
 export function createMeetingServices() {
-  return {};
+  return { audioRouting, permissions, webRtc };
 }

@@ -11,6 +11,7 @@ export const NO_MEETING = {
   peers: {},
   speakingIds: [],
   isReconnecting: false,
+  hasMicrophone: false,
   microphoneOn: false,
   cameraOn: false,
   speakerOn: true,
@@ -22,3 +23,7 @@ export const NO_MEETING = {
 
 /** The meeting that this device is in. Only `MeetingCall` writes to it. */
 export const useMeetingStore = create(() => NO_MEETING);
+
+export function getCurrentCall() {
+  return useMeetingStore.getState().call;
+}

@@ -17,6 +17,7 @@ export default class LocalMedia {
     this.problems = { microphone: null, camera: null };
     this.facingMode = 'user';
     this.canFlipCamera = false;
+    this.isCameraPaused = false;
     this.isClosed = false;
   }
 
@@ -63,6 +64,22 @@ export default class LocalMedia {
       } else if (!this.tracks.video) {
         await this.startCamera();
       }
+    });
+  }
+
+  pauseCamera() {
+    return this.runChange(() => {
+      this.isCameraPaused ||= Boolean(this.tracks.video);
+      this.releaseTrack('video');
+    });
+  }
+
+  resumeCamera() {
+    return this.runChange(async () => {
+      if (this.isCameraPaused && !this.tracks.video) {
+        await this.startCamera();
+      }
+      this.isCameraPaused = false;
     });
   }
 

@@ -46,7 +46,10 @@ export default class MeetingCall {
             sessionName,
             ...mediaState,
           }));
-      this.acceptAdmission({ ...result, meeting: zMeetingRead.parse(result.meeting) });
+      this.acceptAdmission({
+        ...result,
+        meeting: zMeetingRead.parse(result.meeting),
+      });
     } catch (error) {
       this.fail(error.code);
     }
@@ -152,6 +155,7 @@ export default class MeetingCall {
       this.localMedia;
     this.updateStore({
       ...mediaState,
+      hasMicrophone: Boolean(tracks.audio),
       videoTrack: tracks.video,
       isMirrored: facingMode === 'user',
       canFlipCamera,

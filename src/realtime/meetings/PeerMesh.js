@@ -6,7 +6,14 @@ export const MEDIA_TIMEOUT_MS = 35000;
 
 /** Keeps one `PeerLink` to each other participant. */
 export default class PeerMesh {
-  constructor({ services, ownId, rtcConfiguration, sendSignal, onChange, onTimeout }) {
+  constructor({
+    services,
+    ownId,
+    rtcConfiguration,
+    sendSignal,
+    onChange,
+    onTimeout,
+  }) {
     this.services = services;
     this.ownId = ownId;
     this.rtcConfiguration = rtcConfiguration;

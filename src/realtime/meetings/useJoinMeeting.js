@@ -1,0 +1,58 @@
+import { useServices } from '../../context/servicesContext';
+import { openScreen } from '../../navigation/navigationRef';
+import { getCurrentCall, useMeetingStore } from '../../stores/meeting';
+import { confirmAction, showSnackbar } from '../../stores/overlays';
+import { translate } from '../../utils/translation';
+import { sendEvent } from '../socket';
+import MeetingCall from './MeetingCall';
+
+/** A refusal has its own words. Any other failure is "Can't connect", with another try. */
+function showFailure(code, retry) {
+  const refusal = translate(`meetings.failures.${code}`, { defaultValue: '' });
+  if (refusal) {
+    showSnackbar(refusal);
+  } else {
+    showSnackbar(translate('meetings.cannotConnect'), {
+      label: translate('common.tryAgain'),
+      onPress: retry,
+    });
+  }
+}
+
+function startCall(services, options) {
+  getCurrentCall()?.leave();
+  const call = new MeetingCall({
+    services,
+    sendRequest: sendEvent,
+    onFailure: (code) =>
+      showFailure(code, () => joinMeeting(services, options)),
+  });
+  call.join(options);
+  openScreen('Meeting', { channelId: options.channelId });
+}
+
+function joinMeeting(services, options) {
+  const { call, channelId } = useMeetingStore.getState();
+  if (!call) {
+    startCall(services, options);
+  } else if (channelId === options.channelId) {
+    openScreen('Meeting', { channelId });
+  } else {
+    confirmAction({
+      title: translate('meetings.switch.title'),
+      message: translate('meetings.switch.message'),
+      confirmLabel: translate('meetings.switch.confirm'),
+      cancelLabel: translate('meetings.switch.cancel'),
+      onConfirm: () => startCall(services, options),
+    });
+  }
+}
+
+/**
+ * Returns a function that takes the options of `MeetingCall.join` and opens the Meeting screen. It
+ * asks before leaving another meeting.
+ */
+export function useJoinMeeting() {
+  const services = useServices();
+  return (options) => joinMeeting(services, options);
+}

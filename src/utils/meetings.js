@@ -1,0 +1,34 @@
+const SECONDS_PER_MINUTE = 60;
+const SECONDS_PER_HOUR = 3600;
+
+/** A member who is present on another device keeps their seat when they move to this one. */
+export function isMeetingFull(meeting, viewerId) {
+  const others = meeting.participants.filter(
+    ({ profile }) => profile.id !== viewerId
+  );
+  return others.length >= meeting.maxParticipants;
+}
+
+/** "0:07", "12:08" or "1:02:45" */
+export function formatDuration(totalSeconds) {
+  const hours = Math.floor(totalSeconds / SECONDS_PER_HOUR);
+  const minutes = Math.floor(totalSeconds / SECONDS_PER_MINUTE) % 60;
+  const seconds = totalSeconds % SECONDS_PER_MINUTE;
+  const [first, ...rest] =
+    hours > 0 ? [hours, minutes, seconds] : [minutes, seconds];
+  const padded = rest.map((value) => String(value).padStart(2, '0'));
+  return [first, ...padded].join(':');
+}
+
+/** Returns the `{columnCount, rowCount}` that gives the largest square inside each tile. */
+export function chooseGridSize(tileCount, { width, height }) {
+  const candidates = Array.from({ length: tileCount }, (_, index) => ({
+    columnCount: index + 1,
+    rowCount: Math.ceil(tileCount / (index + 1)),
+  }));
+  const getSide = ({ columnCount, rowCount }) =>
+    Math.min(width / columnCount, height / rowCount);
+  return candidates.reduce((best, candidate) =>
+    getSide(candidate) > getSide(best) ? candidate : best
+  );
+}
