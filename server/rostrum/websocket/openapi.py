@@ -44,6 +44,9 @@ def build_openapi_document(app: FastAPI) -> dict[str, Any]:
     document["components"]["schemas"] = {
         **build_union_schemas("ServerEvent", SERVER_EVENTS, "serialization"),
         **build_union_schemas("ClientEvent", CLIENT_EVENTS, "validation"),
+        **build_union_schemas(
+            "AcknowledgementResult", meetings.ACKNOWLEDGEMENT_RESULTS, "serialization"
+        ),
         **document["components"]["schemas"],
     }
     return document
