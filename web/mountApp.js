@@ -5,6 +5,8 @@ import './page.css';
 
 export function mountApp(services) {
   installEscapeKeyHandler();
+  // Fonts otherwise load on first use, which fails once the laptop is offline.
+  document.fonts.forEach((font) => font.load().catch(() => {}));
   createRoot(document.getElementById('root')).render(
     <App services={services} />
   );

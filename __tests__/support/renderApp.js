@@ -57,3 +57,8 @@ export async function fillField(label, text) {
 export function waitForAbsence(text) {
   return waitFor(() => expect(screen.queryByText(text)).toBeNull());
 }
+
+export async function pressDialogButton(title, name) {
+  const dialog = within(await screen.findByLabelText(title));
+  fireEvent.press(dialog.getByRole('button', { name }));
+}

@@ -96,3 +96,11 @@ export function confirmEmail(body) {
 export function changePassword(body) {
   return sendRequest('PUT', '/me/password', { body });
 }
+
+export function requestEmailChange(body) {
+  return sendRequest('POST', '/me/email/change', { body });
+}
+
+export function changeEmail(body) {
+  return requestProfileChange('PUT', '/me/email', body);
+}

@@ -9,6 +9,8 @@ import FieldMessage from './FieldMessage';
 const styles = StyleSheet.create({
   field: {
     minHeight: 52,
+    // Paper's outlined input reserves this space for its label.
+    marginTop: 6,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

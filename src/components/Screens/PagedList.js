@@ -15,7 +15,7 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },
   footer: { minHeight: 32, alignItems: 'center', justifyContent: 'center' },
   floatingButtonSpace: { marginBottom: 56 },
-  placeholder: { minHeight: 320 },
+  placeholder: { minHeight: 400 },
 });
 
 /**

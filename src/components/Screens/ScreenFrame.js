@@ -10,6 +10,8 @@ import { useWideLayout } from '../../utils/useWideLayout';
 import CallBar from '../Meetings/CallBar';
 import OfflineBanner from './OfflineBanner';
 
+const MIN_TOP_INSET = 6;
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
@@ -69,7 +71,7 @@ function ScreenFrame({
       )}
       <View
         style={[
-          !hasArtworkTop && { paddingTop: insets.top },
+          !hasArtworkTop && { paddingTop: Math.max(insets.top, MIN_TOP_INSET) },
           isHeaderRaised && [styles.raisedHeader, raisedSurface],
         ]}
       >

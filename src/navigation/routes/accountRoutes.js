@@ -12,6 +12,11 @@ import MagicLinkScreen from '../../screens/Auth/MagicLinkScreen';
 import NewPasswordScreen from '../../screens/Auth/NewPasswordScreen';
 import SignInScreen from '../../screens/Auth/SignInScreen';
 import SignUpScreen from '../../screens/Auth/SignUpScreen';
+import AboutScreen from '../../screens/Settings/AboutScreen';
+import ChangeEmailScreen from '../../screens/Settings/ChangeEmailScreen';
+import ChangePasswordScreen from '../../screens/Settings/ChangePasswordScreen';
+import DevicesScreen from '../../screens/Settings/DevicesScreen';
+import SettingsScreen from '../../screens/Settings/SettingsScreen';
 import { ACCESS } from '../access';
 
 // The start screen of each account state comes before the other screens of that state.
@@ -98,6 +103,36 @@ export const ACCOUNT_ROUTES = [
     name: 'EditProfile',
     component: EditProfileScreen,
     path: 'me/edit',
+    access: ACCESS.unsuspended,
+  },
+  {
+    name: 'Settings',
+    component: SettingsScreen,
+    path: 'settings',
+    access: ACCESS.unsuspended,
+  },
+  {
+    name: 'Devices',
+    component: DevicesScreen,
+    path: 'settings/devices',
+    access: ACCESS.unsuspended,
+  },
+  {
+    name: 'ChangeEmail',
+    component: ChangeEmailScreen,
+    path: 'settings/email',
+    access: ACCESS.unsuspended,
+  },
+  {
+    name: 'ChangePassword',
+    component: ChangePasswordScreen,
+    path: 'settings/password',
+    access: ACCESS.unsuspended,
+  },
+  {
+    name: 'About',
+    component: AboutScreen,
+    path: 'settings/about',
     access: ACCESS.unsuspended,
   },
 ];

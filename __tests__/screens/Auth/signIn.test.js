@@ -1,0 +1,123 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressControl, renderApp } from '../../support/renderApp';
+import {
+  callApi,
+  createAccount,
+  createChapter,
+  createUniqueEmail,
+  PASSWORD,
+  readLatestEmail,
+} from '../../support/testApi';
+
+async function createMember(options) {
+  return createAccount(await createChapter(), options);
+}
+
+function findHomeTab() {
+  return screen.findByRole('tab', { name: 'Home' });
+}
+
+async function submitPassword(email, password) {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressControl('Sign in');
+}
+
+async function submitEmailedCode(email) {
+  await fillField('Email', email);
+  await pressControl('Send the link');
+  const { code } = await waitFor(() => readLatestEmail(email));
+  await fillField('6-digit code', code);
+  await pressControl('Continue');
+}
+
+async function openMagicLink(email) {
+  await callApi('POST', '/auth/magic', { body: { email } });
+  const { link } = await waitFor(() => readLatestEmail(email));
+  await renderApp({ path: link.split('/app/')[1] });
+  await pressControl('Continue');
+}
+
+test('a password opens Home', async () => {
+  const { profile } = await createMember();
+  await renderApp();
+
+  await submitPassword(` ${profile.email.toUpperCase()} `, PASSWORD);
+
+  expect(await findHomeTab()).toBeOnTheScreen();
+});
+
+test('a wrong password is explained', async () => {
+  await renderApp();
+
+  await submitPassword(createUniqueEmail(), 'incorrect');
+
+  expect(
+    await screen.findByText('That email and password don’t match.')
+  ).toBeOnTheScreen();
+});
+
+test('a link opened before signing in opens afterwards', async () => {
+  const { profile } = await createMember();
+  await renderApp({ path: 'settings/devices' });
+
+  await submitPassword(profile.email, PASSWORD);
+
+  expect(await screen.findByText('This device')).toBeOnTheScreen();
+});
+
+test('an emailed code opens Home', async () => {
+  const { profile } = await createMember();
+  await renderApp();
+  await pressControl('Email me a sign-in link');
+
+  await submitEmailedCode(profile.email);
+
+  expect(await findHomeTab()).toBeOnTheScreen();
+});
+
+test('a magic link to an unknown address leads to the rest of the sign-up form', async () => {
+  const email = createUniqueEmail();
+
+  await openMagicLink(email);
+
+  expect(
+    await screen.findByText(`${email} is confirmed`, { exact: false })
+  ).toBeOnTheScreen();
+});
+
+test('a magic link to an unconfirmed account opens it with its password', async () => {
+  const { profile } = await createMember({ emailConfirmed: false });
+  await openMagicLink(profile.email);
+
+  await fillField('Password', PASSWORD);
+  await pressControl('Continue');
+
+  expect(await findHomeTab()).toBeOnTheScreen();
+});
+
+test('Forgot password sets a new password', async () => {
+  const { profile } = await createMember();
+  await renderApp();
+  await pressControl('Forgot password?');
+  await submitEmailedCode(profile.email);
+
+  await fillField('New password', 'a new password');
+  await pressControl('Save password');
+
+  await findHomeTab();
+  const session = await callApi('POST', '/auth/login', {
+    body: { email: profile.email, password: 'a new password' },
+  });
+  expect(session.profile.id).toBe(profile.id);
+});
+
+test('a revoked session returns to Sign in', async () => {
+  const member = await createMember();
+  await renderApp({ actor: member });
+  await findHomeTab();
+
+  await member.call('POST', '/auth/logout');
+
+  expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+});

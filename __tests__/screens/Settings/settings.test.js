@@ -1,0 +1,118 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { DARK_COLORS } from '../../../src/constants/colors';
+import { writeQueue } from '../../../src/utils/accountStorage';
+import { fillField, pressControl, renderApp } from '../../support/renderApp';
+import {
+  createAccount,
+  createChapter,
+  createUniqueEmail,
+  logInAs,
+  PASSWORD,
+  readLatestEmail,
+} from '../../support/testApi';
+
+let member;
+
+beforeEach(async () => {
+  member = await createAccount(await createChapter());
+});
+
+async function confirmDialog(title, name) {
+  await pressControl(
+    name,
+    'button',
+    within(await screen.findByLabelText(title))
+  );
+}
+
+test('signing out leaves nothing of the account on the device', async () => {
+  await renderApp({ actor: member, path: 'settings' });
+  await pressControl('Sign out');
+
+  await confirmDialog('Sign out?', 'Sign out');
+
+  await screen.findByText('Welcome back');
+  await waitFor(async () =>
+    expect((await AsyncStorage.getAllKeys()).join()).not.toMatch(
+      new RegExp(`session|${member.id}`)
+    )
+  );
+});
+
+test('Sign out warns about unsent work', async () => {
+  await writeQueue(member.id, 'unsent', [{}, {}]);
+  await renderApp({ actor: member, path: 'settings' });
+
+  await pressControl('Sign out');
+
+  expect(
+    await screen.findByText(/^2 messages or ticket scans/)
+  ).toBeOnTheScreen();
+});
+
+test('deleting the account returns to Sign in', async () => {
+  await renderApp({ actor: member, path: 'settings' });
+  await pressControl('Delete account');
+
+  await confirmDialog('Delete your account?', 'Delete account');
+
+  await screen.findByText('Welcome back');
+  await expect(logInAs(member.profile.email)).rejects.toThrow(
+    'invalid_credentials'
+  );
+});
+
+test('another device is signed out from the list', async () => {
+  await renderApp({
+    actor: await logInAs(member.profile.email),
+    path: 'settings/devices',
+  });
+  await pressControl('Sign out Test device');
+
+  await confirmDialog('Sign out Test device?', 'Sign out');
+
+  await screen.findByText('Test device is signed out');
+  await expect(member.call('GET', '/me')).rejects.toThrow('401');
+});
+
+test('the email changes once its code is entered', async () => {
+  const email = createUniqueEmail();
+  await renderApp({ actor: member, path: 'settings/email' });
+  await fillField('New email', email);
+  await fillField('Current password', PASSWORD);
+  await pressControl('Send the code');
+
+  await fillField(
+    '6-digit code',
+    (await waitFor(() => readLatestEmail(email))).code
+  );
+  await pressControl('Confirm');
+
+  await screen.findByText('Your email is changed');
+  expect((await member.call('GET', '/me')).email).toBe(email);
+});
+
+test('a wrong current password keeps the member signed in', async () => {
+  await renderApp({ actor: member, path: 'settings/password' });
+  await fillField('Current password', 'incorrect');
+  await fillField('New password', 'a new password');
+
+  await pressControl('Save password');
+
+  await screen.findByText(/don’t match/);
+  expect(screen.getByLabelText('New password')).toHaveDisplayValue(
+    'a new password'
+  );
+});
+
+test('Dark overrides the system appearance', async () => {
+  await renderApp({ actor: member, path: 'settings' });
+  await pressControl(/Appearance/);
+
+  await pressControl('Dark', 'radio');
+
+  expect(screen.getByText('Settings')).toHaveStyle({
+    color: DARK_COLORS.onSurface,
+  });
+});
