@@ -56,6 +56,8 @@ function subscribeToPresses(listener) {
 export default {
   getPermission,
   requestPermission,
+  // A page cannot open the browser's site settings.
+  openSettings: null,
   displayNotification,
   dismissNotification,
   replaceReminders,

@@ -1,3 +1,21 @@
+import uploader from '../src/api/uploader';
+import browser from './browser';
+import clipboard from './clipboard';
+import documentPicker from './documentPicker';
+import files from './files';
+import imagePicker from './imagePicker';
+import localNotifications from './localNotifications';
+import sharing from './sharing';
+
 export function createMediaServices() {
-  return {};
+  return {
+    browser,
+    clipboard,
+    documentPicker,
+    files,
+    imagePicker,
+    localNotifications,
+    sharing,
+    uploader,
+  };
 }

@@ -5,7 +5,7 @@ const IDLE_TIMEOUT_MS = 60_000;
  * Posts `file` as the multipart field "file", and resolves to `{status, text}`. Rejects on a
  * network error, a timeout or an abort. Uses XMLHttpRequest, because `fetch` reports no progress.
  */
-function postFile({ url, headers, file, fields = {}, onProgress, signal }) {
+function postFile({ url, headers, file, onProgress, signal }) {
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     const abortRequest = () => request.abort();
@@ -31,7 +31,6 @@ function postFile({ url, headers, file, fields = {}, onProgress, signal }) {
     };
 
     const form = new FormData();
-    Object.entries(fields).forEach(([name, value]) => form.append(name, value));
     form.append('file', file.formPart);
     request.open('POST', url);
     Object.entries(headers).forEach(([name, value]) =>

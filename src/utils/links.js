@@ -1,0 +1,13 @@
+export function isWebUrl(url) {
+  return /^https?:\/\/[^\s/?#\\]/i.test(url);
+}
+
+/** Returns the host to show for a web URL. Credentials are dropped, since they can imitate a host. */
+export function getDisplayHost(url) {
+  const authority = url.replace(/^https?:\/\//i, '').split(/[/?#\\]/)[0];
+  return authority
+    .split('@')
+    .pop()
+    .toLowerCase()
+    .replace(/^www\./, '');
+}
