@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify',
   '@notifee',
   '@dr.pogodin',
+  'autolinker',
   'nanoid',
   'standard-navigation',
 ];

@@ -47,3 +47,7 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+textarea[data-autogrow] {
+  field-sizing: content;
+}

@@ -5,6 +5,7 @@ import {
   render,
   screen,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import App from '../../App';
 import { addFakeServices } from '../../dev/fakeServices';

@@ -1,5 +1,6 @@
 /** Profile summaries by id, for socket data that names members only by id. */
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { sendRequest } from '../api/client';
 import { zListProfileSummariesResponse } from '../api/schemas.gen';
 import { readCache, writeCache } from '../utils/accountStorage';
@@ -82,19 +83,32 @@ export function getProfileSummary(profileId) {
   return profileId ? useProfileStore.getState().summaries[profileId] : null;
 }
 
-/** Returns the summary, null for a deleted account or a null id, and undefined while it loads. */
-export function useProfileSummary(profileId) {
-  const currentIds = useProfileStore((state) => state.currentIds);
-  useEffect(() => {
-    if (profileId && currentIds && !currentIds.has(profileId)) {
-      currentIds.add(profileId);
-      if (queuedIds.size === 0) {
-        setTimeout(fetchQueuedProfiles, 0);
-      }
-      queuedIds.add(profileId);
+function requestProfile(profileId, currentIds) {
+  if (profileId && currentIds && !currentIds.has(profileId)) {
+    currentIds.add(profileId);
+    if (queuedIds.size === 0) {
+      setTimeout(fetchQueuedProfiles, 0);
     }
-  }, [profileId, currentIds]);
-  return useProfileStore((state) =>
-    profileId ? state.summaries[profileId] : null
+    queuedIds.add(profileId);
+  }
+}
+
+/** Returns summaries by id: null for a deleted account, and undefined while one loads. */
+export function useProfileSummaries(profileIds) {
+  const currentIds = useProfileStore((state) => state.currentIds);
+  const joinedIds = profileIds.join();
+  useEffect(() => {
+    joinedIds.split(',').forEach((id) => requestProfile(id, currentIds));
+  }, [joinedIds, currentIds]);
+  return useProfileStore(
+    useShallow(({ summaries }) =>
+      Object.fromEntries(profileIds.map((id) => [id, summaries[id]]))
+    )
   );
+}
+
+/** The same for one id. A null id gives null. */
+export function useProfileSummary(profileId) {
+  const summaries = useProfileSummaries(profileId ? [profileId] : []);
+  return profileId ? summaries[profileId] : null;
 }

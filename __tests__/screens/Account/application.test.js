@@ -1,6 +1,11 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakePushService } from '../../../dev/fakePushService';
-import { fillField, pressControl, renderApp } from '../../support/renderApp';
+import {
+  fillField,
+  pressControl,
+  pressDialogButton,
+  renderApp,
+} from '../../support/renderApp';
 import {
   createAccount,
   createChapter,
@@ -17,11 +22,6 @@ beforeEach(async () => {
 
 function createApplicant(options) {
   return createAccount(chapter, { status: 'pending', ...options });
-}
-
-async function pressDialogButton(title, name) {
-  const dialog = await screen.findByLabelText(title);
-  await pressControl(name, 'button', within(dialog));
 }
 
 test('acceptance 2: approval sends a push, and Home and the chapter channel appear', async () => {

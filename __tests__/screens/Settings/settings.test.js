@@ -1,8 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { DARK_COLORS } from '../../../src/constants/colors';
 import { writeQueue } from '../../../src/utils/accountStorage';
-import { fillField, pressControl, renderApp } from '../../support/renderApp';
+import {
+  fillField,
+  pressControl,
+  pressDialogButton,
+  renderApp,
+} from '../../support/renderApp';
 import {
   createAccount,
   createChapter,
@@ -18,19 +23,11 @@ beforeEach(async () => {
   member = await createAccount(await createChapter());
 });
 
-async function confirmDialog(title, name) {
-  await pressControl(
-    name,
-    'button',
-    within(await screen.findByLabelText(title))
-  );
-}
-
 test('signing out leaves nothing of the account on the device', async () => {
   await renderApp({ actor: member, path: 'settings' });
   await pressControl('Sign out');
 
-  await confirmDialog('Sign out?', 'Sign out');
+  await pressDialogButton('Sign out?', 'Sign out');
 
   await screen.findByText('Welcome back');
   await waitFor(async () =>
@@ -55,7 +52,7 @@ test('deleting the account returns to Sign in', async () => {
   await renderApp({ actor: member, path: 'settings' });
   await pressControl('Delete account');
 
-  await confirmDialog('Delete your account?', 'Delete account');
+  await pressDialogButton('Delete your account?', 'Delete account');
 
   await screen.findByText('Welcome back');
   await expect(logInAs(member.profile.email)).rejects.toThrow(
@@ -70,7 +67,7 @@ test('another device is signed out from the list', async () => {
   });
   await pressControl('Sign out Test device');
 
-  await confirmDialog('Sign out Test device?', 'Sign out');
+  await pressDialogButton('Sign out Test device?', 'Sign out');
 
   await screen.findByText('Test device is signed out');
   await expect(member.call('GET', '/me')).rejects.toThrow('401');
