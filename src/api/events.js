@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { useViewer } from '../stores/session';
 import { sendRequest } from './client';
 import { queryClient } from './queryClient';
 import {
@@ -14,20 +15,21 @@ import {
   zListEventsResponse,
 } from './schemas.gen';
 
-/** `filter` is 'all', 'chapter', 'state', 'tabling' or 'mine'. Only state officers pass `chapterId`. */
-export function useEvents({ filter = 'all', past = false, chapterId } = {}) {
+/** `filter` is 'all', 'chapter', 'state', 'tabling' or 'mine'. `chapterId` defaults to the viewer's. */
+export function useEvents({ filter = 'all', past = false, chapterId }) {
+  const viewer = useViewer();
   return usePagedQuery({
     resource: 'events',
     path: '/events',
-    query: { filter, past, chapterId },
+    query: { filter, past, chapterId: chapterId ?? viewer.chapterId },
     schema: zListEventsResponse,
     persist: true,
   });
 }
 
 /** The Events tab's own query, with only the next `count` events that will take place as `items`. */
-export function useNextEvents(count) {
-  const query = useEvents();
+export function useNextEvents(count, chapterId) {
+  const query = useEvents({ chapterId });
   const items = query.items.filter(
     (event) => !event.cancelled && moment().isBefore(event.endsAt)
   );

@@ -23,10 +23,8 @@ def match_readable_events(viewer: Profile) -> ColumnElement[bool]:
 async def get_readable_event(
     context: Context, viewer: Profile, event_id: UUID, *, lock: bool = False
 ) -> Event:
-    """Return an event other than a convention. `lock` serializes edits, RSVPs and sign-ups."""
-    statement = select(Event).where(
-        Event.id == event_id, Event.kind != EventKind.CONVENTION, match_readable_events(viewer)
-    )
+    """`lock` serializes the event's edits, RSVPs and sign-ups."""
+    statement = select(Event).where(Event.id == event_id, match_readable_events(viewer))
     event = await context.session.scalar(
         statement.with_for_update(key_share=True) if lock else statement
     )
@@ -35,7 +33,9 @@ async def get_readable_event(
     return event
 
 
-def require_upcoming(event: Event) -> None:
+def require_changeable(event: Event) -> None:
+    if event.kind == EventKind.CONVENTION:
+        raise ForbiddenError("forbidden", "A convention changes only through /conventions")
     if event.cancelled:
         raise ConflictError("event_cancelled", f"Event {event.id} was cancelled")
     if event.ends_at <= get_current_time():
@@ -63,7 +63,7 @@ async def lock_editable_events(
     """Return the event, followed by its later occurrences if they are included."""
     event = await get_readable_event(context, leader, event_id, lock=True)
     require_chapter_leader(leader, event.chapter_id)
-    require_upcoming(event)
+    require_changeable(event)
     if not include_later_weeks:
         return [event]
     later_events = await context.session.scalars(

@@ -7,7 +7,7 @@ from sqlalchemy import delete, func, select
 from rostrum.clock import get_current_time
 from rostrum.context import Context
 from rostrum.errors import ConflictError, NotFoundError
-from rostrum.events.access import get_readable_event, match_readable_events, require_upcoming
+from rostrum.events.access import get_readable_event, match_readable_events, require_changeable
 from rostrum.events.announcements import publish_attendance_change, publish_event_change
 from rostrum.events.detail import find_overlap, list_shifts_during, load_event
 from rostrum.events.models import Event, Rsvp, TablingSlot, Volunteer
@@ -27,7 +27,7 @@ async def count_volunteers(context: Context, slot: TablingSlot) -> int:
 
 async def add_rsvp(context: Context, member: Profile, event_id: UUID) -> EventRead:
     event = await get_readable_event(context, member, event_id, lock=True)
-    require_upcoming(event)
+    require_changeable(event)
     if not await context.session.get(Rsvp, (event.id, member.id)):
         if event.capacity is not None and await count_rsvps(context, event) >= event.capacity:
             raise ConflictError("event_full", f"Event {event.id} has {event.capacity} RSVPs")
@@ -38,7 +38,7 @@ async def add_rsvp(context: Context, member: Profile, event_id: UUID) -> EventRe
 
 async def withdraw_rsvp(context: Context, member: Profile, event_id: UUID) -> EventRead:
     event = await get_readable_event(context, member, event_id)
-    require_upcoming(event)
+    require_changeable(event)
     await context.session.execute(
         delete(Rsvp).where(Rsvp.event_id == event.id, Rsvp.profile_id == member.id)
     )
@@ -50,7 +50,7 @@ async def get_upcoming_slot(context: Context, event: Event, slot_id: UUID) -> Ta
     slot = await context.session.get(TablingSlot, slot_id)
     if slot is None or slot.event_id != event.id:
         raise NotFoundError("Slot", slot_id)
-    require_upcoming(event)
+    require_changeable(event)
     if slot.ends_at <= get_current_time():
         raise ConflictError("shift_ended", f"Slot {slot.id} ended at {slot.ends_at}")
     return slot

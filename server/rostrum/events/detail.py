@@ -89,12 +89,13 @@ async def load_event(context: Context, viewer: Profile, event: Event) -> EventRe
         .limit(PREVIEW_PROFILE_COUNT)
     )
     is_upcoming = not event.cancelled and event.ends_at > get_current_time()
+    is_editable = is_upcoming and event.kind != EventKind.CONVENTION
     return EventRead(
         **dict(build_summary(*summary_row.one())),
         description=event.description,
         revision=event.revision,
         later_week_count=later_week_count.scalar_one(),
-        can_edit=is_upcoming and viewer.can_lead_chapter(event.chapter_id),
+        can_edit=is_editable and viewer.can_lead_chapter(event.chapter_id),
         share_url=context.settings.build_app_url(f"events/{event.id}"),
         attendees=[build_profile_summary(context, profile) for profile in attendees],
         slots=await load_slots(context, viewer, event) if event.kind == EventKind.TABLING else [],

@@ -9,6 +9,8 @@ from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select, t
 from rostrum.chapters.models import Chapter
 from rostrum.clock import get_current_time
 from rostrum.context import Context
+from rostrum.convention.filters import IS_PAID
+from rostrum.convention.models import Registration
 from rostrum.errors import NotFoundError
 from rostrum.events.access import (
     get_readable_event,
@@ -39,7 +41,13 @@ KIND_CONDITIONS: dict[EventFilter, ColumnElement[bool]] = {
 
 
 def match_going(viewer: Profile) -> ColumnElement[bool]:
-    return exists().where(Rsvp.event_id == Event.id, Rsvp.profile_id == viewer.id)
+    """Match the events for which `viewer` has an RSVP or a paid ticket."""
+    return or_(
+        exists().where(Rsvp.event_id == Event.id, Rsvp.profile_id == viewer.id),
+        exists().where(
+            Registration.event_id == Event.id, Registration.profile_id == viewer.id, IS_PAID
+        ),
+    )
 
 
 def match_volunteering(viewer: Profile) -> ColumnElement[bool]:

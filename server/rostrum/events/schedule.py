@@ -22,8 +22,10 @@ def validate_schedule(kind: EventKind, values: EventFields) -> None:
         raise InvalidInputError("event_in_past", "endsAt must be in the future")
     if values.ends_at - values.starts_at > MAX_DURATION:
         raise InvalidInputError("event_too_long", f"The duration exceeds {MAX_DURATION.days} days")
-    if bool(values.slots) != (kind == EventKind.TABLING):
-        raise InvalidInputError("invalid_input", "slots is required for tabling, and only then")
+    if kind == EventKind.TABLING and not values.slots:
+        raise InvalidInputError("shifts_required", "slots must not be empty for the kind tabling")
+    if kind != EventKind.TABLING and values.slots:
+        raise InvalidInputError("invalid_input", f"slots must be empty for the kind {kind}")
     if any(s.starts_at < values.starts_at or s.ends_at > values.ends_at for s in values.slots):
         raise InvalidInputError("shift_outside_event", "Each slot must lie within the event")
     slot_ids = [slot.id for slot in values.slots if slot.id]

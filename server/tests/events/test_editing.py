@@ -1,5 +1,8 @@
+from uuid import UUID
+
 import pytest
 
+from rostrum.events.models import Event, EventKind
 from rostrum.notifications.models import Notification, NotificationType
 from tests.support.clients import get_error
 from tests.support.events import (
@@ -55,7 +58,7 @@ async def test_president_cannot_edit_a_state_event(officer, president):
         ({"capacity": 0}, "invalid_input"),
         ({"weekCount": 27}, "invalid_input"),
         ({"kind": "convention"}, "invalid_input"),
-        ({"kind": "tabling"}, "invalid_input"),
+        ({"kind": "tabling"}, "shifts_required"),
         ({"slots": [build_slot(10, 12)]}, "invalid_input"),
         ({"kind": "tabling", "slots": [build_slot(12, 11)]}, "end_before_start"),
         ({"kind": "tabling", "slots": [build_slot(15, 17)]}, "shift_outside_event"),
@@ -183,3 +186,11 @@ async def test_cancelled_event_cannot_be_edited(president):
     await cancel_event(president, event)
 
     assert get_error(await update_event(president, event)) == (409, "event_cancelled")
+
+
+async def test_convention_cannot_be_edited_as_an_event(officer, runtime):
+    event = await create_event(officer, kind="state")
+    async with runtime.open_context() as context:
+        (await context.session.get_one(Event, UUID(event["id"]))).kind = EventKind.CONVENTION
+
+    assert get_error(await update_event(officer, event)) == (403, "forbidden")

@@ -1,16 +1,20 @@
 import { pickByHash } from '../../utils/text';
 import CoverArt from '../Brand/CoverArt';
 
+const PATTERNS_BY_KIND = { tabling: 'ballot', convention: 'rings' };
 const MEETING_PATTERNS = ['speech', 'arches'];
 
-/** An event's artwork. Tabling has its own pattern, and the weeks of a series share a cover. */
+/** The weeks of a series share a cover. */
+export function getCoverId(event) {
+  return event.seriesId ?? event.id;
+}
+
 function EventCover({ event, ...props }) {
-  const id = event.seriesId ?? event.id;
-  const patternsByKind = { tabling: 'ballot', convention: 'rings' };
+  const id = getCoverId(event);
   return (
     <CoverArt
       id={id}
-      pattern={patternsByKind[event.kind] ?? pickByHash(id, MEETING_PATTERNS)}
+      pattern={PATTERNS_BY_KIND[event.kind] ?? pickByHash(id, MEETING_PATTERNS)}
       {...props}
     />
   );

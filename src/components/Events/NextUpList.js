@@ -17,8 +17,8 @@ const styles = StyleSheet.create({
 });
 
 /** The next events as rows, for the wide layout's details panel. It is absent while there are none. */
-function NextUpList({ style }) {
-  const { items } = useNextEvents(EVENT_COUNT);
+function NextUpList({ chapterId, style }) {
+  const { items } = useNextEvents(EVENT_COUNT, chapterId);
   if (items.length === 0) {
     return null;
   }

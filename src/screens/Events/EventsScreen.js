@@ -1,0 +1,105 @@
+import { StyleSheet, View } from 'react-native';
+import { useEvents } from '../../api/events';
+import IconAction from '../../components/Controls/IconAction';
+import PillButton from '../../components/Controls/PillButton';
+import DayHeader from '../../components/Events/DayHeader';
+import EventCard from '../../components/Events/EventCard';
+import EventFilterRow, {
+  FILTERS,
+} from '../../components/Events/EventFilterRow';
+import EmptyState from '../../components/Screens/EmptyState';
+import PagedList from '../../components/Screens/PagedList';
+import ScreenFrame from '../../components/Screens/ScreenFrame';
+import ScreenHeader from '../../components/Screens/ScreenHeader';
+import { SCREEN_MARGIN } from '../../constants/layout';
+import { openScreen } from '../../navigation/navigationRef';
+import { useViewer } from '../../stores/session';
+import { addDayRows } from '../../utils/eventTimes';
+import { isLeader, isStateOfficer } from '../../utils/members';
+import { translate } from '../../utils/translation';
+
+const styles = StyleSheet.create({
+  newButton: { marginRight: 8 },
+  banner: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  card: { marginHorizontal: SCREEN_MARGIN, marginBottom: 8 },
+});
+
+function renderRow(row) {
+  return row.day ? (
+    <DayHeader {...row.day} />
+  ) : (
+    <EventCard event={row} style={styles.card} />
+  );
+}
+
+function EventsScreen({ navigation, route: { params = {} } }) {
+  const viewer = useViewer();
+  const filter = FILTERS.includes(params.filter) ? params.filter : 'all';
+  const chapterId =
+    (isStateOfficer(viewer) && params.chapterId) || viewer.chapterId;
+  const past = filter === 'past';
+  const query = useEvents({ filter: past ? 'all' : filter, past, chapterId });
+
+  const creationAction = {
+    icon: 'plus',
+    label: translate('events.new'),
+    onPress: () => openScreen('EventEditor', { kind: filter, chapterId }),
+  };
+  const browsingAction = {
+    tone: 'tonal',
+    label: translate('events.empty.browse'),
+    onPress: () => navigation.setParams({ filter: 'all' }),
+  };
+
+  return (
+    <ScreenFrame
+      header={
+        <>
+          <ScreenHeader isTab title={translate('events.title')}>
+            <IconAction
+              icon="qrcode"
+              label={translate('events.qr.title')}
+              onPress={() => openScreen('ChapterQrCode', { chapterId })}
+            />
+            {isLeader(viewer) && (
+              <PillButton
+                isSmall
+                tone="tonal"
+                style={styles.newButton}
+                {...creationAction}
+              />
+            )}
+          </ScreenHeader>
+          <EventFilterRow
+            filter={filter}
+            chapterId={isStateOfficer(viewer) ? chapterId : undefined}
+            onChange={navigation.setParams}
+          />
+        </>
+      }
+    >
+      <PagedList
+        key={`${filter}:${chapterId}`}
+        query={query}
+        items={addDayRows(query.items)}
+        getItemType={(row) => (row.day ? 'day' : 'event')}
+        renderItem={renderRow}
+        header={
+          ['all', 'state'].includes(filter) ? (
+            <View style={styles.banner}>{null}</View>
+          ) : null
+        }
+        emptyState={
+          <EmptyState
+            icon="calendar-blank-outline"
+            title={translate(`events.empty.${filter}.title`)}
+            message={translate(`events.empty.${filter}.message`)}
+            action={filter === 'all' ? undefined : browsingAction}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+export default EventsScreen;
