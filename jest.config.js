@@ -17,6 +17,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
+    resolver: 'react-native-reanimated/jest/resolver',
     haste: { ...preset.haste, defaultPlatform: platform },
     roots: ['<rootDir>/__tests__', '<rootDir>/src'],
     testMatch: ['<rootDir>/__tests__/**/*.test.js'],
