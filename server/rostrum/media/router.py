@@ -11,7 +11,6 @@ from rostrum.media.schemas import UploadPurpose, UploadRead
 
 FILE_HEADERS = {"Cache-Control": "private, max-age=86400", "X-Content-Type-Options": "nosniff"}
 
-router = APIRouter(tags=["media"])
 open_router = APIRouter(tags=["media"])
 
 

@@ -1,5 +1,6 @@
 import CustomEmojiScreen from '../../screens/Emoji/CustomEmojiScreen';
 import NewCustomEmojiScreen from '../../screens/Emoji/NewCustomEmojiScreen';
+import ImageViewerScreen from '../../screens/Media/ImageViewerScreen';
 import WebPageScreen from '../../screens/Media/WebPageScreen';
 import NotificationSettingsScreen from '../../screens/Notifications/NotificationSettingsScreen';
 import NotificationsScreen from '../../screens/Notifications/NotificationsScreen';
@@ -30,5 +31,11 @@ export const MEDIA_ROUTES = [
     access: ACCESS.stateOfficer,
   },
   // These two have no path, so that a link cannot show an address of its choice inside the app.
+  {
+    name: 'ImageViewer',
+    component: ImageViewerScreen,
+    access: ACCESS.unsuspended,
+    options: { animation: 'fade', gestureEnabled: false },
+  },
   { name: 'WebPage', component: WebPageScreen, access: ACCESS.anyone },
 ];

@@ -1,0 +1,232 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { emitEvent } from '../../src/realtime/events';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { useConnectionStore } from '../../src/stores/connection';
+import { endSession } from '../../src/stores/session';
+import { createFakeMediaServices } from '../support/fakes/mediaServices';
+import { setAirplaneMode } from '../support/network';
+import { pressControl, renderApp } from '../support/renderApp';
+import { createAccount, createChapter } from '../support/testApi';
+
+const ID = '6f1c2a52-7d0e-4c55-9a3b-0d6f3e1b8c47';
+const NEWS_EVENT = {
+  type: 'notification',
+  notificationType: 'chapter_news',
+  deliveryId: ID,
+  refId: ID,
+  channelId: null,
+  actorName: 'Maya Okafor',
+  subject: 'Pizza at 7',
+};
+
+let member;
+let president;
+
+async function renderConnectedApp(options) {
+  const services = await renderApp({
+    actor: member,
+    path: 'notifications',
+    ...options,
+  });
+  await waitFor(() =>
+    expect(useConnectionStore.getState().socketStatus).toBe('connected')
+  );
+  return services;
+}
+
+function postNews(text = 'Pizza at 7') {
+  return president.call('POST', '/posts', { scope: 'chapter', text });
+}
+
+async function mentionMember() {
+  const channel = await president.findChannel('chapter');
+  await president.sendMessage(channel.id, `<@${member.id}> Can you table?`);
+  return channel;
+}
+
+async function countUnread() {
+  return (await member.call('GET', '/notifications/unread-count')).count;
+}
+
+function createDeniedServices() {
+  const { localNotifications } = createFakeMediaServices();
+  localNotifications.getPermission.mockResolvedValue('denied');
+  localNotifications.requestPermission.mockResolvedValue('denied');
+  return { localNotifications };
+}
+
+beforeEach(async () => {
+  const chapter = await createChapter();
+  president = await createAccount(chapter, {
+    name: 'Maya Okafor',
+    role: 'chapter_president',
+  });
+  member = await createAccount(chapter, { name: 'Sam Delgado' });
+});
+
+describe('the inbox', () => {
+  test('shows a notification as it arrives, also when alerts are denied', async () => {
+    await renderConnectedApp({ services: createDeniedServices() });
+
+    await postNews();
+
+    expect(
+      await screen.findByRole('button', {
+        name: /^Unread, Chapter news from Maya Okafor, Pizza at 7/,
+      })
+    ).toBeOnTheScreen();
+  });
+
+  test('opens the subject of a row', async () => {
+    const post = await postNews();
+    await renderConnectedApp();
+
+    await pressControl(/Chapter news/);
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Post',
+      params: { postId: post.id },
+    });
+  });
+
+  test('marks an opened row as read', async () => {
+    await renderConnectedApp();
+
+    await pressControl(/^Unread, You’re in/);
+
+    await waitFor(async () => expect(await countUnread()).toBe(0));
+  });
+
+  test('marking all as read empties the Unread filter', async () => {
+    await postNews();
+    await renderConnectedApp();
+    await pressControl('Unread', 'radio');
+
+    await pressControl('Mark all read');
+
+    expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+  });
+
+  test('the badge clears when another device reads the inbox', async () => {
+    await renderConnectedApp({ path: '' });
+    await screen.findByRole('button', { name: 'Notifications, 1 new' });
+
+    await member.call('POST', '/notifications/read');
+
+    expect(
+      await screen.findByRole('button', { name: 'Notifications' })
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('alerts', () => {
+  test('a mention shows an alert that opens the message', async () => {
+    const { localNotifications } = await renderConnectedApp();
+    const channel = await mentionMember();
+    await waitFor(() =>
+      expect(localNotifications.displayNotification).toHaveBeenCalled()
+    );
+    const [alert] = localNotifications.displayNotification.mock.lastCall;
+
+    act(() =>
+      localNotifications.subscribeToPresses.mock.lastCall[0](alert.data)
+    );
+
+    expect(alert.title).toBe('Maya Okafor mentioned you');
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Conversation',
+      params: { channelId: channel.id, messageId: alert.data.refId },
+    });
+  });
+
+  test('the conversation on screen shows no alert', async () => {
+    const { localNotifications } = await renderConnectedApp();
+    const { id: channelId } = await member.findChannel('chapter');
+    act(() => navigationRef.navigate('Conversation', { channelId }));
+
+    await mentionMember();
+    await postNews();
+
+    await waitFor(() =>
+      expect(localNotifications.displayNotification).toHaveBeenCalled()
+    );
+    expect(localNotifications.displayNotification.mock.calls[0][0].title).toBe(
+      'Chapter news from Maya Okafor'
+    );
+  });
+
+  test('a delivery by both socket and push shows one alert', async () => {
+    const push = {
+      register: async () => ({ token: member.id, platform: 'ios' }),
+      onMessage: jest.fn(),
+    };
+    const { localNotifications } = await renderConnectedApp({
+      services: { push },
+    });
+
+    emitEvent(NEWS_EVENT);
+    push.onMessage.mock.lastCall[0](NEWS_EVENT);
+
+    expect(localNotifications.displayNotification).toHaveBeenCalledTimes(1);
+  });
+
+  test('signing out clears alerts and reminders', async () => {
+    const { localNotifications } = await renderConnectedApp();
+
+    await act(() => endSession(member.token));
+
+    expect(localNotifications.clearNotifications).toHaveBeenCalledTimes(1);
+  });
+
+  test('closing the app keeps reminders', async () => {
+    const { localNotifications } = await renderConnectedApp();
+
+    screen.unmount();
+
+    expect(localNotifications.clearNotifications).not.toHaveBeenCalled();
+  });
+});
+
+describe('the settings', () => {
+  const path = 'settings/notifications';
+
+  test('save a toggle', async () => {
+    await renderConnectedApp({ path });
+
+    fireEvent(
+      await screen.findByLabelText('Your chapter'),
+      'valueChange',
+      false
+    );
+
+    await waitFor(async () =>
+      expect(await member.call('GET', '/me/notification-preferences')).toEqual({
+        disabledCategories: ['chapter'],
+      })
+    );
+  });
+
+  test('restore a toggle that could not be saved', async () => {
+    await renderConnectedApp({ path });
+    const toggle = await screen.findByLabelText('Your chapter');
+    setAirplaneMode(true);
+
+    fireEvent(toggle, 'valueChange', false);
+
+    await screen.findByText(
+      'You’re offline. Check your connection and try again.'
+    );
+    expect(screen.getByLabelText('Your chapter')).toHaveProp('value', true);
+  });
+
+  test('lead to the system settings when alerts are denied', async () => {
+    const { localNotifications } = await renderConnectedApp({
+      path,
+      services: createDeniedServices(),
+    });
+
+    await pressControl('Settings');
+
+    expect(localNotifications.openSettings).toHaveBeenCalled();
+  });
+});
