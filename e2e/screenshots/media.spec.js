@@ -50,7 +50,7 @@ test('new custom emoji', async ({ page }) => {
   await page.route('**/media?purpose=emoji', () => {});
   await chooseFile(findControl(page, 'Change Image'));
   await findField(page, 'Shortcode').fill('hear_hear');
-  await captureScreen(page, 'new-emoji-uploading');
+  await captureScreen(page, 'new-emoji-uploading', { isLoading: true });
 });
 
 test('image viewer', async ({ page }) => {

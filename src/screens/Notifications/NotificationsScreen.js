@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingLeft: SCREEN_MARGIN,
