@@ -3,4 +3,9 @@ async function openExternally(url) {
 }
 
 // Most sites refuse to load in a frame, so every link opens in a new tab.
-export default { WebView: null, canEmbedPdf: false, openExternally };
+export default {
+  WebView: null,
+  canEmbedPages: async () => false,
+  canEmbedPdf: false,
+  openExternally,
+};

@@ -1,10 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import LinkedText from '../../src/components/Media/LinkedText';
 import { ServicesContext } from '../../src/context/servicesContext';
 
 function renderText(text) {
-  const browser = { WebView: null, openExternally: jest.fn().mockResolvedValue() };
+  const browser = { canEmbedPages: async () => false, openExternally: jest.fn().mockResolvedValue() };
   render(
     <ServicesContext value={{ browser }}>
       <LinkedText testID="text" text={text} />
@@ -20,12 +20,12 @@ function joinText(node) {
 test.each([
   ['Read https://votes.example/guide?a=1&b=2.', 'https://votes.example/guide?a=1&b=2'],
   ['(see www.example.org)', 'http://www.example.org'],
-])('opens the address in %j', (text, expectedUrl) => {
+])('opens the address in %j', async (text, expectedUrl) => {
   const browser = renderText(text);
 
   fireEvent.press(screen.getByRole('link'));
 
-  expect(browser.openExternally).toHaveBeenCalledWith(expectedUrl);
+  await waitFor(() => expect(browser.openExternally).toHaveBeenCalledWith(expectedUrl));
 });
 
 test.each(['ftp://example.org/a', 'rostrum://app/settings', 'javascript:alert(1)'])('does not link %s', (text) => {

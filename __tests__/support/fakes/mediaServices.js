@@ -36,6 +36,7 @@ export function createFakeMediaServices() {
   return {
     browser: {
       WebView: (props) => <View testID="web-view" {...props} />,
+      canEmbedPages: createAsyncMock(true),
       canEmbedPdf: false,
       openExternally: createAsyncMock(),
     },

@@ -9,14 +9,14 @@ export function showLinkFailure() {
   showSnackbar(translate('media.linkFailed'));
 }
 
-/** Returns a function that opens an http or https URL: in the app, or in a new tab on the laptop. */
+/** Returns a function that opens an http or https URL: in the app if possible, else in the browser. */
 export function useOpenLink() {
   const { browser } = useServices();
   return useCallback(
-    (url) => {
+    async (url) => {
       if (!isWebUrl(url)) {
         showLinkFailure();
-      } else if (browser.WebView) {
+      } else if (await browser.canEmbedPages()) {
         openScreen('WebPage', { url });
       } else {
         browser.openExternally(url).catch(showLinkFailure);

@@ -131,7 +131,7 @@ function WebPageScreen({ route }) {
         source={{ uri: route.params.url }}
         originWhitelist={ALL_ORIGINS}
         onShouldStartLoadWithRequest={isAllowedRequest}
-        // A page must not inherit the camera and microphone access that meetings were given.
+        // iOS only. `browser.canEmbedPages` keeps the camera from pages on Android.
         mediaCapturePermissionGrantType="deny"
         allowsBackForwardNavigationGestures
         onNavigationStateChange={setPage}
