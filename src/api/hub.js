@@ -1,6 +1,15 @@
 import { sendRequest } from './client';
-import { usePagedQuery, useResourceMutation, useResourceQuery } from './queryHooks';
-import { zListMeetingNotesResponse, zListResourcesResponse, zMeetingNoteRead, zResourceRead } from './schemas.gen';
+import {
+  usePagedQuery,
+  useResourceMutation,
+  useResourceQuery,
+} from './queryHooks';
+import {
+  zListMeetingNotesResponse,
+  zListResourcesResponse,
+  zMeetingNoteRead,
+  zResourceRead,
+} from './schemas.gen';
 
 /** `section` is 'notes' or 'resources', which is both the resource name and the path segment. */
 function useSectionItems(section, chapterId, searchText, schema) {
@@ -12,7 +21,8 @@ function useSectionItems(section, chapterId, searchText, schema) {
     schema,
     persist: !searchText,
     // Results stay on screen while the search text changes, but not when the chapter does.
-    placeholderData: (data, previousQuery) => (previousQuery?.queryKey[1] === path ? data : undefined),
+    placeholderData: (data, previousQuery) =>
+      previousQuery?.queryKey[1] === path ? data : undefined,
   });
 }
 
@@ -22,7 +32,10 @@ function useSaveSectionItem(section, chapterId, itemId, schema) {
     mutationFn: (body) =>
       itemId
         ? sendRequest('PUT', `/${section}/${itemId}`, { body, schema })
-        : sendRequest('POST', `/chapters/${chapterId}/${section}`, { body, schema }),
+        : sendRequest('POST', `/chapters/${chapterId}/${section}`, {
+            body,
+            schema,
+          }),
   });
 }
 
@@ -34,11 +47,21 @@ function useDeleteSectionItem(section) {
 }
 
 export function useNotes(chapterId, searchText) {
-  return useSectionItems('notes', chapterId, searchText, zListMeetingNotesResponse);
+  return useSectionItems(
+    'notes',
+    chapterId,
+    searchText,
+    zListMeetingNotesResponse
+  );
 }
 
 export function useNote(noteId) {
-  return useResourceQuery({ resource: 'notes', path: `/notes/${noteId}`, schema: zMeetingNoteRead, persist: true });
+  return useResourceQuery({
+    resource: 'notes',
+    path: `/notes/${noteId}`,
+    schema: zMeetingNoteRead,
+    persist: true,
+  });
 }
 
 /** Creates a note in the chapter, or with `noteId` replaces that note. */
@@ -51,11 +74,20 @@ export function useDeleteNote() {
 }
 
 export function useChapterResources(chapterId, searchText) {
-  return useSectionItems('resources', chapterId, searchText, zListResourcesResponse);
+  return useSectionItems(
+    'resources',
+    chapterId,
+    searchText,
+    zListResourcesResponse
+  );
 }
 
 export function useChapterResource(resourceId) {
-  return useResourceQuery({ resource: 'resources', path: `/resources/${resourceId}`, schema: zResourceRead });
+  return useResourceQuery({
+    resource: 'resources',
+    path: `/resources/${resourceId}`,
+    schema: zResourceRead,
+  });
 }
 
 /** Creates a resource in the chapter, or with `resourceId` replaces that resource. */

@@ -3,15 +3,30 @@ import { createAccountStore } from '../stores/accountStore';
 import { showErrorSnackbar } from '../stores/overlays';
 import { sendRequest } from './client';
 import { queryClient, refreshResources } from './queryClient';
-import { usePagedQuery, useResourceMutation, useResourceQuery } from './queryHooks';
-import { zCommentRead, zListCommentsResponse, zListPostsResponse, zPostRead } from './schemas.gen';
+import {
+  usePagedQuery,
+  useResourceMutation,
+  useResourceQuery,
+} from './queryHooks';
+import {
+  zCommentRead,
+  zListCommentsResponse,
+  zListPostsResponse,
+  zPostRead,
+} from './schemas.gen';
 
 // The newest unanswered `{postId, liked}` request of each post, by post id.
 const usePendingLikeStore = createAccountStore({});
 
 /** `query` is `{scope}`, with `chapterId` for chapter news or `authorId` for a profile feed. */
 export function usePosts(query) {
-  return usePagedQuery({ resource: 'posts', path: '/posts', query, schema: zListPostsResponse, persist: true });
+  return usePagedQuery({
+    resource: 'posts',
+    path: '/posts',
+    query,
+    schema: zListPostsResponse,
+    persist: true,
+  });
 }
 
 /** Shows the copy from a loaded feed until the post arrives, and when offline. */
@@ -38,7 +53,11 @@ export function useSavePost(postId) {
   return useResourceMutation({
     resources: ['posts'],
     mutationFn: (body) =>
-      sendRequest(postId ? 'PUT' : 'POST', postId ? `/posts/${postId}` : '/posts', { body, schema: zPostRead }),
+      sendRequest(
+        postId ? 'PUT' : 'POST',
+        postId ? `/posts/${postId}` : '/posts',
+        { body, schema: zPostRead }
+      ),
   });
 }
 
@@ -53,7 +72,11 @@ function applyLike(post, like) {
   if (post.id !== like?.postId || post.liked === like.liked) {
     return post;
   }
-  return { ...post, liked: like.liked, likeCount: post.likeCount + (like.liked ? 1 : -1) };
+  return {
+    ...post,
+    liked: like.liked,
+    likeCount: post.likeCount + (like.liked ? 1 : -1),
+  };
 }
 
 /** `data` is one post or a feed. */
@@ -61,7 +84,10 @@ function applyLikeToQueryData(data, like) {
   if (!data?.pages) {
     return data && applyLike(data, like);
   }
-  const pages = data.pages.map((page) => ({ ...page, items: page.items.map((post) => applyLike(post, like)) }));
+  const pages = data.pages.map((page) => ({
+    ...page,
+    items: page.items.map((post) => applyLike(post, like)),
+  }));
   return { ...data, pages };
 }
 
@@ -75,9 +101,12 @@ export function usePostLike(post) {
   const { mutate } = useMutation({
     // Mutations of one scope run in order, so the last tap decides.
     scope: { id: 'likes' },
-    mutationFn: (like) => sendRequest(like.liked ? 'PUT' : 'DELETE', `/posts/${like.postId}/like`),
+    mutationFn: (like) =>
+      sendRequest(like.liked ? 'PUT' : 'DELETE', `/posts/${like.postId}/like`),
     onSuccess(_, like) {
-      queryClient.setQueriesData({ queryKey: ['posts'] }, (data) => applyLikeToQueryData(data, like));
+      queryClient.setQueriesData({ queryKey: ['posts'] }, (data) =>
+        applyLikeToQueryData(data, like)
+      );
     },
     onError: (error) => showErrorSnackbar(error),
     onSettled(_, __, like) {
@@ -110,7 +139,11 @@ export function useComments(postId, newestFirst) {
 export function useCreateComment(postId) {
   return useResourceMutation({
     resources: ['comments', 'posts'],
-    mutationFn: (text) => sendRequest('POST', `/posts/${postId}/comments`, { body: { text }, schema: zCommentRead }),
+    mutationFn: (text) =>
+      sendRequest('POST', `/posts/${postId}/comments`, {
+        body: { text },
+        schema: zCommentRead,
+      }),
   });
 }
 

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { useChapters } from '../../api/federation';
+import { translate } from '../../utils/translation';
+import PillButton from '../Controls/PillButton';
+import OptionSheet from '../Dialogs/OptionSheet';
+
+/** Lets a state officer pick the chapter whose hub is shown. */
+function ChapterSwitcher({ chapterId, onSelect }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const chapters = useChapters().data?.items ?? [];
+  return (
+    <>
+      <PillButton
+        isSmall
+        tone="tonal"
+        icon="swap-horizontal"
+        label={translate('hub.switch')}
+        aria-label={translate('hub.switchChapter')}
+        disabled={chapters.length === 0}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isVisible={isOpen}
+        title={translate('hub.switchChapter')}
+        options={chapters.map(({ id, name, campus }) => ({
+          value: id,
+          label: name,
+          description: campus,
+        }))}
+        selectedValue={chapterId}
+        onSelect={onSelect}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+export default ChapterSwitcher;

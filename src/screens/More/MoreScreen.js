@@ -1,0 +1,82 @@
+import { useChapters } from '../../api/federation';
+import { refreshQueries } from '../../api/queryClient';
+import AccountRow from '../../components/Catalog/AccountRow';
+import CatalogSection from '../../components/Catalog/CatalogSection';
+import { useCatalog } from '../../components/Catalog/useCatalog';
+import IconAction from '../../components/Controls/IconAction';
+import ListRow from '../../components/Lists/ListRow';
+import RowGroup from '../../components/Lists/RowGroup';
+import ScreenFrame from '../../components/Screens/ScreenFrame';
+import ScreenHeader from '../../components/Screens/ScreenHeader';
+import ScrollContent from '../../components/Screens/ScrollContent';
+import {
+  CATALOG_SECTIONS,
+  ROW_KEYS,
+  SECTION_ENTRY_COUNT,
+} from '../../constants/catalog';
+import { openScreen } from '../../navigation/navigationRef';
+import { useViewer } from '../../stores/session';
+import { translate } from '../../utils/translation';
+
+function describeReviewCount(entries) {
+  const count = entries.reduce((total, entry) => total + entry.count, 0);
+  return count > 0 ? translate('catalog.reviewCount', { count }) : '';
+}
+
+function MoreScreen() {
+  const viewer = useViewer();
+  const chapters = useChapters().data?.items;
+  const listEntries = useCatalog();
+  const sections = CATALOG_SECTIONS.map((section) => ({
+    ...section,
+    entries: listEntries(section.entryKeys).slice(0, SECTION_ENTRY_COUNT),
+  })).filter(({ entries }) => entries.length > 0);
+  const detailsBySection = {
+    chapter: viewer.chapter.name,
+    statewide: chapters
+      ? translate('catalog.chapterCount', { count: chapters.length })
+      : '',
+  };
+
+  return (
+    <ScreenFrame
+      header={
+        <ScreenHeader isTab title={translate('tabs.More')}>
+          <IconAction
+            icon="cog-outline"
+            label={translate('account.settings')}
+            onPress={() => openScreen('Settings')}
+          />
+        </ScreenHeader>
+      }
+    >
+      <ScrollContent onRefresh={() => refreshQueries({ type: 'active' })}>
+        <AccountRow />
+        {sections.map(({ key, tone, entries, screenName, params }) => (
+          <CatalogSection
+            key={key}
+            title={translate(`catalog.sections.${key}`)}
+            detail={detailsBySection[key] ?? describeReviewCount(entries)}
+            tone={tone}
+            entries={entries}
+            onPress={() => openScreen(screenName, params)}
+          />
+        ))}
+        <RowGroup>
+          {listEntries(ROW_KEYS).map(({ key, icon, label, count, onPress }) => (
+            <ListRow
+              key={key}
+              hasChevron
+              icon={icon}
+              title={label}
+              badgeCount={count}
+              onPress={onPress}
+            />
+          ))}
+        </RowGroup>
+      </ScrollContent>
+    </ScreenFrame>
+  );
+}
+
+export default MoreScreen;
