@@ -1,3 +1,18 @@
+import { Vibration } from 'react-native';
+import CodeScannerView from './CodeScannerView';
+
+const ADMITTED_PATTERN_MS = [0, 60];
+const REFUSED_PATTERN_MS = [0, 200, 120, 200];
+
 export function createConventionServices() {
-  return {};
+  return {
+    scanner: {
+      View: CodeScannerView,
+      signalResult(isAdmitted) {
+        Vibration.vibrate(
+          isAdmitted ? ADMITTED_PATTERN_MS : REFUSED_PATTERN_MS
+        );
+      },
+    },
+  };
 }

@@ -1413,8 +1413,7 @@ def upgrade() -> None:
     op.create_index(op.f("ix_post_like_profile_id"), "post_like", ["profile_id"], unique=False)
     op.create_table(
         "scan",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("registration_id", sa.Uuid(), nullable=False),
         sa.Column("staff_id", sa.Uuid(), nullable=True),

@@ -132,7 +132,7 @@ async def record_scan(
 
 
 async def undo_scan(
-    context: Context, staff: Profile, convention_id: UUID, scan_id: UUID
+    context: Context, staff: Profile, convention_id: UUID, scan_id: str
 ) -> AttendeeRead:
     """Undo an admission, or dismiss a conflict. The row stays, so that a replay has no effect."""
     await require_check_in_access(context, staff, convention_id)

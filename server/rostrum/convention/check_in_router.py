@@ -66,7 +66,7 @@ async def record_scan(
 
 @router.post("/scans/{scan_id}/undo")
 async def undo_scan(
-    context: RequestContext, viewer: ActiveMember, convention_id: UUID, scan_id: UUID
+    context: RequestContext, viewer: ActiveMember, convention_id: UUID, scan_id: str
 ) -> AttendeeRead:
     return await check_in.undo_scan(context, viewer, convention_id, scan_id)
 

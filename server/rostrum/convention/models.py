@@ -124,7 +124,7 @@ class ScanResult(StrEnum):
     UNKNOWN = "unknown"
 
 
-class Scan(Record):
+class Scan(Model):
     """An admission, or a conflict: an offline admission that the server would have refused.
 
     The scanning device chooses `id`, so that a scan sent twice is stored once.
@@ -141,6 +141,7 @@ class Scan(Record):
         Index(None, "event_id", "result", "scanned_at", "id"),
     )
 
+    id: Mapped[str] = mapped_column(primary_key=True)
     event_id: Mapped[UUID] = mapped_column(ForeignKey("event.id"))
     registration_id: Mapped[UUID] = mapped_column(ForeignKey("registration.id"), index=True)
     staff_id: Mapped[UUID | None] = mapped_column(

@@ -67,7 +67,7 @@ class RecordedPayment(RequestSchema):
 
 
 class ScanCreate(RequestSchema):
-    client_id: UUID
+    client_id: str = Field(min_length=16, max_length=64, pattern=r"^[A-Za-z0-9_-]+$")
     code: TrimmedText = Field(max_length=200)
     # When the device admitted the holder offline. Null for a scan that awaits this response.
     admitted_offline_at: Timestamp | None = None
@@ -181,7 +181,7 @@ class CheckInStaffRead(Schema):
 
 
 class AdmissionRead(Schema):
-    scan_id: UUID
+    scan_id: str
     scanned_at: datetime
     staff_name: str | None
 
@@ -204,7 +204,7 @@ class ScanRead(Schema):
 
 
 class ScanConflictRead(Schema):
-    id: UUID
+    id: str
     result: ScanResult
     scanned_at: datetime
     staff_name: str | None

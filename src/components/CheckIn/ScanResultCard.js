@@ -1,0 +1,111 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { FLOATING_SHADOW, RADII } from '../../constants/layout';
+import { getDisplayName } from '../../utils/members';
+import { translate } from '../../utils/translation';
+import PillButton from '../Controls/PillButton';
+import GlyphIcon from '../Display/GlyphIcon';
+import ThemedText from '../Display/ThemedText';
+import { describeAdmission, describeTicket } from './describeScan';
+
+const ICON_SIZE = 56;
+const REFUSED = { fill: 'error', text: 'onError', icon: 'close-octagon' };
+// The icon's shape differs too, so that the result does not rest on color.
+const APPEARANCES_BY_RESULT = {
+  checking: { fill: 'inverseSurface', text: 'inverseOnSurface' },
+  admitted: { fill: 'success', text: 'surface', icon: 'check-circle' },
+  already_admitted: { fill: 'gold', text: 'onGold', icon: 'alert' },
+};
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    left: 8,
+    right: 8,
+    bottom: 8,
+    minHeight: 240,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    padding: 20,
+    borderRadius: RADII.sheet,
+    ...FLOATING_SHADOW,
+  },
+  text: { textAlign: 'center' },
+  buttons: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    gap: 8,
+    marginTop: 12,
+  },
+  button: { flex: 1 },
+});
+
+function explainResult({ result, attendee, isOffline }) {
+  if (result === 'already_admitted' && attendee.admission) {
+    return describeAdmission(attendee.admission);
+  }
+  const key = isOffline ? 'offlineMessage' : 'message';
+  return translate(`checkIn.results.${result}.${key}`, {
+    defaultValue: translate(`checkIn.results.${result}.message`, {
+      defaultValue: '',
+    }),
+  });
+}
+
+/** The latest scan, readable at arm's length. The next scan replaces it. */
+function ScanResultCard({ scan, onUndo, onDismiss }) {
+  const { colors } = useTheme();
+  const { result, attendee } = scan;
+  const { fill, text, icon } = APPEARANCES_BY_RESULT[result] ?? REFUSED;
+
+  function renderLine(variant, content) {
+    return (
+      Boolean(content) && (
+        <ThemedText
+          variant={variant}
+          color={text}
+          numberOfLines={3}
+          style={styles.text}
+        >
+          {content}
+        </ThemedText>
+      )
+    );
+  }
+
+  return (
+    <View role="alert" style={[styles.card, { backgroundColor: colors[fill] }]}>
+      {icon ? (
+        <GlyphIcon name={icon} size={ICON_SIZE} color={text} />
+      ) : (
+        <ActivityIndicator size="large" color={colors[text]} aria-hidden />
+      )}
+      {renderLine('displaySmall', translate(`checkIn.results.${result}.title`))}
+      {renderLine('titleLarge', attendee && getDisplayName(attendee))}
+      {renderLine('titleSmall', attendee && describeTicket(attendee))}
+      {renderLine('bodyLarge', explainResult(scan))}
+      {icon && (
+        <View style={styles.buttons}>
+          {attendee?.admission && (
+            <PillButton
+              tone="neutral"
+              icon="undo"
+              label={translate('checkIn.undo')}
+              onPress={onUndo}
+              style={styles.button}
+            />
+          )}
+          <PillButton
+            tone="neutral"
+            label={translate('checkIn.next')}
+            onPress={onDismiss}
+            style={styles.button}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export default ScanResultCard;

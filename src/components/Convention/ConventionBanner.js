@@ -1,0 +1,76 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useConvention } from '../../api/conventions';
+import { RADII } from '../../constants/layout';
+import { openScreen } from '../../navigation/navigationRef';
+import { useViewer } from '../../stores/session';
+import { findClosedReason, formatDateRange } from '../../utils/convention';
+import { translate } from '../../utils/translation';
+import HemicycleArt from '../Brand/HemicycleArt';
+import PressableSurface from '../Controls/PressableSurface';
+import ThemedText from '../Display/ThemedText';
+
+const NARROW_WIDTH = 360;
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 14,
+    borderRadius: RADII.card,
+  },
+  text: { flex: 1, alignItems: 'flex-start', gap: 4 },
+  action: {
+    marginTop: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: RADII.pill,
+  },
+});
+
+function getActionKey(convention, viewer) {
+  const status = convention.registration?.status;
+  if (status === 'paid') {
+    return 'going';
+  }
+  if (status === 'pending_payment') {
+    return 'pay';
+  }
+  return findClosedReason(convention, viewer) ? 'details' : 'tickets';
+}
+
+/** Opens the current convention. Renders nothing while none is announced. */
+function ConventionBanner({ style }) {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const viewer = useViewer();
+  const { data: convention } = useConvention();
+  if (!convention || convention.cancelled) {
+    return null;
+  }
+  return (
+    <PressableSurface
+      onPress={() => openScreen('Convention')}
+      style={[styles.banner, { backgroundColor: colors.brand }, style]}
+    >
+      <View style={styles.text}>
+        <ThemedText variant="labelSmall" color="gold" numberOfLines={1}>
+          {formatDateRange(convention)}
+        </ThemedText>
+        <ThemedText variant="headlineSmall" color="onBrand" numberOfLines={2}>
+          {convention.title}
+        </ThemedText>
+        <View style={[styles.action, { backgroundColor: colors.gold }]}>
+          <ThemedText variant="labelLarge" color="onGold">
+            {translate(`convention.banner.${getActionKey(convention, viewer)}`)}
+          </ThemedText>
+        </View>
+      </View>
+      <HemicycleArt width={width < NARROW_WIDTH ? 88 : 116} hasMark={false} />
+    </PressableSurface>
+  );
+}
+
+export default ConventionBanner;

@@ -1,0 +1,104 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { formatMoney, formatTicketCode } from '../../utils/convention';
+import { getDisplayName } from '../../utils/members';
+import { formatDayAndTime } from '../../utils/time';
+import { translate } from '../../utils/translation';
+import PillButton from '../Controls/PillButton';
+import RegistrationTag from '../Convention/RegistrationTag';
+import DialogFrame from '../Dialogs/DialogFrame';
+import ThemedText from '../Display/ThemedText';
+import { confirmRefund } from './conventionDialogs';
+import RecordPaymentForm from './RecordPaymentForm';
+
+const styles = StyleSheet.create({
+  content: { gap: 12, padding: 24, paddingBottom: 12 },
+  heading: { alignItems: 'flex-start', gap: 4 },
+  facts: { gap: 6 },
+  fact: { flexDirection: 'row', gap: 16 },
+  value: { flex: 1, textAlign: 'right' },
+});
+
+function listFacts(registration) {
+  const { paymentMethod, createdAt, paidAt, refundedAt, admittedAt } =
+    registration;
+  const timestamps = Object.entries({
+    createdAt,
+    paidAt,
+    refundedAt,
+    admittedAt,
+  }).map(([name, time]) => [name, time && formatDayAndTime(time)]);
+  return [
+    ['ticket', registration.ticketName],
+    ['total', formatMoney(registration.priceCents)],
+    ['code', formatTicketCode(registration.id)],
+    [
+      'method',
+      paymentMethod && translate(`registrations.methods.${paymentMethod}`),
+    ],
+    ['reference', registration.paymentRef],
+    ...timestamps,
+  ].filter(([, value]) => value);
+}
+
+/** One registration's details, with Record payment or Refund. */
+function RegistrationDialog({ registration, onClose }) {
+  const name = getDisplayName(registration.profile);
+  const isUnpaid =
+    registration.status === 'pending_payment' || registration.expired;
+
+  function startRefund() {
+    onClose();
+    confirmRefund(registration);
+  }
+
+  return (
+    <DialogFrame label={name} onDismiss={onClose}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.heading}>
+          <RegistrationTag registration={registration} />
+          <ThemedText variant="headlineSmall" role="heading">
+            {name}
+          </ThemedText>
+          {registration.profile && (
+            <ThemedText variant="bodySmall" color="onSurfaceVariant" selectable>
+              {`${registration.chapterName} · ${registration.email}`}
+            </ThemedText>
+          )}
+        </View>
+        <View style={styles.facts}>
+          {listFacts(registration).map(([key, value]) => (
+            <View key={key} accessible style={styles.fact}>
+              <ThemedText variant="bodyMedium" color="onSurfaceVariant">
+                {translate(`registrations.fields.${key}`)}
+              </ThemedText>
+              <ThemedText variant="labelLarge" selectable style={styles.value}>
+                {value}
+              </ThemedText>
+            </View>
+          ))}
+        </View>
+        {isUnpaid && (
+          <RecordPaymentForm registration={registration} onDone={onClose} />
+        )}
+        {registration.status === 'paid' && (
+          <PillButton
+            tone="error"
+            icon="cash-refund"
+            label={translate('registrations.refund')}
+            onPress={startRefund}
+          />
+        )}
+        <PillButton
+          tone="quiet"
+          label={translate('common.done')}
+          onPress={onClose}
+        />
+      </ScrollView>
+    </DialogFrame>
+  );
+}
+
+export default RegistrationDialog;

@@ -1,0 +1,47 @@
+import { useDismissConflict, useScanConflicts } from '../../api/checkIn';
+import ConflictCard from '../../components/CheckIn/ConflictCard';
+import EmptyState from '../../components/Screens/EmptyState';
+import PagedList from '../../components/Screens/PagedList';
+import ScreenFrame from '../../components/Screens/ScreenFrame';
+import ScreenHeader from '../../components/Screens/ScreenHeader';
+import { showErrorSnackbar } from '../../stores/overlays';
+import { translate } from '../../utils/translation';
+
+function ScanConflictsScreen({ route }) {
+  const { conventionId } = route.params;
+  const query = useScanConflicts(conventionId);
+  const dismissal = useDismissConflict(conventionId);
+  return (
+    <ScreenFrame
+      header={
+        <ScreenHeader
+          title={translate('scanConflicts.title')}
+          subtitle={translate('scanConflicts.subtitle')}
+        />
+      }
+    >
+      <PagedList
+        isCards
+        query={query}
+        renderItem={(conflict) => (
+          <ConflictCard
+            conflict={conflict}
+            isBusy={dismissal.isPending && dismissal.variables === conflict.id}
+            onDismiss={() =>
+              dismissal.mutate(conflict.id, { onError: showErrorSnackbar })
+            }
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="check-all"
+            title={translate('scanConflicts.empty.title')}
+            message={translate('scanConflicts.empty.message')}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+export default ScanConflictsScreen;
