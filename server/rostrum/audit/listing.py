@@ -11,15 +11,15 @@ from rostrum.members.models import Profile
 from rostrum.members.presentation import build_author_summary
 from rostrum.pagination import Page, PageRequest, fetch_page
 
-AuditCategory = Literal["members", "roles", "reports", "payments", "settings"]
+AuditCategory = Literal["members", "roles", "moderation", "convention", "settings"]
 
 # The category of an action follows from the first word of its name.
 ACTION_PREFIXES: dict[AuditCategory, list[str]] = {
     "members": ["application", "email", "invitation", "member", "roster", "standing"],
     "roles": ["presidency", "role"],
-    "reports": ["report"],
-    "payments": ["payment", "refund"],
-    "settings": ["chapter", "federation"],
+    "moderation": ["message", "report"],
+    "convention": ["check_in", "convention", "payment"],
+    "settings": ["chapter", "emoji", "federation"],
 }
 
 

@@ -16,7 +16,12 @@ from rostrum.members.filters import match_name
 from rostrum.members.models import Profile, Role, Standing, Status
 from rostrum.members.presentation import build_author_summary, build_private_profile
 from rostrum.pagination import Page, PageRequest, fetch_page
-from rostrum.roster.access import can_manage_member, get_roster_member, match_roster
+from rostrum.roster.access import (
+    can_manage_member,
+    get_roster_member,
+    match_manageable_members,
+    match_roster,
+)
 from rostrum.roster.invitations import count_invitations
 from rostrum.roster.schemas import (
     RosterEntryRead,
@@ -86,6 +91,7 @@ async def summarize_roster(
             func.count().label("total"),
             *(func.count().filter(Profile.standing == value).label(value) for value in Standing),
             func.count().filter(Profile.status == Status.SUSPENDED).label("suspended"),
+            func.count().filter(match_manageable_members(leader)).label("manageable"),
         ).where(match_filter(leader, roster_filter))
     )
     grad_years = await context.session.scalars(

@@ -40,6 +40,8 @@ class RosterSummaryRead(Schema):
     probation: int
     lapsed: int
     suspended: int
+    # The members whose standing the caller may change.
+    manageable: int
     invited: int
     grad_years: list[int]
 

@@ -66,6 +66,7 @@ async def test_summary_counts_each_standing(factory, president, member):
         "probation": 0,
         "lapsed": 1,
         "suspended": 1,
+        "manageable": 2,
         "invited": 0,
         "gradYears": [member.profile["gradYear"]],
     }

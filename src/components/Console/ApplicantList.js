@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useApplicants, useApproveApplicants } from '../../api/applicants';
 import { SCREEN_MARGIN } from '../../constants/layout';
+import { openScreen } from '../../navigation/navigationRef';
 import { showErrorSnackbar, showSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
+import SetupChecklist from '../Administration/SetupChecklist';
 import PillButton from '../Controls/PillButton';
 import SectionHeader from '../Display/SectionHeader';
 import EmptyState from '../Screens/EmptyState';
@@ -15,6 +17,7 @@ const MAX_SELECTION_SIZE = 100;
 
 const styles = StyleSheet.create({
   header: { paddingLeft: SCREEN_MARGIN, paddingRight: 4, marginTop: 4 },
+  checklist: { marginHorizontal: SCREEN_MARGIN, marginTop: SCREEN_MARGIN },
   button: { flex: 1 },
 });
 
@@ -55,7 +58,7 @@ function ApplicantList() {
         isCards
         query={query}
         header={
-          <SectionHeader
+          <><SetupChecklist style={styles.checklist} /><SectionHeader
             title={translate('applicants.heading')}
             style={styles.header}
           >
@@ -69,7 +72,7 @@ function ApplicantList() {
                 onPress={() => setSelectedIds(selectedIds ? listedIds : [])}
               />
             )}
-          </SectionHeader>
+          </SectionHeader></>
         }
         renderItem={(applicant) => (
           <ApplicantCard
@@ -82,6 +85,7 @@ function ApplicantList() {
           <EmptyState
             title={translate('applicants.emptyTitle')}
             message={translate('applicants.emptyMessage')}
+ action={{icon: 'qrcode', tone: 'tonal', label: translate('console.showQrCode'), onPress: () => openScreen('ChapterQrCode')}}
           />
         }
       />

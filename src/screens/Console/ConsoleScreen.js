@@ -1,38 +1,76 @@
 import { useApplicantCount } from '../../api/applicants';
+import { useOpenTicketCount } from '../../api/support';
 import ApplicantList from '../../components/Console/ApplicantList';
+import IconAction from '../../components/Controls/IconAction';
 import SectionTabs from '../../components/Controls/SectionTabs';
+import RolesPanel from '../../components/Roster/RolesPanel';
+import RosterPanel from '../../components/Roster/RosterPanel';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
+import SupportQueue from '../../components/Support/SupportQueue';
 import { useViewer } from '../../stores/session';
+import { isStateOfficer } from '../../utils/members';
 import { translate } from '../../utils/translation';
 
+const TABS = [
+  { key: 'applicants', Panel: ApplicantList },
+  { key: 'roster', Panel: RosterPanel, background: 'surface' },
+  { key: 'support', Panel: SupportQueue, isForStateOfficers: true },
+  {
+    key: 'roles',
+    Panel: RolesPanel,
+    background: 'surface',
+    isForStateOfficers: true,
+  },
+];
+
+/** The leaders' tools. The parameter `chapterId` is the first chapter filter of Roster and Roles. */
 function ConsoleScreen({ navigation, route }) {
   const viewer = useViewer();
-  const tabs = [
-    {
-      key: 'applicants',
-      label: translate('applicants.title'),
-      count: useApplicantCount(),
-    },
-  ];
+  const isOfficer = isStateOfficer(viewer);
+  const countsByTab = {
+    applicants: useApplicantCount(),
+    support: useOpenTicketCount(),
+  };
+  const { tab, chapterId } = route.params ?? {};
+  const tabs = TABS.filter((one) => isOfficer || !one.isForStateOfficers);
+  const { Panel, ...selectedTab } = tabs.find(({ key }) => key === tab) ?? tabs[0];
+
   return (
     <ScreenFrame
       isHeaderRaised
+      background={selectedTab.background}
       header={
         <>
           <ScreenHeader
             title={translate('console.title')}
-            subtitle={viewer.chapter.name}
-          />
+            subtitle={
+              isOfficer ? translate('roster.allChapters') : viewer.chapter.name
+            }
+          >
+            {isOfficer && (
+              <IconAction
+                icon="cog-outline"
+                label={translate('administration.title')}
+                onPress={() => navigation.navigate('Administration')}
+              />
+            )}
+          </ScreenHeader>
           <SectionTabs
-            tabs={tabs}
-            selectedKey={route.params?.tab ?? 'applicants'}
-            onSelect={(tab) => navigation.setParams({ tab })}
+            tabs={tabs.map(({ key }) => ({
+              key,
+              label: translate(`console.tabs.${key}`),
+              count: countsByTab[key],
+            }))}
+            selectedKey={selectedTab.key}
+            onSelect={(key) =>
+              navigation.setParams({ tab: key, chapterId: undefined })
+            }
           />
         </>
       }
     >
-      <ApplicantList />
+      <Panel key={chapterId} initialChapterId={chapterId} />
     </ScreenFrame>
   );
 }

@@ -1,0 +1,55 @@
+import { fetchRosterExport } from '../../api/roster';
+import { useServices } from '../../context/servicesContext';
+import { openScreen } from '../../navigation/navigationRef';
+import { showActionSheet, showErrorSnackbar } from '../../stores/overlays';
+import { translate } from '../../utils/translation';
+import IconAction from '../Controls/IconAction';
+
+/** Opens import, export and invitations for the members who match `filter`. */
+function RosterMenuButton({ filter }) {
+  const { files } = useServices();
+  const { chapterId } = filter;
+
+  async function exportRoster() {
+    const file = await fetchRosterExport(filter);
+    await files.saveTextFile({ ...file, mimeType: 'text/csv' });
+  }
+
+  function showMenu() {
+    showActionSheet({
+      title: translate('roster.menu'),
+      actions: [
+        {
+          icon: 'file-upload-outline',
+          label: translate('roster.import'),
+          subtitle: translate('roster.importHint'),
+          onPress: () => openScreen('RosterImport', { chapterId }),
+        },
+        {
+          icon: 'file-download-outline',
+          label: translate('roster.export'),
+          subtitle: translate('roster.exportHint'),
+          onPress: () => exportRoster().catch(showErrorSnackbar),
+        },
+        {
+          icon: 'email-fast-outline',
+          label: translate('invitations.title'),
+          subtitle: translate('invitations.subtitle'),
+          onPress: () => openScreen('Invitations', { chapterId }),
+        },
+      ],
+    });
+  }
+
+  return (
+    <IconAction
+      icon="swap-vertical"
+      label={translate('roster.menu')}
+      color="onPrimaryContainer"
+      fill="primaryContainer"
+      onPress={showMenu}
+    />
+  );
+}
+
+export default RosterMenuButton;

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { openScreen } from '../../navigation/navigationRef';
+import { isLeader } from '../../utils/members';
+import { translate } from '../../utils/translation';
+import { useWideLayout } from '../../utils/useWideLayout';
+import CheckboxIcon from '../Controls/CheckboxIcon';
+import StandingTag from '../Display/StandingTag';
+import StatusTag from '../Display/StatusTag';
+import MemberRow from '../Lists/MemberRow';
+
+const styles = StyleSheet.create({ disabled: { opacity: 0.5 } });
+
+/** A member with their standing. With `onToggle` it is a checkbox of a selection. */
+function RosterRow({ member, showsChapter, isSelected, onToggle }) {
+  const isWide = useWideLayout();
+  const details = [
+    isLeader(member) && translate(`roles.${member.role}`),
+    showsChapter && member.chapter.name,
+    member.gradYear && translate('members.classOf', { year: member.gradYear }),
+    isWide && member.email,
+  ];
+  const selectionProps = onToggle && {
+    'role': 'checkbox',
+    'aria-checked': isSelected,
+    'disabled': !member.canManage,
+    'style': !member.canManage && styles.disabled,
+    'onPress': onToggle,
+  };
+
+  return (
+    <MemberRow
+      profile={member}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={
+        <>
+          {member.status === 'suspended' ? (
+            <StatusTag
+              tone="neutral"
+              icon="cancel"
+              label={translate('suspended.status')}
+            />
+          ) : (
+            <StandingTag standing={member.standing} />
+          )}
+          {onToggle && <CheckboxIcon isChecked={isSelected} />}
+        </>
+      }
+      onPress={() => openScreen('RosterMember', { profileId: member.id })}
+      {...selectionProps}
+    />
+  );
+}
+
+export default RosterRow;

@@ -1,0 +1,70 @@
+import {
+  useCloseSupportTicket,
+  useSupportReplies,
+  useSupportTicket,
+} from '../../api/support';
+import PillButton from '../../components/Controls/PillButton';
+import ListSkeleton from '../../components/Screens/ListSkeleton';
+import PagedList from '../../components/Screens/PagedList';
+import RequestState, {
+  hasUsableData,
+} from '../../components/Screens/RequestState';
+import ScreenFrame from '../../components/Screens/ScreenFrame';
+import ScreenHeader from '../../components/Screens/ScreenHeader';
+import SupportMessage from '../../components/Support/SupportMessage';
+import SupportReplyForm from '../../components/Support/SupportReplyForm';
+import SupportTicketHeader from '../../components/Support/SupportTicketHeader';
+import { showErrorSnackbar, showSnackbar } from '../../stores/overlays';
+import { translate } from '../../utils/translation';
+
+/** One ticket with its replies, for its opener and the state officers. */
+function SupportTicketScreen({ route }) {
+  const { ticketId } = route.params;
+  const ticketQuery = useSupportTicket(ticketId);
+  const replies = useSupportReplies(ticketId);
+  const closing = useCloseSupportTicket(ticketId);
+  const hasTicket = hasUsableData(ticketQuery);
+
+  function closeTicket() {
+    closing
+      .mutateAsync()
+      .then(() => showSnackbar(translate('support.closed')), showErrorSnackbar);
+  }
+
+  return (
+    <ScreenFrame
+      header={
+        <ScreenHeader title={translate('support.ticket')}>
+          {hasTicket && ticketQuery.data.status !== 'closed' && (
+            <PillButton
+              isSmall
+              tone="tonal"
+              icon="check"
+              label={translate('support.close')}
+              isBusy={closing.isPending}
+              onPress={closeTicket}
+            />
+          )}
+        </ScreenHeader>
+      }
+      footer={hasTicket && <SupportReplyForm ticketId={ticketId} />}
+    >
+      <RequestState query={ticketQuery}>
+        {(ticket) => (
+          <PagedList
+            isCards
+            query={replies}
+            onRefresh={() =>
+              Promise.all([ticketQuery.refetch(), replies.refetch()])
+            }
+            header={<SupportTicketHeader ticket={ticket} />}
+            skeleton={<ListSkeleton isCards count={1} />}
+            renderItem={(reply) => <SupportMessage message={reply} />}
+          />
+        )}
+      </RequestState>
+    </ScreenFrame>
+  );
+}
+
+export default SupportTicketScreen;
