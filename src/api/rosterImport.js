@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useServices } from '../context/servicesContext';
+import { useFileUploader } from './media';
 import { useResourceMutation } from './queryHooks';
 import { zImportPreviewRead, zImportResultRead } from './schemas.gen';
 

@@ -45,7 +45,7 @@ RULES = [
     Rule("GET /chapters", EVERYONE),
     Rule("GET /federation", EVERYONE),
     Rule("POST /auth/signup", EVERYONE, APPLICATION | NEW_LOGIN),
-    Rule("POST /auth/login", EVERYONE, {"email": "camille@port.example", "password": PASSWORD}),
+    Rule("POST /auth/login", EVERYONE, NEW_LOGIN, accepted_error="invalid_credentials"),
     Rule("POST /auth/logout", SIGNED_IN),
     Rule("POST /auth/magic", EVERYONE, {"email": NEW_LOGIN["email"]}),
     Rule("POST /auth/magic/login", EVERYONE, PROOF, accepted_error="invalid_link"),

@@ -58,21 +58,24 @@ function ApplicantList() {
         isCards
         query={query}
         header={
-          <><SetupChecklist style={styles.checklist} /><SectionHeader
-            title={translate('applicants.heading')}
-            style={styles.header}
-          >
-            {listedIds.length > 1 && (
-              <PillButton
-                isSmall
-                tone="link"
-                label={translate(
-                  selectedIds ? 'applicants.selectAll' : 'applicants.select'
-                )}
-                onPress={() => setSelectedIds(selectedIds ? listedIds : [])}
-              />
-            )}
-          </SectionHeader></>
+          <>
+            <SetupChecklist style={styles.checklist} />
+            <SectionHeader
+              title={translate('applicants.heading')}
+              style={styles.header}
+            >
+              {listedIds.length > 1 && (
+                <PillButton
+                  isSmall
+                  tone="link"
+                  label={translate(
+                    selectedIds ? 'applicants.selectAll' : 'applicants.select'
+                  )}
+                  onPress={() => setSelectedIds(selectedIds ? listedIds : [])}
+                />
+              )}
+            </SectionHeader>
+          </>
         }
         renderItem={(applicant) => (
           <ApplicantCard
@@ -85,7 +88,12 @@ function ApplicantList() {
           <EmptyState
             title={translate('applicants.emptyTitle')}
             message={translate('applicants.emptyMessage')}
- action={{icon: 'qrcode', tone: 'tonal', label: translate('console.showQrCode'), onPress: () => openScreen('ChapterQrCode')}}
+            action={{
+              icon: 'qrcode',
+              tone: 'tonal',
+              label: translate('console.showQrCode'),
+              onPress: () => openScreen('ChapterQrCode'),
+            }}
           />
         }
       />

@@ -1,18 +1,17 @@
 import { fetchRosterExport } from '../../api/roster';
-import { useServices } from '../../context/servicesContext';
 import { openScreen } from '../../navigation/navigationRef';
 import { showActionSheet, showErrorSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
 import IconAction from '../Controls/IconAction';
+import { useFileActions } from '../Media/useFileActions';
 
 /** Opens import, export and invitations for the members who match `filter`. */
 function RosterMenuButton({ filter }) {
-  const { files } = useServices();
+  const { saveTextFile } = useFileActions();
   const { chapterId } = filter;
 
   async function exportRoster() {
-    const file = await fetchRosterExport(filter);
-    await files.saveTextFile({ ...file, mimeType: 'text/csv' });
+    await saveTextFile(await fetchRosterExport(filter));
   }
 
   function showMenu() {

@@ -75,7 +75,9 @@ function RosterPanel({ chapterId, initialChapterId }) {
       </View>
       <PagedList
         query={roster}
-        onRefresh={() => Promise.all([roster.refetch(), summaryQuery.refetch()])}
+        onRefresh={() =>
+          Promise.all([roster.refetch(), summaryQuery.refetch()])
+        }
         header={
           <>
             <RosterFilters
@@ -85,7 +87,9 @@ function RosterPanel({ chapterId, initialChapterId }) {
             />
             {summary?.total > 0 && (
               <SectionHeader
-                title={translate('roster.memberCount', { count: summary.total })}
+                title={translate('roster.memberCount', {
+                  count: summary.total,
+                })}
                 style={styles.heading}
               >
                 {summary.manageable > 0 && (

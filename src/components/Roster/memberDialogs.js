@@ -10,7 +10,13 @@ import { isLeader, isStateOfficer } from '../../utils/members';
 import { translate } from '../../utils/translation';
 
 /** `scope` holds the strings `title`, `message`, `confirm` and `done`; `values` fills them. */
-function confirmMemberChange({ scope, values, warning, onConfirm, ...options }) {
+function confirmMemberChange({
+  scope,
+  values,
+  warning,
+  onConfirm,
+  ...options
+}) {
   const message = translate(`${scope}.message`, values);
   confirmAction({
     title: translate(`${scope}.title`, values),

@@ -3,7 +3,14 @@ import GlyphIcon from '../Display/GlyphIcon';
 import RowGroup from '../Lists/RowGroup';
 import ChoiceRow from './ChoiceRow';
 
-const FIELDS = ['name', 'last_name', 'email', 'grad_year', 'standing', 'chapter'];
+const FIELDS = [
+  'name',
+  'last_name',
+  'email',
+  'grad_year',
+  'standing',
+  'chapter',
+];
 const NO_COLUMN = -1;
 
 /** Returns the `columns` option that gives `field` to the column at `columnIndex` and no other. */

@@ -31,7 +31,9 @@ function ImportReview({ header, file, chapterId, onChooseFile, onImported }) {
   const saving = useImportRoster(file);
   const preview = query.data;
   const rows = preview?.rows ?? [];
-  const changes = rows.filter((row) => ['invite', 'update'].includes(row.outcome));
+  const changes = rows.filter((row) =>
+    ['invite', 'update'].includes(row.outcome)
+  );
 
   function changeOptions(changedOptions) {
     setOptions({ ...options, ...changedOptions });
@@ -57,7 +59,10 @@ function ImportReview({ header, file, chapterId, onChooseFile, onImported }) {
   if (query.error && !preview) {
     const action = isConnectionError(query.error)
       ? { label: translate('common.tryAgain'), onPress: () => query.refetch() }
-      : { label: translate('rosterImport.chooseAnother'), onPress: onChooseFile };
+      : {
+          label: translate('rosterImport.chooseAnother'),
+          onPress: onChooseFile,
+        };
     return (
       <ScreenFrame header={header}>
         <ScrollContent contentStyle={styles.failure}>

@@ -42,7 +42,9 @@ function SupportTicketHeader({ ticket }) {
           color="onSurfaceVariant"
           style={styles.statusText}
         >
-          {translate(`support.${isOwn ? 'openerHints' : 'officerHints'}.${status}`)}
+          {translate(
+            `support.${isOwn ? 'openerHints' : 'officerHints'}.${status}`
+          )}
         </ThemedText>
       </View>
       {!isOwn && (

@@ -34,7 +34,8 @@ function ConsoleScreen({ navigation, route }) {
   };
   const { tab, chapterId } = route.params ?? {};
   const tabs = TABS.filter((one) => isOfficer || !one.isForStateOfficers);
-  const { Panel, ...selectedTab } = tabs.find(({ key }) => key === tab) ?? tabs[0];
+  const { Panel, ...selectedTab } =
+    tabs.find(({ key }) => key === tab) ?? tabs[0];
 
   return (
     <ScreenFrame
