@@ -168,6 +168,7 @@ class Scenario:
         self.values |= {
             "case_id": (await president.list_items("/report-cases"))[0]["id"],
             "invitation_id": (await president.list_items("/roster/invitations"))[0]["id"],
+            "device_id": (await owner.list_items("/me/devices"))[0]["id"],
             "notification_id": (await owner.list_items("/notifications"))[0]["id"],
             "category": next(iter(NotificationCategory)),
         }

@@ -1,8 +1,10 @@
 import { useApplicantCount } from '../../api/applicants';
+import { useReportCount } from '../../api/reports';
 import { useOpenTicketCount } from '../../api/support';
 import ApplicantList from '../../components/Console/ApplicantList';
 import IconAction from '../../components/Controls/IconAction';
 import SectionTabs from '../../components/Controls/SectionTabs';
+import ReportQueue from '../../components/Moderation/ReportQueue';
 import RolesPanel from '../../components/Roster/RolesPanel';
 import RosterPanel from '../../components/Roster/RosterPanel';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
@@ -15,6 +17,7 @@ import { translate } from '../../utils/translation';
 const TABS = [
   { key: 'applicants', Panel: ApplicantList },
   { key: 'roster', Panel: RosterPanel, background: 'surface' },
+  { key: 'reports', Panel: ReportQueue },
   { key: 'support', Panel: SupportQueue, isForStateOfficers: true },
   {
     key: 'roles',
@@ -30,6 +33,7 @@ function ConsoleScreen({ navigation, route }) {
   const isOfficer = isStateOfficer(viewer);
   const countsByTab = {
     applicants: useApplicantCount(),
+    reports: useReportCount(),
     support: useOpenTicketCount(),
   };
   const { tab, chapterId } = route.params ?? {};
