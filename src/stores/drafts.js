@@ -1,0 +1,80 @@
+/**
+ * What the member is typing in each channel, as `{text, mentions, replyToId}`. `mentions` maps each
+ * inserted `@name` to a profile id. An edit has a draft of its own, with the `messageId` that it changes.
+ */
+import { readCache, writeCache } from '../utils/accountStorage';
+import { createAccountStore } from './accountStore';
+
+const CACHE_NAME = 'drafts';
+const WRITE_DELAY_MS = 300;
+const EMPTY_DRAFT = { text: '', mentions: {}, replyToId: null };
+
+const useDraftStore = createAccountStore({ drafts: {}, edits: {} });
+
+function setEntry(field, channelId, value) {
+  const { [channelId]: previous, ...others } = useDraftStore.getState()[field];
+  if (value || previous) {
+    useDraftStore.setState({ [field]: value ? { ...others, [channelId]: value } : others });
+  }
+}
+
+/** Returns the edit in progress, or else the draft of a new message. */
+export function useActiveDraft(channelId) {
+  return useDraftStore(({ drafts, edits }) => edits[channelId] ?? drafts[channelId] ?? EMPTY_DRAFT);
+}
+
+export function useDraftText(channelId) {
+  return useDraftStore(({ drafts }) => drafts[channelId]?.text ?? '');
+}
+
+export function updateActiveDraft(channelId, changes) {
+  const { drafts, edits } = useDraftStore.getState();
+  if (edits[channelId]) {
+    setEntry('edits', channelId, { ...edits[channelId], ...changes });
+  } else {
+    const draft = { ...EMPTY_DRAFT, ...drafts[channelId], ...changes };
+    setEntry('drafts', channelId, draft.text || draft.replyToId ? draft : null);
+  }
+}
+
+export function clearDraft(channelId) {
+  setEntry('drafts', channelId, null);
+}
+
+export function startEdit(channelId, { messageId, text, mentions }) {
+  setEntry('edits', channelId, { messageId, text, mentions });
+}
+
+export function stopEdit(channelId) {
+  setEntry('edits', channelId, null);
+}
+
+export function startReply(channelId, replyToId) {
+  stopEdit(channelId);
+  updateActiveDraft(channelId, { replyToId });
+}
+
+/** Restores the account's drafts, then stores their changes until the returned function is called. */
+export function startDraftPersistence(accountId) {
+  let timer = null;
+  let isStopped = false;
+
+  function storeDrafts() {
+    timer = null;
+    writeCache(accountId, CACHE_NAME, useDraftStore.getState().drafts);
+  }
+
+  const unsubscribe = useDraftStore.subscribe(() => {
+    timer ??= setTimeout(storeDrafts, WRITE_DELAY_MS);
+  });
+  readCache(accountId, CACHE_NAME).then((storedDrafts) => {
+    if (storedDrafts && !isStopped) {
+      useDraftStore.setState(({ drafts }) => ({ drafts: { ...storedDrafts, ...drafts } }));
+    }
+  });
+  return () => {
+    isStopped = true;
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
