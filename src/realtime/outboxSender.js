@@ -4,6 +4,7 @@ import { isConnectionError } from '../api/ApiError';
 import { zMessageRead } from '../api/schemas.gen';
 import { updateConversation } from '../stores/messages';
 import { addOutboxItem, removeOutboxItem, setOutboxError, useOutboxStore, waitForOutboxStorage } from '../stores/outbox';
+import { getViewer } from '../stores/session';
 import { mergeMessage } from '../utils/conversationState';
 import { sendEvent } from './socket';
 
@@ -41,7 +42,7 @@ export function flushOutbox() {
 
 /** Shows the message at once, stores it, and sends it when the socket allows. */
 export function queueMessage({ channelId, text, image = null, replyToId = null }) {
-  addOutboxItem({ clientId: nanoid(), channelId, text, image, replyToId, sentAt: new Date().toISOString(), errorCode: null });
+  addOutboxItem({ clientId: nanoid(), channelId, senderId: getViewer().id, text, image, replyToId, sentAt: new Date().toISOString(), errorCode: null });
   flushOutbox();
 }
 

@@ -1,6 +1,6 @@
 /**
- * Unsent messages, oldest first, as `{clientId, channelId, text, image, replyToId, sentAt, errorCode}`.
- * `errorCode` is set on one that the server refused.
+ * Unsent messages, oldest first, as `{clientId, channelId, senderId, text, image, replyToId, sentAt,
+ * errorCode}`. `errorCode` is set on one that the server refused.
  */
 import { readQueue, writeQueue } from '../utils/accountStorage';
 import { createAccountStore } from './accountStore';

@@ -1,4 +1,5 @@
 /** Converts between a stored message, where a mention is `<@profile id>`, and what members see and type. */
+import { getChannelTitle, isPrivateChannel } from './channels';
 import { getFirstName } from './text';
 import { translate } from './translation';
 
@@ -13,6 +14,11 @@ const MAX_LARGE_EMOJI_COUNT = 3;
 // A mention may span a first name and the start of a last name.
 const TYPED_MENTION_PATTERN = /(?:^|[\s(])@((?:[^\s@]{1,40}(?: [^\s@]{1,40})?)?)$/;
 const TYPED_SHORTCODE_PATTERN = /(?:^|[\s(]):([a-z0-9_+-]{2,32})$/i;
+
+/** "#alder-general", or the title of a DM or group. */
+export function getChannelLabel(channel) {
+  return isPrivateChannel(channel) ? getChannelTitle(channel) : `#${channel.name}`;
+}
 
 export function listMentionedIds(text) {
   return [...new Set(Array.from(text.matchAll(MENTION_PATTERN), ([, profileId]) => profileId))];

@@ -1,5 +1,5 @@
-import { useProfileSummaries } from '../../stores/profiles';
 import { useViewerState } from '../../stores/messages';
+import { useProfileSummaries } from '../../stores/profiles';
 import { formatPlainText, listMentionedIds } from '../../utils/messageText';
 import { translate } from '../../utils/translation';
 
@@ -16,8 +16,8 @@ export function getWithheldReason(message, viewerState) {
   return message.hidden ? 'hidden' : null;
 }
 
-/** Returns one line that stands for `message`, or '' if that is null. */
-export function useMessagePreview(message) {
+/** Returns all of `message` as one line of plain text, or '' if there is no message. */
+export function useMessageLine(message) {
   const viewerState = useViewerState(message ?? {});
   const profiles = useProfileSummaries(listMentionedIds(message?.text ?? ''));
   if (!message) {
@@ -28,6 +28,10 @@ export function useMessagePreview(message) {
     return translate(`messages.withheld.${withheldReason}`);
   }
   const text = formatPlainText(message.text, (profileId) => profiles[profileId]);
-  const line = Array.from(text.replace(/\s+/g, ' ')).slice(0, MAX_PREVIEW_LENGTH).join('');
-  return line || translate('messages.photo');
+  return text.replace(/\s+/g, ' ') || translate('messages.photo');
+}
+
+/** Returns the start of that line, for a quote or a row of the channel list. */
+export function useMessagePreview(message) {
+  return Array.from(useMessageLine(message)).slice(0, MAX_PREVIEW_LENGTH).join('');
 }

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { useCustomEmoji } from '../../api/emoji';
+import { isEmojiOnly, splitMessageText } from '../../utils/messageText';
+import { translate } from '../../utils/translation';
+import ThemedText from '../Display/ThemedText';
+import CustomEmojiImage from '../Media/CustomEmojiImage';
+import LinkedText from '../Media/LinkedText';
+import MentionText from './MentionText';
+
+const styles = StyleSheet.create({
+  large: { fontSize: 34, lineHeight: 44 },
+  inlineEmoji: { transform: [{ translateY: 4 }] },
+});
+
+/** The text of a message, with its links, mentions and custom emoji. A few emoji alone are large. */
+function MessageText({ text, isEdited, color = 'onSurface', ...props }) {
+  const shortcodes = new Set(useCustomEmoji().map((emoji) => emoji.shortcode));
+  const segments = splitMessageText(text, shortcodes);
+  const isLarge = isEmojiOnly(segments);
+  const textProps = { color, style: isLarge && styles.large };
+
+  function renderSegment(segment, index) {
+    if (segment.profileId) {
+      return <MentionText key={index} profileId={segment.profileId} />;
+    }
+    if (segment.shortcode) {
+      return <CustomEmojiImage key={index} isInline shortcode={segment.shortcode} size={isLarge ? 36 : 19} style={styles.inlineEmoji} />;
+    }
+    return <LinkedText key={index} text={segment.text} {...textProps} />;
+  }
+
+  return (
+    <ThemedText {...textProps} {...props}>
+      {segments.map(renderSegment)}
+      {isEdited && <ThemedText variant="bodySmall" color="onSurfaceVariant">{` ${translate('messages.edited')}`}</ThemedText>}
+    </ThemedText>
+  );
+}
+
+export default MessageText;
