@@ -1,5 +1,10 @@
 /** Fetches pages of messages into the message store. */
-import { getConversation, removeConversation, setConversationError, updateConversation } from '../stores/messages';
+import {
+  getConversation,
+  removeConversation,
+  setConversationError,
+  updateConversation,
+} from '../stores/messages';
 import { storeProfileSummaries } from '../stores/profiles';
 import { useSessionStore } from '../stores/session';
 import { applyLatestPage, mergePage } from '../utils/conversationState';
@@ -24,12 +29,16 @@ async function fetchLatestPages(channelId, synchronization) {
   try {
     do {
       synchronization.requiredRevision = 0;
-      const page = await sendRequest('GET', `/channels/${channelId}/messages`, { schema: zMessagePage });
+      const page = await sendRequest('GET', `/channels/${channelId}/messages`, {
+        schema: zMessagePage,
+      });
       if (!isCurrentSession()) {
         return false;
       }
       storeProfileSummaries(page.profiles);
-      updateConversation(channelId, (conversation) => applyLatestPage(conversation, page, Date.now()));
+      updateConversation(channelId, (conversation) =>
+        applyLatestPage(conversation, page, Date.now())
+      );
     } while (isConversationBehind(channelId, synchronization.requiredRevision));
     return true;
   } catch (error) {
@@ -78,17 +87,26 @@ async function fetchIntoConversation(channelId, path, options) {
   storeProfileSummaries(page.profiles);
   // A link can pair a channel with a message of another one.
   if (page.items.every((message) => message.channelId === channelId)) {
-    updateConversation(channelId, (conversation) => mergePage(conversation, page));
+    updateConversation(channelId, (conversation) =>
+      mergePage(conversation, page)
+    );
   }
   return page;
 }
 
 /** `query` holds one sequence: `cursor` for the page before it, `after` or `around`. */
 export function fetchMessagePage(channelId, query) {
-  return fetchIntoConversation(channelId, `/channels/${channelId}/messages`, { query, schema: zMessagePage });
+  return fetchIntoConversation(channelId, `/channels/${channelId}/messages`, {
+    query,
+    schema: zMessagePage,
+  });
 }
 
 export async function fetchMessage(channelId, messageId) {
-  const { items } = await fetchIntoConversation(channelId, `/messages/${messageId}`, { schema: zMessageList });
+  const { items } = await fetchIntoConversation(
+    channelId,
+    `/messages/${messageId}`,
+    { schema: zMessageList }
+  );
   return items[0];
 }

@@ -29,7 +29,14 @@ export function markRead(channelId, sequence) {
 }
 
 function useMessageList(path, options) {
-  return usePagedQuery({ resource: MESSAGE_LISTS_RESOURCE, path, schema: zMessageList, staleTime: 0, gcTime: 0, ...options });
+  return usePagedQuery({
+    resource: MESSAGE_LISTS_RESOURCE,
+    path,
+    schema: zMessageList,
+    staleTime: 0,
+    gcTime: 0,
+    ...options,
+  });
 }
 
 export function usePinnedMessages(channelId) {
@@ -41,7 +48,11 @@ export function useImageMessages(channelId) {
 }
 
 export function useMessageSearch(query, channelId) {
-  return useMessageList('/messages', { query: { query, channelId }, enabled: query !== '', placeholderData: keepPreviousData });
+  return useMessageList('/messages', {
+    query: { query, channelId },
+    enabled: query !== '',
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useReactors(messageId) {

@@ -3,7 +3,13 @@ import { nanoid } from 'nanoid/non-secure';
 import { isConnectionError } from '../api/ApiError';
 import { zMessageRead } from '../api/schemas.gen';
 import { updateConversation } from '../stores/messages';
-import { addOutboxItem, removeOutboxItem, setOutboxError, useOutboxStore, waitForOutboxStorage } from '../stores/outbox';
+import {
+  addOutboxItem,
+  removeOutboxItem,
+  setOutboxError,
+  useOutboxStore,
+  waitForOutboxStorage,
+} from '../stores/outbox';
 import { getViewer } from '../stores/session';
 import { mergeMessage } from '../utils/conversationState';
 import { sendEvent } from './socket';
@@ -16,9 +22,17 @@ async function takeNextItem() {
 }
 
 async function sendItem({ clientId, channelId, text, image, replyToId }) {
-  const result = await sendEvent('message.send', { clientId, channelId, text, imageId: image?.id, replyToId });
+  const result = await sendEvent('message.send', {
+    clientId,
+    channelId,
+    text,
+    imageId: image?.id,
+    replyToId,
+  });
   const message = zMessageRead.parse(result);
-  updateConversation(message.channelId, (conversation) => mergeMessage(conversation, message));
+  updateConversation(message.channelId, (conversation) =>
+    mergeMessage(conversation, message)
+  );
   removeOutboxItem(clientId);
 }
 
@@ -41,8 +55,22 @@ export function flushOutbox() {
 }
 
 /** Shows the message at once, stores it, and sends it when the socket allows. */
-export function queueMessage({ channelId, text, image = null, replyToId = null }) {
-  addOutboxItem({ clientId: nanoid(), channelId, senderId: getViewer().id, text, image, replyToId, sentAt: new Date().toISOString(), errorCode: null });
+export function queueMessage({
+  channelId,
+  text,
+  image = null,
+  replyToId = null,
+}) {
+  addOutboxItem({
+    clientId: nanoid(),
+    channelId,
+    senderId: getViewer().id,
+    text,
+    image,
+    replyToId,
+    sentAt: new Date().toISOString(),
+    errorCode: null,
+  });
   flushOutbox();
 }
 

@@ -1,24 +1,40 @@
 import { useEffect } from 'react';
 import { useChannels } from '../api/channels';
-import { isConversationBehind, synchronizeConversation } from '../api/messageHistory';
+import {
+  isConversationBehind,
+  synchronizeConversation,
+} from '../api/messageHistory';
 import { MESSAGE_LISTS_RESOURCE } from '../api/messages';
 import { refreshQueries } from '../api/queryClient';
 import { startDraftPersistence } from '../stores/drafts';
 import { restoreEmojiPreferences } from '../stores/emojiPreferences';
-import { removeConversation, startMessagePersistence, updateConversation, useMessageStore } from '../stores/messages';
+import {
+  removeConversation,
+  startMessagePersistence,
+  updateConversation,
+  useMessageStore,
+} from '../stores/messages';
 import { openOutbox, removeOutboxItem, useOutboxStore } from '../stores/outbox';
 import { getViewer, useViewer } from '../stores/session';
-import { applyMessageEvent, mergeViewerState } from '../utils/conversationState';
+import {
+  applyMessageEvent,
+  mergeViewerState,
+} from '../utils/conversationState';
 import { CONNECTED_EVENT, useSocketEvent } from './events';
 import { flushOutbox } from './outboxSender';
 
 function handleMessageEvent({ message }) {
   const { channelId, revision } = message;
-  updateConversation(channelId, (conversation) => applyMessageEvent(conversation, message));
+  updateConversation(channelId, (conversation) =>
+    applyMessageEvent(conversation, message)
+  );
   if (message.senderId === getViewer()?.id) {
     removeOutboxItem(message.clientId);
   }
-  if (useMessageStore.getState().isRestored && isConversationBehind(channelId, revision)) {
+  if (
+    useMessageStore.getState().isRestored &&
+    isConversationBehind(channelId, revision)
+  ) {
     synchronizeConversation(channelId, revision);
   }
 }
@@ -29,7 +45,11 @@ function refreshMessageLists(message) {
     predicate: ({ queryKey: [resource, path], state }) =>
       resource === MESSAGE_LISTS_RESOURCE &&
       ((message.pinned && path === `/channels/${message.channelId}/pins`) ||
-        Boolean(state.data?.pages.some((page) => page.items.some(({ id }) => id === message.id)))),
+        Boolean(
+          state.data?.pages.some((page) =>
+            page.items.some(({ id }) => id === message.id)
+          )
+        )),
   });
 }
 
@@ -39,7 +59,9 @@ function handleMessageUpdate(event) {
 }
 
 function handleViewerEvent({ channelId, state }) {
-  updateConversation(channelId, (conversation) => mergeViewerState(conversation, state));
+  updateConversation(channelId, (conversation) =>
+    mergeViewerState(conversation, state)
+  );
 }
 
 /** Forgets the channels that the member has left, and caches the others one at a time. */
@@ -52,7 +74,10 @@ async function synchronizeChannels(accountId, channels) {
     if (useOutboxStore.getState().accountId !== accountId) {
       return;
     }
-    if (isConversationBehind(id, revision) && !(await synchronizeConversation(id, revision))) {
+    if (
+      isConversationBehind(id, revision) &&
+      !(await synchronizeConversation(id, revision))
+    ) {
       return;
     }
   }
@@ -70,7 +95,11 @@ export function useMessageSync() {
   useSocketEvent(CONNECTED_EVENT, flushOutbox);
 
   useEffect(() => {
-    const stopFunctions = [startMessagePersistence(accountId), startDraftPersistence(accountId), openOutbox(accountId)];
+    const stopFunctions = [
+      startMessagePersistence(accountId),
+      startDraftPersistence(accountId),
+      openOutbox(accountId),
+    ];
     restoreEmojiPreferences(accountId);
     flushOutbox();
     return () => stopFunctions.forEach((stop) => stop());

@@ -14,13 +14,17 @@ const useDraftStore = createAccountStore({ drafts: {}, edits: {} });
 function setEntry(field, channelId, value) {
   const { [channelId]: previous, ...others } = useDraftStore.getState()[field];
   if (value || previous) {
-    useDraftStore.setState({ [field]: value ? { ...others, [channelId]: value } : others });
+    useDraftStore.setState({
+      [field]: value ? { ...others, [channelId]: value } : others,
+    });
   }
 }
 
 /** Returns the edit in progress, or else the draft of a new message. */
 export function useActiveDraft(channelId) {
-  return useDraftStore(({ drafts, edits }) => edits[channelId] ?? drafts[channelId] ?? EMPTY_DRAFT);
+  return useDraftStore(
+    ({ drafts, edits }) => edits[channelId] ?? drafts[channelId] ?? EMPTY_DRAFT
+  );
 }
 
 export function useDraftText(channelId) {
@@ -69,7 +73,9 @@ export function startDraftPersistence(accountId) {
   });
   readCache(accountId, CACHE_NAME).then((storedDrafts) => {
     if (storedDrafts && !isStopped) {
-      useDraftStore.setState(({ drafts }) => ({ drafts: { ...storedDrafts, ...drafts } }));
+      useDraftStore.setState(({ drafts }) => ({
+        drafts: { ...storedDrafts, ...drafts },
+      }));
     }
   });
   return () => {

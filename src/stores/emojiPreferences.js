@@ -6,7 +6,10 @@ import { getViewer } from './session';
 const CACHE_NAME = 'emojiPreferences';
 const MAX_RECENT_COUNT = 16;
 
-export const useEmojiPreferenceStore = createAccountStore({ recentEmoji: ['👍', '🙌', '🎉', '😂', '❤️'], skinTone: 0 });
+export const useEmojiPreferenceStore = createAccountStore({
+  recentEmoji: ['👍', '🙌', '🎉', '😂', '❤️'],
+  skinTone: 0,
+});
 
 function updatePreferences(changes) {
   useEmojiPreferenceStore.setState(changes);
@@ -15,7 +18,12 @@ function updatePreferences(changes) {
 
 export function recordEmojiUse(emoji) {
   const { recentEmoji } = useEmojiPreferenceStore.getState();
-  updatePreferences({ recentEmoji: [...new Set([emoji, ...recentEmoji])].slice(0, MAX_RECENT_COUNT) });
+  updatePreferences({
+    recentEmoji: [...new Set([emoji, ...recentEmoji])].slice(
+      0,
+      MAX_RECENT_COUNT
+    ),
+  });
 }
 
 export function setSkinTone(skinTone) {

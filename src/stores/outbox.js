@@ -8,7 +8,10 @@ import { createAccountStore } from './accountStore';
 const QUEUE_NAME = 'messages';
 
 // `accountId` is set while the outbox is open.
-export const useOutboxStore = createAccountStore({ accountId: null, items: [] });
+export const useOutboxStore = createAccountStore({
+  accountId: null,
+  items: [],
+});
 
 let storageOperations = Promise.resolve();
 
@@ -26,7 +29,13 @@ function updateItems(update) {
   const { accountId, items } = useOutboxStore.getState();
   if (accountId) {
     useOutboxStore.setState({ items: update(items) });
-    queueStorageOperation(async () => writeQueue(accountId, QUEUE_NAME, update(await readQueue(accountId, QUEUE_NAME))));
+    queueStorageOperation(async () =>
+      writeQueue(
+        accountId,
+        QUEUE_NAME,
+        update(await readQueue(accountId, QUEUE_NAME))
+      )
+    );
   }
 }
 
@@ -35,13 +44,19 @@ export function addOutboxItem(item) {
 }
 
 export function removeOutboxItem(clientId) {
-  if (useOutboxStore.getState().items.some((item) => item.clientId === clientId)) {
+  if (
+    useOutboxStore.getState().items.some((item) => item.clientId === clientId)
+  ) {
     updateItems((items) => items.filter((item) => item.clientId !== clientId));
   }
 }
 
 export function setOutboxError(clientId, errorCode) {
-  updateItems((items) => items.map((item) => (item.clientId === clientId ? { ...item, errorCode } : item)));
+  updateItems((items) =>
+    items.map((item) =>
+      item.clientId === clientId ? { ...item, errorCode } : item
+    )
+  );
 }
 
 /** Restores the account's unsent messages, and returns the function that closes the outbox. */
@@ -51,7 +66,9 @@ export function openOutbox(accountId) {
   queueStorageOperation(async () => {
     const storedItems = await readQueue(accountId, QUEUE_NAME);
     if (isOpen) {
-      useOutboxStore.setState(({ items }) => ({ items: [...storedItems, ...items] }));
+      useOutboxStore.setState(({ items }) => ({
+        items: [...storedItems, ...items],
+      }));
     }
   });
   return () => {

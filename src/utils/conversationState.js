@@ -27,22 +27,31 @@ export const EMPTY_CONVERSATION = {
 };
 
 function pickNewer(existing, candidate) {
-  return existing && existing.revision >= candidate.revision ? existing : candidate;
+  return existing && existing.revision >= candidate.revision
+    ? existing
+    : candidate;
 }
 
 function filterValues(object, isKept) {
-  return Object.fromEntries(Object.entries(object).filter(([, value]) => isKept(value)));
+  return Object.fromEntries(
+    Object.entries(object).filter(([, value]) => isKept(value))
+  );
 }
 
 /** Stores one version of a message, unless a newer one is known. */
 export function mergeMessage(conversation, message) {
-  const isLoaded = message.id in conversation.messages || message.sequence > conversation.lastSequence;
+  const isLoaded =
+    message.id in conversation.messages ||
+    message.sequence > conversation.lastSequence;
   const field = isLoaded ? 'messages' : 'earlyUpdates';
   const existing = conversation[field][message.id];
   if (pickNewer(existing, message) === existing) {
     return conversation;
   }
-  return { ...conversation, [field]: { ...conversation[field], [message.id]: message } };
+  return {
+    ...conversation,
+    [field]: { ...conversation[field], [message.id]: message },
+  };
 }
 
 function advanceRevision(conversation, revisions) {
@@ -50,20 +59,28 @@ function advanceRevision(conversation, revisions) {
   while (syncedRevision !== null && revisions.includes(syncedRevision + 1)) {
     syncedRevision += 1;
   }
-  const pendingRevisions = revisions.filter((revision) => revision > (syncedRevision ?? 0));
+  const pendingRevisions = revisions.filter(
+    (revision) => revision > (syncedRevision ?? 0)
+  );
   return { ...conversation, syncedRevision, pendingRevisions };
 }
 
 /** Applies a `message.new` or `message.updated` event. */
 export function applyMessageEvent(conversation, message) {
-  return advanceRevision(mergeMessage(conversation, message), [...conversation.pendingRevisions, message.revision]);
+  return advanceRevision(mergeMessage(conversation, message), [
+    ...conversation.pendingRevisions,
+    message.revision,
+  ]);
 }
 
 export function mergeViewerState(conversation, state) {
   const { viewerStates } = conversation;
   return {
     ...conversation,
-    viewerStates: { ...viewerStates, [state.messageId]: pickNewer(viewerStates[state.messageId], state) },
+    viewerStates: {
+      ...viewerStates,
+      [state.messageId]: pickNewer(viewerStates[state.messageId], state),
+    },
   };
 }
 
@@ -78,16 +95,26 @@ export function mergePage(conversation, page) {
       delete viewerStates[message.id];
     }
   }
-  return page.viewerStates.reduce(mergeViewerState, { ...conversation, messages, viewerStates });
+  return page.viewerStates.reduce(mergeViewerState, {
+    ...conversation,
+    messages,
+    viewerStates,
+  });
 }
 
 /** Applies the latest page. If events were missed, whatever the page does not confirm is discarded. */
 export function applyLatestPage(conversation, page, fetchedAt) {
-  if (conversation.syncedRevision !== null && conversation.syncedRevision >= page.revision) {
+  if (
+    conversation.syncedRevision !== null &&
+    conversation.syncedRevision >= page.revision
+  ) {
     return { ...mergePage(conversation, page), fetchedAt };
   }
   const isNewerThanPage = ({ revision }) => revision > page.revision;
-  const newerMessages = Object.values({ ...conversation.earlyUpdates, ...conversation.messages }).filter(isNewerThanPage);
+  const newerMessages = Object.values({
+    ...conversation.earlyUpdates,
+    ...conversation.messages,
+  }).filter(isNewerThanPage);
   const replacement = mergePage(
     {
       ...EMPTY_CONVERSATION,
@@ -99,19 +126,31 @@ export function applyLatestPage(conversation, page, fetchedAt) {
     },
     page
   );
-  return advanceRevision(newerMessages.reduce(mergeMessage, replacement), conversation.pendingRevisions);
+  return advanceRevision(
+    newerMessages.reduce(mergeMessage, replacement),
+    conversation.pendingRevisions
+  );
 }
 
 /**
  * Returns the consecutive messages around `anchorSequence`, or the latest ones if that is null.
  * The latest ones include those beyond a hole, such as an own message that overtook another's event.
  */
-export function listMessageRun({ messages, lastSequence }, anchorSequence = null) {
-  const sorted = Object.values(messages).sort((first, second) => first.sequence - second.sequence);
+export function listMessageRun(
+  { messages, lastSequence },
+  anchorSequence = null
+) {
+  const sorted = Object.values(messages).sort(
+    (first, second) => first.sequence - second.sequence
+  );
   const runs = [];
   for (const message of sorted) {
     const previous = runs.at(-1)?.at(-1);
-    if (previous && (previous.sequence + 1 === message.sequence || previous.sequence >= lastSequence)) {
+    if (
+      previous &&
+      (previous.sequence + 1 === message.sequence ||
+        previous.sequence >= lastSequence)
+    ) {
       runs.at(-1).push(message);
     } else {
       runs.push([message]);
@@ -120,7 +159,9 @@ export function listMessageRun({ messages, lastSequence }, anchorSequence = null
   const run =
     anchorSequence === null
       ? runs.at(-1)
-      : runs.find((candidate) => candidate.some((message) => message.sequence === anchorSequence));
+      : runs.find((candidate) =>
+          candidate.some((message) => message.sequence === anchorSequence)
+        );
   return run ?? [];
 }
 
@@ -130,13 +171,24 @@ export function trimConversation(conversation) {
   const quotedMessages = latestMessages
     .map((message) => conversation.messages[message.replyToId])
     .filter((quoted) => quoted?.text.length <= MAX_RETAINED_QUOTE_LENGTH);
-  const messages = Object.fromEntries([...quotedMessages, ...latestMessages].map((message) => [message.id, message]));
+  const messages = Object.fromEntries(
+    [...quotedMessages, ...latestMessages].map((message) => [
+      message.id,
+      message,
+    ])
+  );
   return {
     ...conversation,
     messages,
-    viewerStates: filterValues(conversation.viewerStates, (state) => state.messageId in messages),
+    viewerStates: filterValues(
+      conversation.viewerStates,
+      (state) => state.messageId in messages
+    ),
     earlyUpdates: {},
-    lastSequence: Math.max(conversation.lastSequence, latestMessages[0]?.sequence ?? 0),
+    lastSequence: Math.max(
+      conversation.lastSequence,
+      latestMessages[0]?.sequence ?? 0
+    ),
     generation: conversation.generation + 1,
   };
 }

@@ -21,7 +21,9 @@ const SKIN_TONE_COUNT = 5;
 const catalogsBySkinTone = new Map();
 
 function applySkinTone({ unicode, skins }, skinTone) {
-  return skinTone > 0 && skins?.length === SKIN_TONE_COUNT ? skins[skinTone - 1].unicode : unicode;
+  return skinTone > 0 && skins?.length === SKIN_TONE_COUNT
+    ? skins[skinTone - 1].unicode
+    : unicode;
 }
 
 /** Lists the emoji that have a shortcode, which leaves out those too new for most phones' fonts. */
@@ -75,7 +77,9 @@ export function searchEmoji(entries, query) {
 /** Replaces each typed `:shortcode:` with the value of the first entry that has it. */
 export function replaceShortcodes(text, entries) {
   return text.replace(TYPED_SHORTCODE_PATTERN, (match, space, shortcode) => {
-    const entry = entries.find(({ shortcodes }) => shortcodes.includes(shortcode));
+    const entry = entries.find(({ shortcodes }) =>
+      shortcodes.includes(shortcode)
+    );
     return entry ? space + entry.value : match;
   });
 }

@@ -3,7 +3,10 @@
 const GROUPING_WINDOW_MS = 5 * 60_000;
 
 function isSameDay(first, second) {
-  return new Date(first.sentAt).toDateString() === new Date(second.sentAt).toDateString();
+  return (
+    new Date(first.sentAt).toDateString() ===
+    new Date(second.sentAt).toDateString()
+  );
 }
 
 function continuesGroup(previous, message) {
@@ -11,13 +14,16 @@ function continuesGroup(previous, message) {
     message.senderId !== null &&
     previous.senderId === message.senderId &&
     !message.replyToId &&
-    Date.parse(message.sentAt) - Date.parse(previous.sentAt) < GROUPING_WINDOW_MS
+    Date.parse(message.sentAt) - Date.parse(previous.sentAt) <
+      GROUPING_WINDOW_MS
   );
 }
 
 /** An outbox item and the message that it becomes share a key, so their row is not replaced. */
 function getRowKey(message, viewerId) {
-  return message.id && message.senderId !== viewerId ? message.id : `own:${message.clientId}`;
+  return message.id && message.senderId !== viewerId
+    ? message.id
+    : `own:${message.clientId}`;
 }
 
 /**
@@ -26,22 +32,42 @@ function getRowKey(message, viewerId) {
  *
  * `outboxItems` have a `senderId` and no `id`. `lastReadSequence` is null when nothing was unread.
  */
-export function buildMessageRows({ messages, outboxItems, viewerId, lastReadSequence, blockedSenderIds, revealedIds }) {
-  const deliveredKeys = new Set(messages.map((message) => getRowKey(message, viewerId)));
-  const unsentItems = outboxItems.filter((item) => !deliveredKeys.has(getRowKey(item, viewerId)));
-  const startsBeforeUnread = lastReadSequence !== null && messages[0]?.sequence <= lastReadSequence + 1;
+export function buildMessageRows({
+  messages,
+  outboxItems,
+  viewerId,
+  lastReadSequence,
+  blockedSenderIds,
+  revealedIds,
+}) {
+  const deliveredKeys = new Set(
+    messages.map((message) => getRowKey(message, viewerId))
+  );
+  const unsentItems = outboxItems.filter(
+    (item) => !deliveredKeys.has(getRowKey(item, viewerId))
+  );
+  const startsBeforeUnread =
+    lastReadSequence !== null && messages[0]?.sequence <= lastReadSequence + 1;
   const firstUnread =
     startsBeforeUnread &&
-    messages.find((message) => message.sequence > lastReadSequence && message.senderId !== viewerId && !message.deleted);
+    messages.find(
+      (message) =>
+        message.sequence > lastReadSequence &&
+        message.senderId !== viewerId &&
+        !message.deleted
+    );
 
   const rows = [];
   let previous = null;
   for (const message of [...messages, ...unsentItems]) {
     // The first loaded message has no day divider, which would vanish as older ones load.
-    const startsDay = previous ? !isSameDay(previous, message) : !(message.sequence > 1);
+    const startsDay = previous
+      ? !isSameDay(previous, message)
+      : !(message.sequence > 1);
     const startsUnread = message === firstUnread;
     const hasDivider = startsDay || startsUnread;
-    const isBlocked = blockedSenderIds.has(message.senderId) && !revealedIds.has(message.id);
+    const isBlocked =
+      blockedSenderIds.has(message.senderId) && !revealedIds.has(message.id);
     const previousRow = rows.at(-1);
     if (isBlocked && previousRow?.blockedIds && !hasDivider) {
       previousRow.blockedIds.push(message.id);
@@ -49,7 +75,11 @@ export function buildMessageRows({ messages, outboxItems, viewerId, lastReadSequ
       rows.push({
         key: getRowKey(message, viewerId),
         message,
-        hasHeader: !previous || hasDivider || Boolean(previousRow.blockedIds) || !continuesGroup(previous, message),
+        hasHeader:
+          !previous ||
+          hasDivider ||
+          Boolean(previousRow.blockedIds) ||
+          !continuesGroup(previous, message),
         startsDay,
         startsUnread,
         blockedIds: isBlocked ? [message.id] : null,

@@ -9,7 +9,9 @@ function normalizeText(text) {
 
 /** True if `name` contains every word of `query`, ignoring case and accents. */
 export function matchesName(name, query) {
-  return normalizeText(query).split(' ').every((word) => normalizeText(name).includes(word));
+  return normalizeText(query)
+    .split(' ')
+    .every((word) => normalizeText(name).includes(word));
 }
 
 /** Returns `{text, isMatch}` parts that start shortly before the first word that matches `query`. */
@@ -22,8 +24,14 @@ export function splitSearchMatches(text, query) {
   }
   const parts = text.split(WORD_PATTERN).map((part) => {
     const word = normalizeText(part);
-    return { text: part, isMatch: queryWords.includes(word) || word.startsWith(queryWords.at(-1)) };
+    return {
+      text: part,
+      isMatch: queryWords.includes(word) || word.startsWith(queryWords.at(-1)),
+    };
   });
-  const startIndex = parts.findIndex((part) => part.isMatch) - MAX_LEADING_PART_COUNT;
-  return startIndex > 1 ? [{ text: '…', isMatch: false }, ...parts.slice(startIndex)] : parts;
+  const startIndex =
+    parts.findIndex((part) => part.isMatch) - MAX_LEADING_PART_COUNT;
+  return startIndex > 1
+    ? [{ text: '…', isMatch: false }, ...parts.slice(startIndex)]
+    : parts;
 }

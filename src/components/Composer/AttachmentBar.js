@@ -9,8 +9,21 @@ import ThemedText from '../Display/ThemedText';
 import UploadProgressBar from '../Media/UploadProgressBar';
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 8, paddingVertical: 4 },
-  thumbnail: { width: 56, height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.thumbnail, overflow: 'hidden' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: 8,
+    paddingVertical: 4,
+  },
+  thumbnail: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.thumbnail,
+    overflow: 'hidden',
+  },
   status: { flex: 1, gap: 6 },
 });
 
@@ -18,24 +31,59 @@ const styles = StyleSheet.create({
 function AttachmentBar({ attachment }) {
   const { colors } = useTheme();
   const { file, upload, progress, isUploading, errorMessage } = attachment;
-  const status = isUploading ? translate('composer.uploading', { percent: Math.round(progress * 100) }) : translate('composer.photoReady');
+  const status = isUploading
+    ? translate('composer.uploading', { percent: Math.round(progress * 100) })
+    : translate('composer.photoReady');
   return (
     <View style={styles.bar}>
-      <View aria-hidden style={[styles.thumbnail, { backgroundColor: errorMessage ? colors.errorContainer : colors.surfaceVariant }]}>
+      <View
+        aria-hidden
+        style={[
+          styles.thumbnail,
+          {
+            backgroundColor: errorMessage
+              ? colors.errorContainer
+              : colors.surfaceVariant,
+          },
+        ]}
+      >
         {errorMessage ? (
           <GlyphIcon name="image-off-outline" color="onErrorContainer" />
         ) : (
-          <Image source={{ uri: upload ? buildApiUrl(upload.thumbnailUrl) : file.uri }} style={StyleSheet.absoluteFill} />
+          <Image
+            source={{
+              uri: upload ? buildApiUrl(upload.thumbnailUrl) : file.uri,
+            }}
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </View>
       <View style={styles.status}>
-        <ThemedText variant="bodyMedium" color={errorMessage ? 'error' : 'onSurfaceVariant'} role={errorMessage ? 'alert' : undefined}>
+        <ThemedText
+          variant="bodyMedium"
+          color={errorMessage ? 'error' : 'onSurfaceVariant'}
+          role={errorMessage ? 'alert' : undefined}
+        >
           {errorMessage || status}
         </ThemedText>
         {isUploading && <UploadProgressBar progress={progress} />}
       </View>
-      {attachment.canRetry && <IconAction icon="refresh" iconSize={20} color="primary" label={translate('composer.retryUpload')} onPress={attachment.retry} />}
-      <IconAction icon="close" iconSize={20} color="onSurfaceVariant" label={translate('composer.removePhoto')} onPress={attachment.reset} />
+      {attachment.canRetry && (
+        <IconAction
+          icon="refresh"
+          iconSize={20}
+          color="primary"
+          label={translate('composer.retryUpload')}
+          onPress={attachment.retry}
+        />
+      )}
+      <IconAction
+        icon="close"
+        iconSize={20}
+        color="onSurfaceVariant"
+        label={translate('composer.removePhoto')}
+        onPress={attachment.reset}
+      />
     </View>
   );
 }

@@ -10,7 +10,13 @@ const INPUT_DATA = { autogrow: true };
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
   wideRow: { padding: 4, gap: 0, borderRadius: 26 },
-  field: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', paddingLeft: 16, borderRadius: 22 },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingLeft: 16,
+    borderRadius: 22,
+  },
   wideField: { paddingLeft: 0 },
   input: {
     flex: 1,
@@ -27,12 +33,26 @@ const styles = StyleSheet.create({
 });
 
 /** The text input between the photo, emoji and send buttons. Other props go to the input. */
-function ComposerField({ isWide, isEdit, canSubmit, onPickImage, onPickEmoji, onSubmit, ...inputProps }) {
+function ComposerField({
+  isWide,
+  isEdit,
+  canSubmit,
+  onPickImage,
+  onPickEmoji,
+  onSubmit,
+  ...inputProps
+}) {
   const { colors } = useTheme();
   const fieldFill = { backgroundColor: colors.surfaceVariant };
   return (
     <View style={[styles.row, isWide && [styles.wideRow, fieldFill]]}>
-      <IconAction icon="image-outline" color="onSurfaceVariant" label={translate('composer.addPhoto')} disabled={isEdit} onPress={onPickImage} />
+      <IconAction
+        icon="image-outline"
+        color="onSurfaceVariant"
+        label={translate('composer.addPhoto')}
+        disabled={isEdit}
+        onPress={onPickImage}
+      />
       <View style={[styles.field, fieldFill, isWide && styles.wideField]}>
         <TextInput
           multiline
@@ -43,7 +63,12 @@ function ComposerField({ isWide, isEdit, canSubmit, onPickImage, onPickEmoji, on
           style={[styles.input, { color: colors.onSurface }]}
           {...inputProps}
         />
-        <IconAction icon="emoticon-happy-outline" color="onSurfaceVariant" label={translate('composer.emoji')} onPress={onPickEmoji} />
+        <IconAction
+          icon="emoticon-happy-outline"
+          color="onSurfaceVariant"
+          label={translate('composer.emoji')}
+          onPress={onPickEmoji}
+        />
       </View>
       <IconAction
         icon={isEdit ? 'check' : 'arrow-up'}

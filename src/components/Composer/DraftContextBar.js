@@ -13,19 +13,37 @@ const styles = StyleSheet.create({
 /** The message that the draft answers or, with `isEdit`, changes. */
 function DraftContextBar({ channelId, messageId, isEdit, onCancel }) {
   const { name, text } = useQuote(channelId, messageId);
-  const replyTitle = name ? translate('composer.replyingTo', { name }) : translate('composer.replying');
+  const replyTitle = name
+    ? translate('composer.replyingTo', { name })
+    : translate('composer.replying');
   return (
     <View style={styles.bar}>
-      <GlyphIcon name={isEdit ? 'pencil-outline' : 'reply-outline'} size={20} color="primary" />
+      <GlyphIcon
+        name={isEdit ? 'pencil-outline' : 'reply-outline'}
+        size={20}
+        color="primary"
+      />
       <View style={styles.text}>
         <ThemedText variant="labelMedium" color="primary" numberOfLines={1}>
           {isEdit ? translate('composer.editing') : replyTitle}
         </ThemedText>
-        <ThemedText variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+        <ThemedText
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+        >
           {text}
         </ThemedText>
       </View>
-      <IconAction icon="close" iconSize={20} color="onSurfaceVariant" label={translate(isEdit ? 'composer.cancelEdit' : 'composer.cancelReply')} onPress={onCancel} />
+      <IconAction
+        icon="close"
+        iconSize={20}
+        color="onSurfaceVariant"
+        label={translate(
+          isEdit ? 'composer.cancelEdit' : 'composer.cancelReply'
+        )}
+        onPress={onCancel}
+      />
     </View>
   );
 }

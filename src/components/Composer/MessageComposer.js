@@ -6,7 +6,11 @@ import { clearDraft, stopEdit, updateActiveDraft } from '../../stores/drafts';
 import { useStoredMessage } from '../../stores/messages';
 import { showErrorSnackbar } from '../../stores/overlays';
 import { replaceShortcodes } from '../../utils/emojiCatalog';
-import { getChannelLabel, MAX_MESSAGE_LENGTH, serializeDraft } from '../../utils/messageText';
+import {
+  getChannelLabel,
+  MAX_MESSAGE_LENGTH,
+  serializeDraft,
+} from '../../utils/messageText';
 import { countCharacters } from '../../utils/text';
 import { translate } from '../../utils/translation';
 import { useWideLayout } from '../../utils/useWideLayout';
@@ -28,13 +32,20 @@ const MAX_PLACEHOLDER_NAME_LENGTH = 16;
 
 const styles = StyleSheet.create({
   composer: { gap: 4, paddingLeft: 6, paddingRight: 12, paddingVertical: 8 },
-  wideComposer: { paddingLeft: 24, paddingRight: 24, paddingTop: 12, paddingBottom: 16 },
+  wideComposer: {
+    paddingLeft: 24,
+    paddingRight: 24,
+    paddingTop: 12,
+    paddingBottom: 16,
+  },
   length: { textAlign: 'right' },
 });
 
 function getPlaceholder(channel, isWide) {
   const title = getChannelLabel(channel);
-  return isWide || title.length <= MAX_PLACEHOLDER_NAME_LENGTH ? translate('composer.placeholder', { title }) : translate('composer.label');
+  return isWide || title.length <= MAX_PLACEHOLDER_NAME_LENGTH
+    ? translate('composer.placeholder', { title })
+    : translate('composer.label');
 }
 
 /** Writes a new message, a reply or an edit. Its text lives in the draft store, so typing renders only this. */
@@ -44,7 +55,13 @@ function MessageComposer({ channel, onSend }) {
   const inputRef = useRef(null);
   const { draft, cursor, insertText, inputProps } = useComposerText(channelId);
   const { allEntries } = useEmojiEntries();
-  const completion = useSuggestions({ channelId, draft, cursor, insertText, emojiEntries: allEntries });
+  const completion = useSuggestions({
+    channelId,
+    draft,
+    cursor,
+    insertText,
+    emojiEntries: allEntries,
+  });
   const attachment = useUpload('image');
   const editedMessage = useStoredMessage(channelId, draft.messageId);
   const [isPickingEmoji, setIsPickingEmoji] = useState(false);
@@ -55,7 +72,9 @@ function MessageComposer({ channel, onSend }) {
   const text = replaceShortcodes(serializeDraft(draft), allEntries);
   const remainingCount = MAX_MESSAGE_LENGTH - countCharacters(text);
   const hasImage = Boolean(isEdit ? editedMessage?.image : attachment.upload);
-  const isBusy = isEdit ? isSaving : Boolean(attachment.file) && !attachment.upload;
+  const isBusy = isEdit
+    ? isSaving
+    : Boolean(attachment.file) && !attachment.upload;
   const canSubmit = (text !== '' || hasImage) && remainingCount >= 0 && !isBusy;
 
   usePastedImage(attachment.start, !isEdit);
@@ -68,7 +87,10 @@ function MessageComposer({ channel, onSend }) {
 
   async function saveEdit() {
     setIsSaving(true);
-    await editMessage(draft.messageId, text).then(() => stopEdit(channelId), showErrorSnackbar);
+    await editMessage(draft.messageId, text).then(
+      () => stopEdit(channelId),
+      showErrorSnackbar
+    );
     setIsSaving(false);
   }
 
@@ -76,7 +98,12 @@ function MessageComposer({ channel, onSend }) {
     if (canSubmit && isEdit) {
       saveEdit();
     } else if (canSubmit) {
-      queueMessage({ channelId, text, image: attachment.upload, replyToId: draft.replyToId });
+      queueMessage({
+        channelId,
+        text,
+        image: attachment.upload,
+        replyToId: draft.replyToId,
+      });
       clearDraft(channelId);
       attachment.reset();
       onSend();
@@ -91,7 +118,9 @@ function MessageComposer({ channel, onSend }) {
     }
   }
 
-  function acceptSuggestion(suggestion = completion.suggestions[completion.selectedIndex]) {
+  function acceptSuggestion(
+    suggestion = completion.suggestions[completion.selectedIndex]
+  ) {
     completion.acceptSuggestion(suggestion);
     inputRef.current.focus();
   }
@@ -106,7 +135,10 @@ function MessageComposer({ channel, onSend }) {
       ArrowDown: () => completion.moveSelection(1),
       Escape: completion.dismissSuggestions,
     };
-    const commands = completion.suggestions.length > 0 ? suggestionCommands : { Enter: submitDraft, Escape: cancelContext };
+    const commands =
+      completion.suggestions.length > 0
+        ? suggestionCommands
+        : { Enter: submitDraft, Escape: cancelContext };
     if (isWide && shiftKey === false && !isComposing && commands[key]) {
       event.preventDefault();
       commands[key]();
@@ -121,13 +153,32 @@ function MessageComposer({ channel, onSend }) {
   return (
     <View style={[styles.composer, isWide && styles.wideComposer]}>
       {completion.suggestions.length > 0 && (
-        <SuggestionList suggestions={completion.suggestions} selectedIndex={completion.selectedIndex} isWide={isWide} onSelect={acceptSuggestion} />
+        <SuggestionList
+          suggestions={completion.suggestions}
+          selectedIndex={completion.selectedIndex}
+          isWide={isWide}
+          onSelect={acceptSuggestion}
+        />
       )}
-      {contextMessageId && <DraftContextBar channelId={channelId} messageId={contextMessageId} isEdit={isEdit} onCancel={cancelContext} />}
+      {contextMessageId && (
+        <DraftContextBar
+          channelId={channelId}
+          messageId={contextMessageId}
+          isEdit={isEdit}
+          onCancel={cancelContext}
+        />
+      )}
       {attachment.file && !isEdit && <AttachmentBar attachment={attachment} />}
       {remainingCount <= LENGTH_WARNING_COUNT && (
-        <ThemedText variant="labelMedium" color={remainingCount < 0 ? 'error' : 'onSurfaceVariant'} style={styles.length}>
-          {translate(remainingCount < 0 ? 'composer.tooLong' : 'composer.remaining', { count: Math.abs(remainingCount) })}
+        <ThemedText
+          variant="labelMedium"
+          color={remainingCount < 0 ? 'error' : 'onSurfaceVariant'}
+          style={styles.length}
+        >
+          {translate(
+            remainingCount < 0 ? 'composer.tooLong' : 'composer.remaining',
+            { count: Math.abs(remainingCount) }
+          )}
         </ThemedText>
       )}
       <ComposerField
@@ -142,7 +193,12 @@ function MessageComposer({ channel, onSend }) {
         onKeyPress={handleKeyPress}
         {...inputProps}
       />
-      {isPickingEmoji && <EmojiPicker onSelect={insertEmoji} onClose={() => setIsPickingEmoji(false)} />}
+      {isPickingEmoji && (
+        <EmojiPicker
+          onSelect={insertEmoji}
+          onClose={() => setIsPickingEmoji(false)}
+        />
+      )}
     </View>
   );
 }

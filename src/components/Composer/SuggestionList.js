@@ -12,7 +12,14 @@ const styles = StyleSheet.create({
   // Three and a half rows, which leaves room for the keyboard on a small phone.
   list: { maxHeight: 168, flexGrow: 0 },
   wideList: { maxHeight: 240 },
-  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 8, borderRadius: RADII.input },
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 8,
+    borderRadius: RADII.input,
+  },
   leading: { width: 32, alignItems: 'center' },
   label: { flexShrink: 1 },
 });
@@ -30,9 +37,19 @@ function SuggestionList({ suggestions, selectedIndex, isWide, onSelect }) {
         isRow
         aria-label={label}
         onPress={() => onSelect(suggestion)}
-        style={[styles.row, isWide && index === selectedIndex && { backgroundColor: colors.highlight }]}
+        style={[
+          styles.row,
+          isWide &&
+            index === selectedIndex && { backgroundColor: colors.highlight },
+        ]}
       >
-        <View style={styles.leading}>{profile ? <MemberAvatar profile={profile} size={32} /> : <EmojiGlyph value={emoji.value} size={24} />}</View>
+        <View style={styles.leading}>
+          {profile ? (
+            <MemberAvatar profile={profile} size={32} />
+          ) : (
+            <EmojiGlyph value={emoji.value} size={24} />
+          )}
+        </View>
         <ThemedText weight="medium" numberOfLines={1} style={styles.label}>
           {label}
         </ThemedText>
@@ -42,7 +59,12 @@ function SuggestionList({ suggestions, selectedIndex, isWide, onSelect }) {
   }
 
   return (
-    <ScrollView role="group" aria-label={translate('composer.suggestions')} keyboardShouldPersistTaps="always" style={[styles.list, isWide && styles.wideList]}>
+    <ScrollView
+      role="group"
+      aria-label={translate('composer.suggestions')}
+      keyboardShouldPersistTaps="always"
+      style={[styles.list, isWide && styles.wideList]}
+    >
       {suggestions.map(renderSuggestion)}
     </ScrollView>
   );

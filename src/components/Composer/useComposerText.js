@@ -5,7 +5,10 @@ import { findEditEnd } from '../../utils/messageText';
 /** The active draft and its cursor. `inputProps` go to the TextInput. */
 export function useComposerText(channelId) {
   const draft = useActiveDraft(channelId);
-  const [{ position, isForced }, setCursor] = useState({ position: Infinity, isForced: false });
+  const [{ position, isForced }, setCursor] = useState({
+    position: Infinity,
+    isForced: false,
+  });
   const cursor = Math.min(position, draft.text.length);
 
   // Platforms report the new selection and the new text in either order, so an edit sets the cursor too.
@@ -31,7 +34,8 @@ export function useComposerText(channelId) {
       value: draft.text,
       selection: isForced ? { start: cursor, end: cursor } : undefined,
       onChangeText: changeText,
-      onSelectionChange: ({ nativeEvent }) => setCursor({ position: nativeEvent.selection.end, isForced: false }),
+      onSelectionChange: ({ nativeEvent }) =>
+        setCursor({ position: nativeEvent.selection.end, isForced: false }),
     },
   };
 }

@@ -10,12 +10,23 @@ const MAX_SUGGESTION_COUNT = 5;
 const MEMBER_SEARCH_DELAY_MS = 100;
 
 /** Completes the `@name` or `:shortcode` before the cursor. Each suggestion is a `{profile}` or an `{emoji}`. */
-export function useSuggestions({ channelId, draft, cursor, insertText, emojiEntries }) {
+export function useSuggestions({
+  channelId,
+  draft,
+  cursor,
+  insertText,
+  emojiEntries,
+}) {
   const viewerId = useViewer().id;
   const completion = findCompletion(draft, cursor);
   const isMention = completion?.kind === 'mention';
-  const memberQuery = useDebouncedValue(isMention ? completion.query : '', MEMBER_SEARCH_DELAY_MS);
-  const members = useChannelMembers(channelId, memberQuery, { enabled: isMention });
+  const memberQuery = useDebouncedValue(
+    isMention ? completion.query : '',
+    MEMBER_SEARCH_DELAY_MS
+  );
+  const members = useChannelMembers(channelId, memberQuery, {
+    enabled: isMention,
+  });
   // Both apply only to the text for which they were set.
   const [selection, setSelection] = useState({ text: null, index: 0 });
   const [dismissedText, setDismissedText] = useState(null);
@@ -25,14 +36,24 @@ export function useSuggestions({ channelId, draft, cursor, insertText, emojiEntr
       return [];
     }
     if (!isMention) {
-      return searchEmoji(emojiEntries, completion.query).map((emoji) => ({ emoji }));
+      return searchEmoji(emojiEntries, completion.query).map((emoji) => ({
+        emoji,
+      }));
     }
     // The loaded members may be those of an earlier query, and Enter must not accept a stale one.
-    return members.items.filter((profile) => profile.id !== viewerId && matchesName(profile.name, completion.query)).map((profile) => ({ profile }));
+    return members.items
+      .filter(
+        (profile) =>
+          profile.id !== viewerId && matchesName(profile.name, completion.query)
+      )
+      .map((profile) => ({ profile }));
   }
 
   const suggestions = listSuggestions().slice(0, MAX_SUGGESTION_COUNT);
-  const selectedIndex = selection.text === draft.text && selection.index < suggestions.length ? selection.index : 0;
+  const selectedIndex =
+    selection.text === draft.text && selection.index < suggestions.length
+      ? selection.index
+      : 0;
 
   function acceptSuggestion({ profile, emoji }) {
     const { start } = completion;
@@ -48,7 +69,11 @@ export function useSuggestions({ channelId, draft, cursor, insertText, emojiEntr
     suggestions,
     selectedIndex,
     acceptSuggestion,
-    moveSelection: (step) => setSelection({ text: draft.text, index: (selectedIndex + step + suggestions.length) % suggestions.length }),
+    moveSelection: (step) =>
+      setSelection({
+        text: draft.text,
+        index: (selectedIndex + step + suggestions.length) % suggestions.length,
+      }),
     dismissSuggestions: () => setDismissedText(draft.text),
   };
 }

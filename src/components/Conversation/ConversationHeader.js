@@ -1,7 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/layout';
 import { closeScreen, openScreen } from '../../navigation/navigationRef';
-import { getChannelSubtitle, getChannelTitle, isPrivateChannel } from '../../utils/channels';
+import {
+  getChannelSubtitle,
+  getChannelTitle,
+  isPrivateChannel,
+} from '../../utils/channels';
 import { translate } from '../../utils/translation';
 import { useWideLayout } from '../../utils/useWideLayout';
 import ChannelIcon from '../Channels/ChannelIcon';
@@ -11,9 +15,23 @@ import ThemedText from '../Display/ThemedText';
 import MeetingButton from '../Meetings/MeetingButton';
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 4, paddingRight: 12 },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 4,
+    paddingRight: 12,
+  },
   wideHeader: { minHeight: 68, paddingLeft: 18, paddingRight: 24 },
-  heading: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 12, borderRadius: RADII.input },
+  heading: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    borderRadius: RADII.input,
+  },
   wideHeading: { padding: 6 },
   titles: { flex: 1 },
   lastIcon: { marginRight: 8 },
@@ -26,7 +44,13 @@ function ConversationHeader({ channel }) {
   const params = { channelId: channel.id };
   return (
     <View style={[styles.header, isWide && styles.wideHeader]}>
-      {!isWide && <IconAction icon="arrow-left" label={translate('common.back')} onPress={() => closeScreen()} />}
+      {!isWide && (
+        <IconAction
+          icon="arrow-left"
+          label={translate('common.back')}
+          onPress={() => closeScreen()}
+        />
+      )}
       <PressableSurface
         isRow
         aria-label={translate('conversation.openDetails', { title })}
@@ -38,15 +62,32 @@ function ConversationHeader({ channel }) {
           <ThemedText variant="titleLarge" role="heading" numberOfLines={1}>
             {isWide || isPrivateChannel(channel) ? title : `# ${title}`}
           </ThemedText>
-          <ThemedText variant="bodySmall" color="onSurfaceVariant" numberOfLines={1}>
+          <ThemedText
+            variant="bodySmall"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+          >
             {getChannelSubtitle(channel)}
           </ThemedText>
         </View>
       </PressableSurface>
       {isWide && (
         <>
-          <IconAction icon="pin-outline" iconSize={22} color="onSurfaceVariant" label={translate('pinnedMessages.title')} onPress={() => openScreen('PinnedMessages', params)} />
-          <IconAction icon="magnify" iconSize={22} color="onSurfaceVariant" label={translate('messageSearch.inConversation')} onPress={() => openScreen('MessageSearch', params)} style={styles.lastIcon} />
+          <IconAction
+            icon="pin-outline"
+            iconSize={22}
+            color="onSurfaceVariant"
+            label={translate('pinnedMessages.title')}
+            onPress={() => openScreen('PinnedMessages', params)}
+          />
+          <IconAction
+            icon="magnify"
+            iconSize={22}
+            color="onSurfaceVariant"
+            label={translate('messageSearch.inConversation')}
+            onPress={() => openScreen('MessageSearch', params)}
+            style={styles.lastIcon}
+          />
         </>
       )}
       <MeetingButton channel={channel} />

@@ -25,10 +25,16 @@ function ConversationIntro({ channelId }) {
     <View style={[styles.intro, isWide && styles.wide]}>
       <ChannelIcon channel={channel} size={56} />
       <ThemedText variant="headlineSmall" style={styles.title}>
-        {translate(`conversation.start.${isPrivate ? channel.kind : 'channel'}Title`, { name: getChannelTitle(channel) })}
+        {translate(
+          `conversation.start.${isPrivate ? channel.kind : 'channel'}Title`,
+          { name: getChannelTitle(channel) }
+        )}
       </ThemedText>
       <ThemedText color="onSurfaceVariant">
-        {channel.description || translate(`conversation.start.${isPrivate ? channel.kind : 'channel'}`)}
+        {channel.description ||
+          translate(
+            `conversation.start.${isPrivate ? channel.kind : 'channel'}`
+          )}
       </ThemedText>
     </View>
   );

@@ -22,7 +22,8 @@ function ConversationPane({ channel, linkedMessageId, onLinkHandled }) {
   const [startedAtLink] = useState(Boolean(linkedMessageId));
 
   const canReply = !channel.postingRestriction;
-  const canReact = canReply || channel.postingRestriction === 'channel_read_only';
+  const canReact =
+    canReply || channel.postingRestriction === 'channel_read_only';
   const conversation = useMemo(
     () => ({
       canReply,
@@ -31,7 +32,8 @@ function ConversationPane({ channel, linkedMessageId, onLinkHandled }) {
       showActions: (message) => setSheet({ kind: 'actions', message }),
       pickReaction: (message) => setSheet({ kind: 'emoji', message }),
       showReactors: (message) => setSheet({ kind: 'reactors', message }),
-      revealMessages: (messageIds) => setRevealedIds((ids) => new Set([...ids, ...messageIds])),
+      revealMessages: (messageIds) =>
+        setRevealedIds((ids) => new Set([...ids, ...messageIds])),
     }),
     [canReply, canReact, jumpToMessage]
   );
@@ -68,14 +70,28 @@ function ConversationPane({ channel, linkedMessageId, onLinkHandled }) {
           channel={channel}
           timeline={timeline}
           revealedIds={revealedIds}
-          isLocating={startedAtLink && Boolean(linkedMessageId) && !timeline.target}
+          isLocating={
+            startedAtLink && Boolean(linkedMessageId) && !timeline.target
+          }
         />
       </ScreenFrame>
       {sheet?.kind === 'actions' && (
-        <MessageActionSheet channel={channel} message={sheet.message} conversation={conversation} onClose={closeSheet} />
+        <MessageActionSheet
+          channel={channel}
+          message={sheet.message}
+          conversation={conversation}
+          onClose={closeSheet}
+        />
       )}
-      {sheet?.kind === 'emoji' && <EmojiPicker onSelect={(emoji) => addReaction(sheet.message, emoji)} onClose={closeSheet} />}
-      {sheet?.kind === 'reactors' && <ReactorSheet messageId={sheet.message.id} onClose={closeSheet} />}
+      {sheet?.kind === 'emoji' && (
+        <EmojiPicker
+          onSelect={(emoji) => addReaction(sheet.message, emoji)}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'reactors' && (
+        <ReactorSheet messageId={sheet.message.id} onClose={closeSheet} />
+      )}
     </ConversationContext>
   );
 }

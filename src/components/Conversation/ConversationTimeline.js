@@ -21,19 +21,37 @@ const MAX_EXACT_UNREAD_COUNT = 99;
 
 const styles = StyleSheet.create({
   timeline: { flex: 1 },
-  unreadButton: { position: 'absolute', top: 8, alignSelf: 'center', ...FLOATING_SHADOW },
-  latestButton: { position: 'absolute', bottom: 12, alignSelf: 'center', ...FLOATING_SHADOW },
+  unreadButton: {
+    position: 'absolute',
+    top: 8,
+    alignSelf: 'center',
+    ...FLOATING_SHADOW,
+  },
+  latestButton: {
+    position: 'absolute',
+    bottom: 12,
+    alignSelf: 'center',
+    ...FLOATING_SHADOW,
+  },
 });
 
 function describeUnreadCount(count) {
-  return translate('conversation.unreadCount', { count, total: count > MAX_EXACT_UNREAD_COUNT ? `${MAX_EXACT_UNREAD_COUNT}+` : count });
+  return translate('conversation.unreadCount', {
+    count,
+    total:
+      count > MAX_EXACT_UNREAD_COUNT ? `${MAX_EXACT_UNREAD_COUNT}+` : count,
+  });
 }
 
 /** The messages of a channel in each of their states, with the buttons that jump within them. */
 function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
   const viewerId = useViewer().id;
   const blockedSenderIds = useBlockedIds();
-  const outboxItems = useOutboxStore(useShallow(({ items }) => items.filter((item) => item.channelId === channel.id)));
+  const outboxItems = useOutboxStore(
+    useShallow(({ items }) =>
+      items.filter((item) => item.channelId === channel.id)
+    )
+  );
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const [hasSeenDivider, setHasSeenDivider] = useState(false);
   const { messages, isLoaded, isSynchronized, newer } = timeline;
@@ -42,7 +60,12 @@ function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
   const [{ unreadCount, lastReadSequence }] = useState(channel);
 
   const isAtLatest = !newer.hasPage && !isScrolledUp;
-  useReadPosition(channel, isAtLatest && isSynchronized && !isLocating ? (messages.at(-1)?.sequence ?? null) : null);
+  useReadPosition(
+    channel,
+    isAtLatest && isSynchronized && !isLocating
+      ? (messages.at(-1)?.sequence ?? null)
+      : null
+  );
 
   const rows = useMemo(
     () =>
@@ -54,7 +77,16 @@ function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
         blockedSenderIds,
         revealedIds,
       }),
-    [messages, newer.hasPage, outboxItems, viewerId, unreadCount, lastReadSequence, blockedSenderIds, revealedIds]
+    [
+      messages,
+      newer.hasPage,
+      outboxItems,
+      viewerId,
+      unreadCount,
+      lastReadSequence,
+      blockedSenderIds,
+      revealedIds,
+    ]
   );
 
   if (!isLoaded && outboxItems.length === 0 && timeline.error) {
@@ -68,10 +100,15 @@ function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
     return <ListSkeleton />;
   }
   if (rows.length === 0) {
-    const stateKey = channel.canPost ? 'conversation.empty' : 'conversation.emptyReadOnly';
+    const stateKey = channel.canPost
+      ? 'conversation.empty'
+      : 'conversation.emptyReadOnly';
     return (
       <ScrollContent>
-        <EmptyState title={translate(`${stateKey}.title`)} message={translate(`${stateKey}.message`)} />
+        <EmptyState
+          title={translate(`${stateKey}.title`)}
+          message={translate(`${stateKey}.message`)}
+        />
       </ScrollContent>
     );
   }
@@ -96,7 +133,13 @@ function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
         />
       )}
       {!isAtLatest && (
-        <PillButton isSmall icon="arrow-down" label={translate('conversation.jumpToLatest')} onPress={timeline.jumpToLatest} style={styles.latestButton} />
+        <PillButton
+          isSmall
+          icon="arrow-down"
+          label={translate('conversation.jumpToLatest')}
+          onPress={timeline.jumpToLatest}
+          style={styles.latestButton}
+        />
       )}
     </View>
   );

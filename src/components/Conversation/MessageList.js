@@ -1,4 +1,11 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { translate } from '../../utils/translation';
@@ -12,14 +19,19 @@ const HIGHLIGHT_DURATION_MS = 2500;
 const TARGET_OFFSET = { viewOffset: -120 };
 const INTRO_ROW = { key: 'intro' };
 
-const FOLLOW_LATEST = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const FOLLOW_LATEST = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+};
 const HOLD_POSITION = { startRenderingFromBottom: true };
 
 const styles = StyleSheet.create({ end: { height: 10 } });
 
 /** A run of blocked messages has one row, so the row of a sequence is the last that starts by then. */
 function findRowIndex(rows, sequence) {
-  return sequence ? rows.findLastIndex((row) => row.message?.sequence <= sequence) : -1;
+  return sequence
+    ? rows.findLastIndex((row) => row.message?.sequence <= sequence)
+    : -1;
 }
 
 function getRowType({ message, hasHeader }) {
@@ -27,12 +39,24 @@ function getRowType({ message, hasHeader }) {
 }
 
 /** The virtualized rows. It starts at the timeline's target or at the bottom, and scrolls to each later target. */
-function MessageList({ channel, rows, timeline, onScrolledUpChange, onDividerSeen }) {
+function MessageList({
+  channel,
+  rows,
+  timeline,
+  onScrolledUpChange,
+  onDividerSeen,
+}) {
   const { target, older, newer } = timeline;
   const listRef = useRef(null);
   const hasIntro = timeline.messages[0]?.sequence === 1;
-  const data = useMemo(() => (hasIntro ? [INTRO_ROW, ...rows] : rows), [hasIntro, rows]);
-  const [start] = useState(() => ({ target, index: findRowIndex(data, target?.sequence) }));
+  const data = useMemo(
+    () => (hasIntro ? [INTRO_ROW, ...rows] : rows),
+    [hasIntro, rows]
+  );
+  const [start] = useState(() => ({
+    target,
+    index: findRowIndex(data, target?.sequence),
+  }));
   const [fadedTarget, setFadedTarget] = useState(null);
   const highlightedSequence = target === fadedTarget ? null : target?.sequence;
 
@@ -47,13 +71,19 @@ function MessageList({ channel, rows, timeline, onScrolledUpChange, onDividerSee
     if (index < 0) {
       listRef.current.scrollToEnd({ animated: false });
     } else {
-      listRef.current.scrollToIndex({ index, viewPosition: 0.4, animated: true });
+      listRef.current.scrollToIndex({
+        index,
+        viewPosition: 0.4,
+        animated: true,
+      });
     }
   });
 
   useEffect(() => {
     scrollToTarget();
-    const timer = target?.sequence && setTimeout(() => setFadedTarget(target), HIGHLIGHT_DURATION_MS);
+    const timer =
+      target?.sequence &&
+      setTimeout(() => setFadedTarget(target), HIGHLIGHT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [target]);
 
@@ -63,13 +93,24 @@ function MessageList({ channel, rows, timeline, onScrolledUpChange, onDividerSee
       key === INTRO_ROW.key ? (
         <ConversationIntro channelId={channelId} />
       ) : (
-        <MessageRow {...row} isHighlighted={Boolean(highlightedSequence) && row.message.sequence === highlightedSequence} />
+        <MessageRow
+          {...row}
+          isHighlighted={
+            Boolean(highlightedSequence) &&
+            row.message.sequence === highlightedSequence
+          }
+        />
       ),
     [channelId, highlightedSequence]
   );
 
-  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    onScrolledUpChange(contentSize.height - contentOffset.y - layoutMeasurement.height > SCROLLED_UP_DISTANCE);
+  function handleScroll({
+    nativeEvent: { contentOffset, contentSize, layoutMeasurement },
+  }) {
+    onScrolledUpChange(
+      contentSize.height - contentOffset.y - layoutMeasurement.height >
+        SCROLLED_UP_DISTANCE
+    );
   }
 
   function handleViewableRows({ viewableItems }) {
@@ -86,10 +127,21 @@ function MessageList({ channel, rows, timeline, onScrolledUpChange, onDividerSee
       keyExtractor={(row) => row.key}
       getItemType={getRowType}
       renderItem={renderRow}
-      {...(start.index >= 0 && { initialScrollIndex: start.index, initialScrollIndexParams: TARGET_OFFSET })}
-      maintainVisibleContentPosition={newer.hasPage ? HOLD_POSITION : FOLLOW_LATEST}
+      {...(start.index >= 0 && {
+        initialScrollIndex: start.index,
+        initialScrollIndexParams: TARGET_OFFSET,
+      })}
+      maintainVisibleContentPosition={
+        newer.hasPage ? HOLD_POSITION : FOLLOW_LATEST
+      }
       ListHeaderComponent={<PageStatus loader={older} />}
-      ListFooterComponent={newer.hasPage ? <PageStatus loader={newer} /> : <View style={styles.end} />}
+      ListFooterComponent={
+        newer.hasPage ? (
+          <PageStatus loader={newer} />
+        ) : (
+          <View style={styles.end} />
+        )
+      }
       onStartReached={older.loadPage}
       onStartReachedThreshold={1}
       onEndReached={newer.loadPage}

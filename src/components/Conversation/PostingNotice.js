@@ -10,7 +10,15 @@ const ICONS_BY_RESTRICTION = {
 };
 
 const styles = StyleSheet.create({
-  notice: { minHeight: 60, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8, paddingHorizontal: 24, paddingVertical: 8 },
+  notice: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 24,
+    paddingVertical: 8,
+  },
   text: { flexShrink: 1 },
 });
 
@@ -19,7 +27,11 @@ function PostingNotice({ restriction }) {
   return (
     <View style={styles.notice}>
       <GlyphIcon name={ICONS_BY_RESTRICTION[restriction]} size={20} />
-      <ThemedText variant="bodyMedium" color="onSurfaceVariant" style={styles.text}>
+      <ThemedText
+        variant="bodyMedium"
+        color="onSurfaceVariant"
+        style={styles.text}
+      >
         {describeError({ code: restriction })}
       </ThemedText>
     </View>

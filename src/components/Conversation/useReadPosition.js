@@ -21,9 +21,15 @@ function isAppInForeground() {
  */
 export function useReadPosition(channel, seenSequence) {
   const isFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
-  const isConnected = useConnectionStore((state) => state.socketStatus === 'connected');
-  const isReading = isFocused && isInForeground && isConnected && seenSequence !== null;
+  const isInForeground = useSyncExternalStore(
+    subscribeToAppState,
+    isAppInForeground
+  );
+  const isConnected = useConnectionStore(
+    (state) => state.socketStatus === 'connected'
+  );
+  const isReading =
+    isFocused && isInForeground && isConnected && seenSequence !== null;
 
   const sendPosition = useEffectEvent(() => {
     if (seenSequence > channel.lastReadSequence) {

@@ -1,7 +1,17 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { fetchMessage, fetchMessagePage, isConversationBehind, synchronizeConversation } from '../../api/messageHistory';
+import {
+  fetchMessage,
+  fetchMessagePage,
+  isConversationBehind,
+  synchronizeConversation,
+} from '../../api/messageHistory';
 import { useConnectionStore } from '../../stores/connection';
-import { getConversation, retainConversation, useConversation, useMessageStore } from '../../stores/messages';
+import {
+  getConversation,
+  retainConversation,
+  useConversation,
+  useMessageStore,
+} from '../../stores/messages';
 import { showErrorSnackbar } from '../../stores/overlays';
 import { listMessageRun } from '../../utils/conversationState';
 
@@ -35,10 +45,13 @@ function usePageLoader(channelId, query) {
 /** Fetches the latest page ahead of the background synchronization, if the cached one will not do. */
 function useLatestPage({ id, revision }) {
   const isRestored = useMessageStore((state) => state.isRestored);
-  const isConnected = useConnectionStore((state) => state.socketStatus === 'connected');
+  const isConnected = useConnectionStore(
+    (state) => state.socketStatus === 'connected'
+  );
   useEffect(() => retainConversation(id), [id]);
   useEffect(() => {
-    const isExpired = Date.now() - getConversation(id).fetchedAt > MAX_PAGE_AGE_MS;
+    const isExpired =
+      Date.now() - getConversation(id).fetchedAt > MAX_PAGE_AGE_MS;
     if (isRestored && (isExpired || isConversationBehind(id, revision))) {
       synchronizeConversation(id, revision);
     }
@@ -53,26 +66,49 @@ export function useTimeline(channel) {
   const channelId = channel.id;
   const conversation = useConversation(channelId);
   const error = useMessageStore((state) => state.errors[channelId]);
-  const [{ anchorSequence, target }, setView] = useState({ anchorSequence: null, target: null });
+  const [{ anchorSequence, target }, setView] = useState({
+    anchorSequence: null,
+    target: null,
+  });
   useLatestPage(channel);
 
   const isLoaded = conversation.syncedRevision !== null;
-  const messages = useMemo(() => listMessageRun(conversation, anchorSequence), [conversation, anchorSequence]);
+  const messages = useMemo(
+    () => listMessageRun(conversation, anchorSequence),
+    [conversation, anchorSequence]
+  );
   const firstSequence = messages[0]?.sequence;
   const lastSequence = messages.at(-1)?.sequence;
-  const older = usePageLoader(channelId, isLoaded && firstSequence > 1 && { cursor: firstSequence });
-  const newer = usePageLoader(channelId, lastSequence < conversation.lastSequence && { after: lastSequence });
+  const older = usePageLoader(
+    channelId,
+    isLoaded && firstSequence > 1 && { cursor: firstSequence }
+  );
+  const newer = usePageLoader(
+    channelId,
+    lastSequence < conversation.lastSequence && { after: lastSequence }
+  );
 
-  const jumpToLatest = useCallback(() => setView({ anchorSequence: null, target: { sequence: null } }), []);
+  const jumpToLatest = useCallback(
+    () => setView({ anchorSequence: null, target: { sequence: null } }),
+    []
+  );
 
   const jumpToSequence = useCallback(
     async (sequence) => {
-      const isInRun = (anchor) => listMessageRun(getConversation(channelId), anchor).some((message) => message.sequence === sequence);
+      const isInRun = (anchor) =>
+        listMessageRun(getConversation(channelId), anchor).some(
+          (message) => message.sequence === sequence
+        );
       try {
         if (!isInRun(null)) {
           await fetchMessagePage(channelId, { around: sequence });
         }
-        setView((view) => ({ anchorSequence: isInRun(view.anchorSequence) ? view.anchorSequence : sequence, target: { sequence } }));
+        setView((view) => ({
+          anchorSequence: isInRun(view.anchorSequence)
+            ? view.anchorSequence
+            : sequence,
+          target: { sequence },
+        }));
       } catch (fetchError) {
         showErrorSnackbar(fetchError);
       }
@@ -83,7 +119,9 @@ export function useTimeline(channel) {
   const jumpToMessage = useCallback(
     async (messageId) => {
       try {
-        const message = getConversation(channelId).messages[messageId] ?? (await fetchMessage(channelId, messageId));
+        const message =
+          getConversation(channelId).messages[messageId] ??
+          (await fetchMessage(channelId, messageId));
         await jumpToSequence(message.sequence);
       } catch (fetchError) {
         showErrorSnackbar(fetchError);
@@ -97,7 +135,11 @@ export function useTimeline(channel) {
   useEffect(() => {
     if (isAnchorMissing) {
       fetchMessagePage(channelId, { around: anchorSequence })
-        .then(({ items }) => !items.some(({ sequence }) => sequence === anchorSequence) && jumpToLatest())
+        .then(
+          ({ items }) =>
+            !items.some(({ sequence }) => sequence === anchorSequence) &&
+            jumpToLatest()
+        )
         .catch(jumpToLatest);
     }
   }, [isAnchorMissing, channelId, anchorSequence, jumpToLatest]);

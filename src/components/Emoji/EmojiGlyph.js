@@ -12,7 +12,13 @@ function EmojiGlyph({ value, size }) {
     return <CustomEmojiImage shortcode={shortcode} size={size} />;
   }
   return (
-    <ThemedText allowFontScaling={false} style={{ fontSize: Math.round(size * FONT_SIZE_RATIO), lineHeight: size + 4 }}>
+    <ThemedText
+      allowFontScaling={false}
+      style={{
+        fontSize: Math.round(size * FONT_SIZE_RATIO),
+        lineHeight: size + 4,
+      }}
+    >
       {value}
     </ThemedText>
   );

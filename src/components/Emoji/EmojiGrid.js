@@ -9,9 +9,18 @@ import EmojiGlyph from './EmojiGlyph';
 const GRID_MARGIN = 8;
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 4 },
+  heading: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 12,
+    paddingBottom: 4,
+  },
   row: { flexDirection: 'row', paddingHorizontal: GRID_MARGIN },
-  cell: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.input },
+  cell: {
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.input,
+  },
   empty: { padding: 32, textAlign: 'center' },
 });
 
@@ -21,9 +30,15 @@ function buildRows(sections, columnCount) {
     .filter(({ entries }) => entries.length > 0)
     .flatMap(({ name, entries }) => [
       { heading: translate(`emojiPicker.categories.${name}`) },
-      ...Array.from({ length: Math.ceil(entries.length / columnCount) }, (_, index) => ({
-        entries: entries.slice(index * columnCount, (index + 1) * columnCount),
-      })),
+      ...Array.from(
+        { length: Math.ceil(entries.length / columnCount) },
+        (_, index) => ({
+          entries: entries.slice(
+            index * columnCount,
+            (index + 1) * columnCount
+          ),
+        })
+      ),
     ]);
 }
 
@@ -35,7 +50,11 @@ function EmojiGrid({ sections, width, onSelect }) {
   function renderRow({ item: { heading, entries } }) {
     if (heading) {
       return (
-        <ThemedText variant="labelSmall" color="onSurfaceVariant" style={styles.heading}>
+        <ThemedText
+          variant="labelSmall"
+          color="onSurfaceVariant"
+          style={styles.heading}
+        >
           {heading}
         </ThemedText>
       );
@@ -43,7 +62,13 @@ function EmojiGrid({ sections, width, onSelect }) {
     return (
       <View style={styles.row}>
         {entries.map(({ value, label }, index) => (
-          <PressableSurface key={index} isRow aria-label={label} onPress={() => onSelect(value)} style={cellStyle}>
+          <PressableSurface
+            key={index}
+            isRow
+            aria-label={label}
+            onPress={() => onSelect(value)}
+            style={cellStyle}
+          >
             <EmojiGlyph value={value} size={30} />
           </PressableSurface>
         ))}

@@ -3,7 +3,11 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '../../constants/layout';
-import { recordEmojiUse, setSkinTone, useEmojiPreferenceStore } from '../../stores/emojiPreferences';
+import {
+  recordEmojiUse,
+  setSkinTone,
+  useEmojiPreferenceStore,
+} from '../../stores/emojiPreferences';
 import { EMOJI_CATEGORIES, searchEmoji } from '../../utils/emojiCatalog';
 import { translate } from '../../utils/translation';
 import { useWideLayout } from '../../utils/useWideLayout';
@@ -24,21 +28,57 @@ const HEIGHT = 440;
 const styles = StyleSheet.create({
   frame: { height: HEIGHT, flexShrink: 1 },
   // A Modalize sheet would take the grid's scroll gestures, so a phone gets the dialog, docked.
-  docked: { width: '100%', maxWidth: '100%', marginTop: 'auto', borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: SCREEN_MARGIN, paddingRight: 8, paddingTop: SCREEN_MARGIN },
+  docked: {
+    width: '100%',
+    maxWidth: '100%',
+    marginTop: 'auto',
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 8,
+    paddingTop: SCREEN_MARGIN,
+  },
   search: { flex: 1 },
-  skinTone: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center' },
-  tabs: { flexDirection: 'row', paddingHorizontal: 12, paddingTop: 4, borderTopWidth: 1 },
+  skinTone: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  tabs: {
+    flexDirection: 'row',
+    paddingHorizontal: 12,
+    paddingTop: 4,
+    borderTopWidth: 1,
+  },
   tab: { flex: 1, width: 'auto' },
 });
 
-function listSections({ allEntries, customEntries, recentEntries }, tab, query) {
+function listSections(
+  { allEntries, customEntries, recentEntries },
+  tab,
+  query
+) {
   if (query.trim()) {
     return [{ name: 'results', entries: searchEmoji(allEntries, query) }];
   }
   const { name, group } = tab === START_TAB ? EMOJI_CATEGORIES[0] : tab;
-  const category = { name, entries: allEntries.filter((entry) => entry.group === group) };
-  return tab === START_TAB ? [{ name: 'recent', entries: recentEntries }, { name: 'custom', entries: customEntries }, category] : [category];
+  const category = {
+    name,
+    entries: allEntries.filter((entry) => entry.group === group),
+  };
+  return tab === START_TAB
+    ? [
+        { name: 'recent', entries: recentEntries },
+        { name: 'custom', entries: customEntries },
+        category,
+      ]
+    : [category];
 }
 
 /** Searches and browses Unicode and custom emoji. It closes after calling `onSelect` with one's value. */
@@ -93,15 +133,44 @@ function EmojiPicker({ onSelect, onClose }) {
   }
 
   return (
-    <DialogFrame label={translate('emojiPicker.title')} onDismiss={onClose} style={[styles.frame, !isWide && styles.docked]}>
+    <DialogFrame
+      label={translate('emojiPicker.title')}
+      onDismiss={onClose}
+      style={[styles.frame, !isWide && styles.docked]}
+    >
       <View style={styles.searchRow}>
-        <SearchField value={query} onChangeText={setQuery} onSubmitEditing={selectFirstResult} placeholder={translate('emojiPicker.search')} autoFocus={isWide} style={styles.search} />
-        <PressableSurface aria-label={translate('emojiPicker.skinTone')} onPress={() => setSkinTone((skinTone + 1) % SKIN_TONE_SAMPLES.length)} style={styles.skinTone}>
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={selectFirstResult}
+          placeholder={translate('emojiPicker.search')}
+          autoFocus={isWide}
+          style={styles.search}
+        />
+        <PressableSurface
+          aria-label={translate('emojiPicker.skinTone')}
+          onPress={() => setSkinTone((skinTone + 1) % SKIN_TONE_SAMPLES.length)}
+          style={styles.skinTone}
+        >
           <EmojiGlyph value={SKIN_TONE_SAMPLES[skinTone]} size={26} />
         </PressableSurface>
       </View>
-      <EmojiGrid key={`${tab.name}:${query}`} sections={sections} width={isWide ? DIALOG_WIDTH : width} onSelect={selectEmoji} />
-      <View role="tablist" style={[styles.tabs, { borderColor: colors.outlineVariant, paddingBottom: 8 + (isWide ? 0 : insets.bottom) }]}>
+      <EmojiGrid
+        key={`${tab.name}:${query}`}
+        sections={sections}
+        width={isWide ? DIALOG_WIDTH : width}
+        onSelect={selectEmoji}
+      />
+      <View
+        role="tablist"
+        style={[
+          styles.tabs,
+          {
+            borderColor: colors.outlineVariant,
+            paddingBottom: 8 + (isWide ? 0 : insets.bottom),
+          },
+        ]}
+      >
         {TABS.map(renderTab)}
       </View>
     </DialogFrame>

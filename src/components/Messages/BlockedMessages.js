@@ -8,7 +8,13 @@ import GlyphIcon from '../Display/GlyphIcon';
 import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: SCREEN_MARGIN },
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
   icon: { width: 40, textAlign: 'center' },
   text: { flexShrink: 1 },
 });
@@ -17,9 +23,17 @@ const styles = StyleSheet.create({
 function BlockedMessages({ messageIds }) {
   const { revealMessages } = useContext(ConversationContext);
   return (
-    <PressableSurface isRow onPress={() => revealMessages(messageIds)} style={styles.row}>
+    <PressableSurface
+      isRow
+      onPress={() => revealMessages(messageIds)}
+      style={styles.row}
+    >
       <GlyphIcon name="cancel" size={20} style={styles.icon} />
-      <ThemedText variant="bodyMedium" color="onSurfaceVariant" style={styles.text}>
+      <ThemedText
+        variant="bodyMedium"
+        color="onSurfaceVariant"
+        style={styles.text}
+      >
         {translate('messages.blocked', { count: messageIds.length })}
       </ThemedText>
       <ThemedText variant="labelLarge" color="primary">

@@ -10,7 +10,12 @@ import ThemedText from '../Display/ThemedText';
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   text: { flexShrink: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginVertical: 4 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    marginVertical: 4,
+  },
 });
 
 function renderStatus(icon, color, text) {
@@ -26,16 +31,35 @@ function renderStatus(icon, color, text) {
 
 /** Why an outbox item has not been delivered. While connected, its dimmed text is the only mark. */
 function DeliveryStatus({ item: { clientId, errorCode } }) {
-  const isConnected = useConnectionStore((state) => state.socketStatus === 'connected');
+  const isConnected = useConnectionStore(
+    (state) => state.socketStatus === 'connected'
+  );
   if (!errorCode) {
-    return isConnected ? null : renderStatus('clock-outline', 'warning', translate('messages.waiting'));
+    return isConnected
+      ? null
+      : renderStatus('clock-outline', 'warning', translate('messages.waiting'));
   }
   return (
     <>
-      {renderStatus('alert-circle-outline', 'error', describeError({ code: errorCode }))}
+      {renderStatus(
+        'alert-circle-outline',
+        'error',
+        describeError({ code: errorCode })
+      )}
       <View style={styles.actions}>
-        <PillButton isSmall tone="tonal" icon="refresh" label={translate('common.retry')} onPress={() => retryMessage(clientId)} />
-        <PillButton isSmall tone="neutral" label={translate('messages.discard')} onPress={() => removeOutboxItem(clientId)} />
+        <PillButton
+          isSmall
+          tone="tonal"
+          icon="refresh"
+          label={translate('common.retry')}
+          onPress={() => retryMessage(clientId)}
+        />
+        <PillButton
+          isSmall
+          tone="neutral"
+          label={translate('messages.discard')}
+          onPress={() => removeOutboxItem(clientId)}
+        />
       </View>
     </>
   );

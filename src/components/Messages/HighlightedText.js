@@ -7,7 +7,12 @@ function HighlightedText({ text, query }) {
   const { colors } = useTheme();
   return splitSearchMatches(text, query).map((part, index) =>
     part.isMatch ? (
-      <ThemedText key={index} weight="semiBold" color="onTertiaryContainer" style={{ backgroundColor: colors.tertiaryContainer }}>
+      <ThemedText
+        key={index}
+        weight="semiBold"
+        color="onTertiaryContainer"
+        style={{ backgroundColor: colors.tertiaryContainer }}
+      >
         {part.text}
       </ThemedText>
     ) : (

@@ -14,8 +14,16 @@ function MentionText({ profileId }) {
     <ThemedText
       weight="semiBold"
       color={profile ? 'primary' : 'onSurfaceVariant'}
-      style={isViewer && { backgroundColor: colors.primaryContainer, borderRadius: 4 }}
-      {...(profile && { role: 'link', onPress: () => openScreen('Profile', { profileId }) })}
+      style={
+        isViewer && {
+          backgroundColor: colors.primaryContainer,
+          borderRadius: 4,
+        }
+      }
+      {...(profile && {
+        role: 'link',
+        onPress: () => openScreen('Profile', { profileId }),
+      })}
     >
       {formatMention(profile)}
     </ThemedText>

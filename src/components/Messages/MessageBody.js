@@ -25,7 +25,11 @@ function renderNote(icon, text) {
   return (
     <View style={styles.note}>
       <GlyphIcon name={icon} size={16} />
-      <ThemedText variant="bodyMedium" color="onSurfaceVariant" style={styles.noteText}>
+      <ThemedText
+        variant="bodyMedium"
+        color="onSurfaceVariant"
+        style={styles.noteText}
+      >
         {text}
       </ThemedText>
     </View>
@@ -34,14 +38,18 @@ function renderNote(icon, text) {
 
 /** A link at the end of the text is shown only as its preview. */
 function getVisibleText({ text, linkPreview }) {
-  return linkPreview && text.endsWith(linkPreview.url) ? text.slice(0, -linkPreview.url.length).trimEnd() : text;
+  return linkPreview && text.endsWith(linkPreview.url)
+    ? text.slice(0, -linkPreview.url.length).trimEnd()
+    : text;
 }
 
 /** Gives screen readers, which cannot long-press a row, the same actions on its content. */
 function getActionProps(onLongPress) {
   return (
     onLongPress && {
-      accessibilityActions: [{ name: 'longpress', label: translate('messages.actions.open') }],
+      accessibilityActions: [
+        { name: 'longpress', label: translate('messages.actions.open') },
+      ],
       onAccessibilityAction: onLongPress,
     }
   );
@@ -50,19 +58,48 @@ function getActionProps(onLongPress) {
 /** Everything of a message below its sender's name. */
 function MessageBody({ message, withheldReason, ownReactions, onLongPress }) {
   if (withheldReason) {
-    return renderNote(ICONS_BY_WITHHELD_REASON[withheldReason], translate(`messages.withheld.${withheldReason}`));
+    return renderNote(
+      ICONS_BY_WITHHELD_REASON[withheldReason],
+      translate(`messages.withheld.${withheldReason}`)
+    );
   }
   const text = getVisibleText(message);
   const actionProps = getActionProps(onLongPress);
   return (
     <>
-      {message.replyToId && <QuoteLine channelId={message.channelId} messageId={message.replyToId} onLongPress={onLongPress} />}
-      {text !== '' && (
-        <MessageText text={text} isEdited={Boolean(message.editedAt)} color={message.id ? 'onSurface' : 'onSurfaceVariant'} {...actionProps} />
+      {message.replyToId && (
+        <QuoteLine
+          channelId={message.channelId}
+          messageId={message.replyToId}
+          onLongPress={onLongPress}
+        />
       )}
-      {message.text === '' && !message.image && renderNote('image-off-outline', translate('messages.photoRemoved'))}
-      {message.image && <TappableImage image={message.image} onLongPress={onLongPress} style={styles.image} {...actionProps} />}
-      {message.linkPreview && <LinkPreviewCard preview={message.linkPreview} onLongPress={onLongPress} {...actionProps} />}
+      {text !== '' && (
+        <MessageText
+          text={text}
+          isEdited={Boolean(message.editedAt)}
+          color={message.id ? 'onSurface' : 'onSurfaceVariant'}
+          {...actionProps}
+        />
+      )}
+      {message.text === '' &&
+        !message.image &&
+        renderNote('image-off-outline', translate('messages.photoRemoved'))}
+      {message.image && (
+        <TappableImage
+          image={message.image}
+          onLongPress={onLongPress}
+          style={styles.image}
+          {...actionProps}
+        />
+      )}
+      {message.linkPreview && (
+        <LinkPreviewCard
+          preview={message.linkPreview}
+          onLongPress={onLongPress}
+          {...actionProps}
+        />
+      )}
       {message.pinned && (
         <View style={styles.note}>
           <GlyphIcon name="pin" size={13} color="tertiary" />
@@ -71,7 +108,9 @@ function MessageBody({ message, withheldReason, ownReactions, onLongPress }) {
           </ThemedText>
         </View>
       )}
-      {message.reactions?.length > 0 && <ReactionRow message={message} ownReactions={ownReactions} />}
+      {message.reactions?.length > 0 && (
+        <ReactionRow message={message} ownReactions={ownReactions} />
+      )}
       {!message.id && <DeliveryStatus item={message} />}
     </>
   );

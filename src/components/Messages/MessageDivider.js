@@ -6,7 +6,13 @@ import { translate } from '../../utils/translation';
 import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
-  divider: { minHeight: 20, flexDirection: 'row', alignItems: 'center', marginTop: 10, paddingHorizontal: SCREEN_MARGIN },
+  divider: {
+    minHeight: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: 10,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
   line: { flex: 1, height: 1 },
   day: { paddingHorizontal: 12 },
   tag: { borderRadius: RADII.pill, paddingHorizontal: 10, paddingVertical: 2 },
@@ -15,12 +21,23 @@ const styles = StyleSheet.create({
 /** The line above the first message of `day`, above the first unread message, or both. */
 function MessageDivider({ day, isUnread }) {
   const { colors } = useTheme();
-  const line = <View style={[styles.line, { backgroundColor: isUnread ? colors.gold : colors.outlineVariant }]} />;
+  const line = (
+    <View
+      style={[
+        styles.line,
+        { backgroundColor: isUnread ? colors.gold : colors.outlineVariant },
+      ]}
+    />
+  );
   return (
     <View style={styles.divider}>
       {line}
       {day && (
-        <ThemedText variant="labelMedium" color="onSurfaceVariant" style={styles.day}>
+        <ThemedText
+          variant="labelMedium"
+          color="onSurfaceVariant"
+          style={styles.day}
+        >
           {formatDay(day)}
         </ThemedText>
       )}

@@ -20,13 +20,24 @@ function MessageHeader({ message, formatSentAt = formatTime }) {
       {sender === undefined ? (
         <SkeletonBlock width={96} />
       ) : (
-        <ThemedText variant="titleSmall" weight="bold" color={sender ? 'onSurface' : 'onSurfaceVariant'} numberOfLines={1} style={styles.name}>
+        <ThemedText
+          variant="titleSmall"
+          weight="bold"
+          color={sender ? 'onSurface' : 'onSurfaceVariant'}
+          numberOfLines={1}
+          style={styles.name}
+        >
           {getDisplayName(sender)}
         </ThemedText>
       )}
       <RoleTag role={sender?.role} />
       {Boolean(message.id) && (
-        <ThemedText variant="labelMedium" weight="regular" color="onSurfaceVariant" style={styles.time}>
+        <ThemedText
+          variant="labelMedium"
+          weight="regular"
+          color="onSurfaceVariant"
+          style={styles.time}
+        >
           {formatSentAt(message.sentAt)}
         </ThemedText>
       )}

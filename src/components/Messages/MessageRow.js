@@ -17,7 +17,13 @@ const LONG_PRESS_DELAY_MS = 350;
 
 const styles = StyleSheet.create({
   wideItem: { paddingHorizontal: 8 },
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 3, cursor: 'auto' },
+  row: {
+    flexDirection: 'row',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 3,
+    cursor: 'auto',
+  },
   wideRow: { borderRadius: RADII.input },
   firstRow: { marginTop: 4, paddingTop: 6 },
   gutter: { width: 40 },
@@ -25,7 +31,14 @@ const styles = StyleSheet.create({
 });
 
 /** One message of a conversation, below its dividers. `message` has no id while it is in the outbox. */
-function MessageRow({ message, hasHeader, startsDay, startsUnread, blockedIds, isHighlighted }) {
+function MessageRow({
+  message,
+  hasHeader,
+  startsDay,
+  startsUnread,
+  blockedIds,
+  isHighlighted,
+}) {
   const { colors } = useTheme();
   const isWide = useWideLayout();
   const { showActions } = useContext(ConversationContext);
@@ -50,11 +63,21 @@ function MessageRow({ message, hasHeader, startsDay, startsUnread, blockedIds, i
 
   return (
     <View style={isWide && styles.wideItem}>
-      {(startsDay || startsUnread) && <MessageDivider day={startsDay && message.sentAt} isUnread={startsUnread} />}
+      {(startsDay || startsUnread) && (
+        <MessageDivider
+          day={startsDay && message.sentAt}
+          isUnread={startsUnread}
+        />
+      )}
       {blockedIds ? (
         <BlockedMessages messageIds={blockedIds} />
       ) : (
-        <View onPointerEnter={({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse')} onPointerLeave={() => setIsHovered(false)}>
+        <View
+          onPointerEnter={({ nativeEvent }) =>
+            setIsHovered(nativeEvent.pointerType === 'mouse')
+          }
+          onPointerLeave={() => setIsHovered(false)}
+        >
           {/* Not a button, because it contains some. Screen readers get the actions from the text. */}
           <Pressable
             accessible={false}
@@ -64,7 +87,9 @@ function MessageRow({ message, hasHeader, startsDay, startsUnread, blockedIds, i
             onBlur={() => setIsFocused(false)}
             style={getRowStyle}
           >
-            <View style={styles.gutter}>{hasHeader && <SenderButton senderId={message.senderId} />}</View>
+            <View style={styles.gutter}>
+              {hasHeader && <SenderButton senderId={message.senderId} />}
+            </View>
             <View style={styles.content}>
               {hasHeader && <MessageHeader message={message} />}
               <MessageBody
@@ -74,7 +99,9 @@ function MessageRow({ message, hasHeader, startsDay, startsUnread, blockedIds, i
                 onLongPress={handleLongPress}
               />
             </View>
-            {hasActions && isWide && (isHovered || isFocused) && <MessageToolbar message={message} />}
+            {hasActions && isWide && (isHovered || isFocused) && (
+              <MessageToolbar message={message} />
+            )}
           </Pressable>
         </View>
       )}

@@ -15,7 +15,13 @@ const styles = StyleSheet.create({
 });
 
 /** A message outside its conversation, with no controls of its own. The words of `query` are marked. */
-function MessageSummary({ message, query = '', numberOfLines = 2, formatSentAt, style }) {
+function MessageSummary({
+  message,
+  query = '',
+  numberOfLines = 2,
+  formatSentAt,
+  style,
+}) {
   const sender = useProfileSummary(message.senderId);
   const line = useMessageLine(message);
   return (
@@ -27,7 +33,13 @@ function MessageSummary({ message, query = '', numberOfLines = 2, formatSentAt, 
           <HighlightedText text={line} query={query} />
         </ThemedText>
       </View>
-      {message.image && <Image aria-hidden source={{ uri: buildApiUrl(message.image.thumbnailUrl) }} style={styles.thumbnail} />}
+      {message.image && (
+        <Image
+          aria-hidden
+          source={{ uri: buildApiUrl(message.image.thumbnailUrl) }}
+          style={styles.thumbnail}
+        />
+      )}
     </View>
   );
 }

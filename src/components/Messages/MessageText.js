@@ -24,7 +24,15 @@ function MessageText({ text, isEdited, color = 'onSurface', ...props }) {
       return <MentionText key={index} profileId={segment.profileId} />;
     }
     if (segment.shortcode) {
-      return <CustomEmojiImage key={index} isInline shortcode={segment.shortcode} size={isLarge ? 36 : 19} style={styles.inlineEmoji} />;
+      return (
+        <CustomEmojiImage
+          key={index}
+          isInline
+          shortcode={segment.shortcode}
+          size={isLarge ? 36 : 19}
+          style={styles.inlineEmoji}
+        />
+      );
     }
     return <LinkedText key={index} text={segment.text} {...textProps} />;
   }
@@ -32,7 +40,12 @@ function MessageText({ text, isEdited, color = 'onSurface', ...props }) {
   return (
     <ThemedText {...textProps} {...props}>
       {segments.map(renderSegment)}
-      {isEdited && <ThemedText variant="bodySmall" color="onSurfaceVariant">{` ${translate('messages.edited')}`}</ThemedText>}
+      {isEdited && (
+        <ThemedText
+          variant="bodySmall"
+          color="onSurfaceVariant"
+        >{` ${translate('messages.edited')}`}</ThemedText>
+      )}
     </ThemedText>
   );
 }

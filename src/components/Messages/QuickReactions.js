@@ -12,8 +12,19 @@ const QUICK_REACTION_COUNT = 5;
 const BUTTON_SIZE = 48;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
-  button: { width: BUTTON_SIZE, height: BUTTON_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 8,
+  },
+  button: {
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
 });
 
 /** The viewer's most recent emoji, and a button for all the others. */
@@ -29,7 +40,14 @@ function QuickReactions({ ownReactions, onSelect, onMore }) {
           key={value}
           aria-label={translate('messages.actions.reactWith', { emoji: value })}
           onPress={() => onSelect(value)}
-          style={[styles.button, { backgroundColor: ownReactions.includes(value) ? colors.primaryContainer : colors.surfaceVariant }]}
+          style={[
+            styles.button,
+            {
+              backgroundColor: ownReactions.includes(value)
+                ? colors.primaryContainer
+                : colors.surfaceVariant,
+            },
+          ]}
         >
           <EmojiGlyph value={value} size={26} />
         </PressableSurface>

@@ -10,7 +10,14 @@ import { useQuote } from './useQuote';
 const HIT_SLOP = { top: 12, bottom: 12 };
 
 const styles = StyleSheet.create({
-  quote: { minHeight: 22, maxWidth: '100%', alignSelf: 'flex-start', flexDirection: 'row', alignItems: 'center', gap: 8 },
+  quote: {
+    minHeight: 22,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
   bar: { width: 3, alignSelf: 'stretch', marginVertical: 1, borderRadius: 2 },
   name: { maxWidth: '45%', flexShrink: 0 },
   text: { flexShrink: 1 },
@@ -23,7 +30,9 @@ function QuoteLine({ channelId, messageId, onLongPress }) {
   const { name, text } = useQuote(channelId, messageId);
   return (
     <PressableSurface
-      aria-label={translate('messages.quote', { quote: name ? `${name}: ${text}` : text })}
+      aria-label={translate('messages.quote', {
+        quote: name ? `${name}: ${text}` : text,
+      })}
       hitSlop={HIT_SLOP}
       onPress={() => jumpToMessage(messageId)}
       onLongPress={onLongPress}
@@ -31,11 +40,21 @@ function QuoteLine({ channelId, messageId, onLongPress }) {
     >
       <View style={[styles.bar, { backgroundColor: colors.outline }]} />
       {name !== '' && (
-        <ThemedText variant="bodySmall" weight="semiBold" numberOfLines={1} style={styles.name}>
+        <ThemedText
+          variant="bodySmall"
+          weight="semiBold"
+          numberOfLines={1}
+          style={styles.name}
+        >
           {name}
         </ThemedText>
       )}
-      <ThemedText variant="bodySmall" color="onSurfaceVariant" numberOfLines={1} style={styles.text}>
+      <ThemedText
+        variant="bodySmall"
+        color="onSurfaceVariant"
+        numberOfLines={1}
+        style={styles.text}
+      >
         {text}
       </ThemedText>
     </PressableSurface>

@@ -13,16 +13,37 @@ import { toggleReaction } from './messageCommands';
 const HIT_SLOP = { top: 10, bottom: 10, left: 3, right: 3 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4, marginBottom: 2 },
-  chip: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 5, paddingHorizontal: 9, borderWidth: 1, borderRadius: RADII.pill },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: 4,
+    marginBottom: 2,
+  },
+  chip: {
+    minHeight: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 9,
+    borderWidth: 1,
+    borderRadius: RADII.pill,
+  },
 });
 
 /** The reaction counts of a message. Pressing one toggles the viewer's; holding it lists who reacted. */
 function ReactionRow({ message, ownReactions = [] }) {
   const { colors } = useTheme();
-  const { canReact, pickReaction, showReactors } = useContext(ConversationContext);
-  const plainChip = { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant };
-  const ownChip = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
+  const { canReact, pickReaction, showReactors } =
+    useContext(ConversationContext);
+  const plainChip = {
+    backgroundColor: colors.surfaceVariant,
+    borderColor: colors.surfaceVariant,
+  };
+  const ownChip = {
+    backgroundColor: colors.primaryContainer,
+    borderColor: colors.primary,
+  };
 
   function renderChip({ emoji, count }) {
     const isOwn = ownReactions.includes(emoji);
@@ -33,12 +54,20 @@ function ReactionRow({ message, ownReactions = [] }) {
         aria-checked={isOwn}
         aria-label={translate('messages.reaction', { emoji, count })}
         hitSlop={HIT_SLOP}
-        onPress={() => (canReact ? toggleReaction(message, emoji, isOwn) : showReactors(message))}
+        onPress={() =>
+          canReact
+            ? toggleReaction(message, emoji, isOwn)
+            : showReactors(message)
+        }
         onLongPress={() => showReactors(message)}
         style={[styles.chip, isOwn ? ownChip : plainChip]}
       >
         <EmojiGlyph value={emoji} size={17} />
-        <ThemedText variant="bodySmall" weight="semiBold" color={isOwn ? 'onPrimaryContainer' : 'onSurfaceVariant'}>
+        <ThemedText
+          variant="bodySmall"
+          weight="semiBold"
+          color={isOwn ? 'onPrimaryContainer' : 'onSurfaceVariant'}
+        >
           {count}
         </ThemedText>
       </PressableSurface>
@@ -49,7 +78,12 @@ function ReactionRow({ message, ownReactions = [] }) {
     <View style={styles.row}>
       {message.reactions.map(renderChip)}
       {canReact && (
-        <PressableSurface aria-label={translate('messages.actions.addReaction')} hitSlop={HIT_SLOP} onPress={() => pickReaction(message)} style={[styles.chip, plainChip]}>
+        <PressableSurface
+          aria-label={translate('messages.actions.addReaction')}
+          hitSlop={HIT_SLOP}
+          onPress={() => pickReaction(message)}
+          style={[styles.chip, plainChip]}
+        >
           <GlyphIcon name="emoticon-plus-outline" size={17} />
         </PressableSurface>
       )}

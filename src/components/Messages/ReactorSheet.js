@@ -30,12 +30,27 @@ function ReactorSheet({ messageId, onClose }) {
   }
 
   return (
-    <BottomSheet isVisible title={translate('messages.reactionsTitle')} onClose={onClose}>
-      <RequestState isCompact query={reactors} skeleton={<ListSkeleton count={3} />}>
+    <BottomSheet
+      isVisible
+      title={translate('messages.reactionsTitle')}
+      onClose={onClose}
+    >
+      <RequestState
+        isCompact
+        query={reactors}
+        skeleton={<ListSkeleton count={3} />}
+      >
         {() => reactors.items.map(renderReactor)}
       </RequestState>
       {reactors.hasNextPage && (
-        <PillButton isSmall tone="link" label={translate('common.loadMore')} isBusy={reactors.isFetchingNextPage} onPress={() => reactors.fetchNextPage()} style={styles.more} />
+        <PillButton
+          isSmall
+          tone="link"
+          label={translate('common.loadMore')}
+          isBusy={reactors.isFetchingNextPage}
+          onPress={() => reactors.fetchNextPage()}
+          style={styles.more}
+        />
       )}
     </BottomSheet>
   );

@@ -1,8 +1,16 @@
 /** What the controls of a message do. Each shows its own failure. */
-import { deleteMessage, setMessagePinned, setReaction } from '../../api/messages';
+import {
+  deleteMessage,
+  setMessagePinned,
+  setReaction,
+} from '../../api/messages';
 import { startEdit } from '../../stores/drafts';
 import { recordEmojiUse } from '../../stores/emojiPreferences';
-import { confirmAction, showErrorSnackbar, showSnackbar } from '../../stores/overlays';
+import {
+  confirmAction,
+  showErrorSnackbar,
+  showSnackbar,
+} from '../../stores/overlays';
 import { getProfileSummary } from '../../stores/profiles';
 import { createDraft } from '../../utils/messageText';
 import { translate } from '../../utils/translation';
@@ -29,13 +37,21 @@ export function toggleReaction(message, emoji, isActive) {
 
 export function togglePin(message) {
   setMessagePinned(message.id, !message.pinned).then(
-    () => showSnackbar(translate(message.pinned ? 'messages.unpinnedNotice' : 'messages.pinnedNotice')),
+    () =>
+      showSnackbar(
+        translate(
+          message.pinned ? 'messages.unpinnedNotice' : 'messages.pinnedNotice'
+        )
+      ),
     showErrorSnackbar
   );
 }
 
 export function startMessageEdit(message) {
-  startEdit(message.channelId, { messageId: message.id, ...createDraft(message.text, getProfileSummary) });
+  startEdit(message.channelId, {
+    messageId: message.id,
+    ...createDraft(message.text, getProfileSummary),
+  });
 }
 
 export function confirmDeletion(message) {

@@ -27,11 +27,16 @@ export function useMessageLine(message) {
   if (withheldReason) {
     return translate(`messages.withheld.${withheldReason}`);
   }
-  const text = formatPlainText(message.text, (profileId) => profiles[profileId]);
+  const text = formatPlainText(
+    message.text,
+    (profileId) => profiles[profileId]
+  );
   return text.replace(/\s+/g, ' ') || translate('messages.photo');
 }
 
 /** Returns the start of that line, for a quote or a row of the channel list. */
 export function useMessagePreview(message) {
-  return Array.from(useMessageLine(message)).slice(0, MAX_PREVIEW_LENGTH).join('');
+  return Array.from(useMessageLine(message))
+    .slice(0, MAX_PREVIEW_LENGTH)
+    .join('');
 }

@@ -15,7 +15,9 @@ export function useQuote(channelId, messageId) {
   const sender = useProfileSummary(message?.senderId);
   const preview = useMessagePreview(message);
   const isBlocked = useBlockedIds().has(message?.senderId);
-  const isConnected = useConnectionStore((state) => state.socketStatus === 'connected');
+  const isConnected = useConnectionStore(
+    (state) => state.socketStatus === 'connected'
+  );
 
   const isMissing = !message;
   useEffect(() => {
@@ -26,10 +28,18 @@ export function useQuote(channelId, messageId) {
   }, [isMissing, isConnected, channelId, messageId]);
 
   if (isMissing || isBlocked) {
-    return { name: '', text: translate(isMissing ? 'messages.quoteMissing' : 'messages.blockedQuote') };
+    return {
+      name: '',
+      text: translate(
+        isMissing ? 'messages.quoteMissing' : 'messages.blockedQuote'
+      ),
+    };
   }
   if (sender === undefined) {
     return { name: '', text: preview };
   }
-  return { name: sender ? getFirstName(sender.name) : getDisplayName(null), text: preview };
+  return {
+    name: sender ? getFirstName(sender.name) : getDisplayName(null),
+    text: preview,
+  };
 }

@@ -22,7 +22,11 @@ function renderUnavailableState() {
       icon="eye-off-outline"
       title={translate('conversation.unavailable.title')}
       message={translate('conversation.unavailable.message')}
-      action={{ label: translate('conversation.unavailable.action'), tone: 'tonal', onPress: () => openScreen('BrowseChannels') }}
+      action={{
+        label: translate('conversation.unavailable.action'),
+        tone: 'tonal',
+        onPress: () => openScreen('BrowseChannels'),
+      }}
     />
   );
 }
@@ -32,13 +36,23 @@ function ConversationScreen({ route, navigation }) {
   const { channelId, messageId } = route.params;
   const channelQuery = useChannelQuery(channelId);
   const channel = channelQuery.data;
-  const hasDetailsPanel = useWindowDimensions().width >= DETAILS_PANEL_MIN_WIDTH;
+  const hasDetailsPanel =
+    useWindowDimensions().width >= DETAILS_PANEL_MIN_WIDTH;
 
   if (!channel) {
     return (
-      <ScreenFrame background="surface" header={<ScreenHeader title={translate('tabs.Chat')} />}>
+      <ScreenFrame
+        background="surface"
+        header={<ScreenHeader title={translate('tabs.Chat')} />}
+      >
         <RequestState query={channelQuery} skeleton={<ListSkeleton />}>
-          {() => (channelQuery.isFetching ? <ListSkeleton /> : renderUnavailableState())}
+          {() =>
+            channelQuery.isFetching ? (
+              <ListSkeleton />
+            ) : (
+              renderUnavailableState()
+            )
+          }
         </RequestState>
       </ScreenFrame>
     );

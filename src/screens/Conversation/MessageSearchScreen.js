@@ -16,7 +16,9 @@ import { getChannelLabel } from '../../utils/messageText';
 import { translate } from '../../utils/translation';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 } });
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+});
 
 /** Searches every joined conversation, or at first only the one in the `channelId` parameter. */
 function MessageSearchScreen({ route }) {
@@ -28,25 +30,57 @@ function MessageSearchScreen({ route }) {
   const results = useMessageSearch(query, channelId);
 
   return (
-    <ScreenFrame background="surface" header={<ScreenHeader title={translate('messageSearch.title')} />}>
+    <ScreenFrame
+      background="surface"
+      header={<ScreenHeader title={translate('messageSearch.title')} />}
+    >
       <View style={styles.search}>
-        <SearchField autoFocus value={text} onChangeText={setText} placeholder={translate('messageSearch.placeholder')} />
+        <SearchField
+          autoFocus
+          value={text}
+          onChangeText={setText}
+          placeholder={translate('messageSearch.placeholder')}
+        />
       </View>
       {channel && (
         <ChipRow>
-          <FilterChip label={getChannelLabel(channel)} isSelected={!isEverywhere} onPress={() => setIsEverywhere(false)} />
-          <FilterChip label={translate('messageSearch.everywhere')} isSelected={isEverywhere} onPress={() => setIsEverywhere(true)} />
+          <FilterChip
+            label={getChannelLabel(channel)}
+            isSelected={!isEverywhere}
+            onPress={() => setIsEverywhere(false)}
+          />
+          <FilterChip
+            label={translate('messageSearch.everywhere')}
+            isSelected={isEverywhere}
+            onPress={() => setIsEverywhere(true)}
+          />
         </ChipRow>
       )}
       {query === '' ? (
         <ScrollContent>
-          <EmptyState icon="magnify" title={translate('messageSearch.promptTitle')} message={translate('messageSearch.promptMessage')} />
+          <EmptyState
+            icon="magnify"
+            title={translate('messageSearch.promptTitle')}
+            message={translate('messageSearch.promptMessage')}
+          />
         </ScrollContent>
       ) : (
         <PagedList
           query={results}
-          renderItem={(message) => <MessageResultRow message={message} query={query} showsChannel={!channelId} />}
-          emptyState={<EmptyState icon="magnify" title={translate('messageSearch.emptyTitle')} message={translate('messageSearch.emptyMessage', { query })} />}
+          renderItem={(message) => (
+            <MessageResultRow
+              message={message}
+              query={query}
+              showsChannel={!channelId}
+            />
+          )}
+          emptyState={
+            <EmptyState
+              icon="magnify"
+              title={translate('messageSearch.emptyTitle')}
+              message={translate('messageSearch.emptyMessage', { query })}
+            />
+          }
         />
       )}
     </ScreenFrame>

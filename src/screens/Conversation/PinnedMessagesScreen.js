@@ -15,7 +15,15 @@ function PinnedMessagesScreen({ route }) {
   const pins = usePinnedMessages(channelId);
   const canPin = channel && (channel.canModerate || isPrivateChannel(channel));
   return (
-    <ScreenFrame background="surface" header={<ScreenHeader title={translate('pinnedMessages.title')} subtitle={channel && getChannelLabel(channel)} />}>
+    <ScreenFrame
+      background="surface"
+      header={
+        <ScreenHeader
+          title={translate('pinnedMessages.title')}
+          subtitle={channel && getChannelLabel(channel)}
+        />
+      }
+    >
       <PagedList
         query={pins}
         renderItem={(message) => <MessageResultRow message={message} />}
@@ -23,7 +31,9 @@ function PinnedMessagesScreen({ route }) {
           <EmptyState
             icon="pin-outline"
             title={translate('pinnedMessages.emptyTitle')}
-            message={translate(canPin ? 'pinnedMessages.howToPin' : 'pinnedMessages.emptyMessage')}
+            message={translate(
+              canPin ? 'pinnedMessages.howToPin' : 'pinnedMessages.emptyMessage'
+            )}
           />
         }
       />

@@ -29,7 +29,13 @@ const styles = StyleSheet.create({
 
 function showImageActions(message) {
   showActionSheet({
-    actions: [{ icon: 'message-text-outline', label: translate('sharedImages.showInConversation'), onPress: () => openMessage(message) }],
+    actions: [
+      {
+        icon: 'message-text-outline',
+        label: translate('sharedImages.showInConversation'),
+        onPress: () => openMessage(message),
+      },
+    ],
   });
 }
 
@@ -38,7 +44,9 @@ function renderImage(message) {
     <View style={styles.cell}>
       <TappableImage
         image={message.image}
-        label={translate('sharedImages.photoSentAt', { time: formatDayAndTime(message.sentAt) })}
+        label={translate('sharedImages.photoSentAt', {
+          time: formatDayAndTime(message.sentAt),
+        })}
         onLongPress={() => showImageActions(message)}
         style={styles.image}
       />
@@ -63,7 +71,15 @@ function SharedImagesScreen({ route }) {
   const channel = useChannel(channelId);
   const messages = useImageMessages(channelId);
   return (
-    <ScreenFrame background="surface" header={<ScreenHeader title={translate('sharedImages.title')} subtitle={channel && getChannelLabel(channel)} />}>
+    <ScreenFrame
+      background="surface"
+      header={
+        <ScreenHeader
+          title={translate('sharedImages.title')}
+          subtitle={channel && getChannelLabel(channel)}
+        />
+      }
+    >
       <PagedList
         query={messages}
         items={messages.items.filter((message) => message.image)}
@@ -71,7 +87,13 @@ function SharedImagesScreen({ route }) {
         contentContainerStyle={styles.grid}
         renderItem={renderImage}
         skeleton={renderSkeleton()}
-        emptyState={<EmptyState icon="image-outline" title={translate('sharedImages.emptyTitle')} message={translate('sharedImages.emptyMessage')} />}
+        emptyState={
+          <EmptyState
+            icon="image-outline"
+            title={translate('sharedImages.emptyTitle')}
+            message={translate('sharedImages.emptyMessage')}
+          />
+        }
       />
     </ScreenFrame>
   );
