@@ -7,11 +7,12 @@ import {
 import { subscribeToEvent } from '../realtime/events';
 import { storeProfileSummaries } from '../stores/profiles';
 import { getViewer } from '../stores/session';
-import { countUnreadMessages } from '../utils/channels';
+import { countUnreadMessages, MAX_GROUP_SIZE } from '../utils/channels';
 import { sendRequest } from './client';
 import { queryClient, refreshQueries } from './queryClient';
-import { usePagedQuery } from './queryHooks';
+import { usePagedQuery, useResourceQuery } from './queryHooks';
 import {
+  zCatalogChannelRead,
   zChannelPage,
   zPageCatalogChannelRead,
   zPageProfileSummary,
@@ -122,6 +123,26 @@ export function useChannelMembers(channelId, query = '', options = {}) {
     placeholderData: (data, previousQuery) =>
       previousQuery?.queryKey[1] === path ? data : undefined,
     ...options,
+  });
+}
+
+export function useGroupMemberIds(channelId) {
+  return useResourceQuery({
+    resource: 'channels',
+    path: `/channels/${channelId}/members`,
+    query: { limit: MAX_GROUP_SIZE },
+    schema: zPageProfileSummary,
+    select: ({ items }) => items.map((profile) => profile.id),
+  });
+}
+
+/** Not cached, because a form takes its initial values from the first result. */
+export function useCatalogChannel(channelId) {
+  return useResourceQuery({
+    resource: 'channelCatalog',
+    path: `/channel-catalog/${channelId}`,
+    schema: zCatalogChannelRead,
+    gcTime: 0,
   });
 }
 

@@ -2,6 +2,8 @@ import { getDisplayName } from './members';
 import { getFirstName } from './text';
 import { translate } from './translation';
 
+export const MAX_GROUP_SIZE = 50;
+
 const SECTION_KEYS = [
   'chapter',
   'state_board',

@@ -1,8 +1,10 @@
 """The channels that a member can join without an invitation."""
 
+from functools import partial
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, case, exists, func, or_, select
 
 from rostrum.chapters.models import Chapter
 from rostrum.chat.channel_presentation import MEMBER_COUNT, build_channel_summary
@@ -25,6 +27,25 @@ def match_catalog_channels(viewer: Profile) -> ColumnElement[bool]:
     return is_open | is_own_chapter if viewer.is_leader else is_open
 
 
+def select_catalog_channels(viewer: Profile) -> Select[*tuple[Any, ...]]:
+    """Select the arguments of `build_catalog_channel`."""
+    is_joined = exists().where(
+        ChannelMember.channel_id == Channel.id, ChannelMember.profile_id == viewer.id
+    )
+    return (
+        select(Channel, Chapter.name, MEMBER_COUNT, is_joined)
+        .outerjoin(Chapter, Chapter.id == Channel.chapter_id)
+        .where(match_catalog_channels(viewer))
+    )
+
+
+def build_catalog_channel(
+    viewer: Profile, channel: Channel, chapter_name: str | None, member_count: int, joined: bool
+) -> CatalogChannelRead:
+    summary = build_channel_summary(viewer, channel, chapter_name, member_count)
+    return CatalogChannelRead(**dict(summary), joined=joined)
+
+
 async def list_catalog_channels(
     context: Context, viewer: Profile, query: str, page_request: PageRequest
 ) -> Page[CatalogChannelRead]:
@@ -36,9 +57,6 @@ async def list_catalog_channels(
         (Channel.chapter_id == viewer.chapter_id, 2),
         else_=3,
     )
-    is_joined = exists().where(
-        ChannelMember.channel_id == Channel.id, ChannelMember.profile_id == viewer.id
-    )
     search_text = func.normalize_search_text(
         func.concat_ws(" ", Channel.name, Channel.description, Chapter.name)
     )
@@ -48,16 +66,23 @@ async def list_catalog_channels(
     ]
     return await fetch_page(
         context.session,
-        select(Channel, Chapter.name, MEMBER_COUNT, is_joined)
-        .outerjoin(Chapter, Chapter.id == Channel.chapter_id)
-        .where(match_catalog_channels(viewer), *word_conditions),
+        select_catalog_channels(viewer).where(*word_conditions),
         page_request,
         sort_columns=[section_index, Channel.name, Channel.id],
-        build_item=lambda channel, chapter_name, member_count, joined: CatalogChannelRead(
-            **dict(build_channel_summary(viewer, channel, chapter_name, member_count)),
-            joined=joined,
-        ),
+        build_item=partial(build_catalog_channel, viewer),
     )
+
+
+async def get_catalog_channel(
+    context: Context, viewer: Profile, channel_id: UUID
+) -> CatalogChannelRead:
+    result = await context.session.execute(
+        select_catalog_channels(viewer).where(Channel.id == channel_id)
+    )
+    row = result.first()
+    if row is None:
+        raise NotFoundError("Channel", channel_id)
+    return build_catalog_channel(viewer, *row)
 
 
 async def join_channel(context: Context, viewer: Profile, channel_id: UUID) -> None:

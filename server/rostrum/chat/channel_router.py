@@ -47,6 +47,13 @@ async def list_catalog_channels(
     return await channel_catalog.list_catalog_channels(context, viewer, query, page)
 
 
+@router.get("/channel-catalog/{channel_id}")
+async def get_catalog_channel(
+    context: RequestContext, viewer: ActiveMember, channel_id: UUID
+) -> CatalogChannelRead:
+    return await channel_catalog.get_catalog_channel(context, viewer, channel_id)
+
+
 @router.post("/channels")
 async def create_channel(
     context: RequestContext, leader: Leader, body: ChannelCreate

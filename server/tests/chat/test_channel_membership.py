@@ -75,6 +75,12 @@ async def test_catalog_search_matches_the_description(member, officer):
     assert await list_names(member, "/channel-catalog", query="resume") == ["media"]
 
 
+async def test_catalog_entry_of_another_chapter_is_not_found(member, officer):
+    channel = await officer.find_channel("chapter")
+
+    assert get_error(await member.get(f"/channel-catalog/{channel['id']}")) == (404, "not_found")
+
+
 async def test_member_cannot_join_another_chapter(member, officer):
     channel = await officer.find_channel("chapter")
 

@@ -1,0 +1,104 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADII } from '../../constants/layout';
+import { openScreen } from '../../navigation/navigationRef';
+import { getChannelTitle } from '../../utils/channels';
+import { formatCompactTime } from '../../utils/time';
+import { translate } from '../../utils/translation';
+import PressableSurface from '../Controls/PressableSurface';
+import CountBadge, { addCountToLabel } from '../Display/CountBadge';
+import GlyphIcon from '../Display/GlyphIcon';
+import ThemedText from '../Display/ThemedText';
+import RowWithActions from '../Lists/RowWithActions';
+import JoinMeetingButton from '../Meetings/JoinMeetingButton';
+import LiveMeetingLabel from '../Meetings/LiveMeetingLabel';
+import { showChannelMenu } from './channelActions';
+import ChannelIcon from './ChannelIcon';
+import ChannelPreviewText from './ChannelPreviewText';
+
+const styles = StyleSheet.create({
+  container: { marginHorizontal: 8, borderRadius: RADII.input },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+    borderRadius: RADII.input,
+  },
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+});
+
+/** One conversation of the channel list. A live `meeting` replaces its last message and time. */
+function ChannelRow({ channel, meeting, isSelected }) {
+  const { colors } = useTheme();
+  const { lastMessage, muted, unreadCount } = channel;
+  const title = getChannelTitle(channel);
+  const isUnread = unreadCount > 0 && !muted;
+  const label = addCountToLabel(title, unreadCount);
+
+  return (
+    <RowWithActions
+      actions={meeting && <JoinMeetingButton meeting={meeting} />}
+      style={[
+        styles.container,
+        isSelected && { backgroundColor: colors.primaryContainer },
+      ]}
+    >
+      <PressableSurface
+        isRow
+        aria-label={muted ? translate('channels.mutedLabel', { label }) : label}
+        onPress={() => openScreen('Conversation', { channelId: channel.id })}
+        onLongPress={() => showChannelMenu(channel)}
+        style={styles.row}
+      >
+        <ChannelIcon
+          channel={channel}
+          tone={isUnread || isSelected ? 'tonal' : 'neutral'}
+          tileStyle={isSelected && { backgroundColor: colors.surface }}
+        />
+        <View style={styles.fill}>
+          <View style={styles.line}>
+            <ThemedText
+              variant="titleMedium"
+              weight={isUnread || isSelected ? 'bold' : 'medium'}
+              color={muted ? 'onSurfaceVariant' : 'onSurface'}
+              numberOfLines={1}
+              style={styles.fill}
+            >
+              {title}
+            </ThemedText>
+            {muted && <GlyphIcon name="bell-off-outline" size={15} />}
+            {lastMessage && !meeting && (
+              <ThemedText
+                variant="labelMedium"
+                weight={isUnread ? 'semiBold' : 'regular'}
+                color={isUnread ? 'primary' : 'onSurfaceVariant'}
+              >
+                {formatCompactTime(lastMessage.sentAt)}
+              </ThemedText>
+            )}
+          </View>
+          <View style={styles.line}>
+            <View style={styles.fill}>
+              {meeting ? (
+                <LiveMeetingLabel meeting={meeting} />
+              ) : (
+                <ChannelPreviewText channel={channel} showsDraft={!isSelected} />
+              )}
+            </View>
+            <CountBadge
+              count={unreadCount}
+              tone={muted ? 'neutral' : 'primary'}
+            />
+          </View>
+        </View>
+      </PressableSurface>
+    </RowWithActions>
+  );
+}
+
+export default memo(ChannelRow);

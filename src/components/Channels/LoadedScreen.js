@@ -1,0 +1,30 @@
+import { ApiError } from '../../api/ApiError';
+import FailureState from '../Screens/FailureState';
+import ListSkeleton from '../Screens/ListSkeleton';
+import RequestState, { hasUsableData } from '../Screens/RequestState';
+import ScreenFrame from '../Screens/ScreenFrame';
+import ScreenHeader from '../Screens/ScreenHeader';
+
+const NOT_FOUND_ERROR = new ApiError({ code: 'not_found', status: 404 });
+
+/**
+ * Renders the screen `children(data)` once `query` has loaded, and until then its request state under
+ * `title`. Null data is "no longer available".
+ */
+function LoadedScreen({ query, title, children }) {
+  if (hasUsableData(query) && query.data !== null) {
+    return children(query.data);
+  }
+  const skeleton = <ListSkeleton />;
+  return (
+    <ScreenFrame background="surface" header={<ScreenHeader title={title} />}>
+      <RequestState query={query} skeleton={skeleton}>
+        {() =>
+          query.isFetching ? skeleton : <FailureState error={NOT_FOUND_ERROR} />
+        }
+      </RequestState>
+    </ScreenFrame>
+  );
+}
+
+export default LoadedScreen;
