@@ -3,7 +3,7 @@ import { useTheme } from 'react-native-paper';
 import { useChannelMembers } from '../../api/channels';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
-import { getChannelTitle } from '../../utils/channels';
+import { getChannelTitle, isPrivateChannel } from '../../utils/channels';
 import { translate } from '../../utils/translation';
 import CoverArt from '../Brand/CoverArt';
 import IconAction from '../Controls/IconAction';
@@ -12,6 +12,7 @@ import PressableSurface from '../Controls/PressableSurface';
 import MemberAvatar from '../Display/MemberAvatar';
 import RoleTag from '../Display/RoleTag';
 import ThemedText from '../Display/ThemedText';
+import NextUpList from '../Events/NextUpList';
 import ListSkeleton from '../Screens/ListSkeleton';
 import RequestState from '../Screens/RequestState';
 import SectionLabel from './SectionLabel';
@@ -94,6 +95,7 @@ function ChannelDetailsPanel({ channel }) {
             onPress={openDetails}
           />
         </View>
+        {!isPrivateChannel(channel) && <NextUpList />}
         <SectionLabel>
           {translate('channelDetails.membersHeading', {
             total: channel.memberCount.toLocaleString(),

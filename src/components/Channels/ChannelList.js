@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 /** The viewer's conversations in collapsible sections. */
 function ChannelList({ selectedChannelId }) {
   const query = useChannels();
-  const meetings = useLiveMeetings();
+  const meetings = useLiveMeetings().data?.items ?? [];
   const collapsedKeys = useCollapsedSections();
   const rows = buildChannelRows(query.data?.items ?? [], collapsedKeys, [
     selectedChannelId,

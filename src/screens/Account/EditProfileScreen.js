@@ -3,16 +3,17 @@ import { zProfileUpdate } from '../../api/schemas.gen';
 import FormScreen from '../../components/Forms/FormScreen';
 import TextField from '../../components/Forms/TextField';
 import { useApiForm } from '../../components/Forms/useApiForm';
+import ImageField from '../../components/Media/ImageField';
 import { closeScreen } from '../../navigation/navigationRef';
 import { showSnackbar } from '../../stores/overlays';
 import { useViewer } from '../../stores/session';
 import { translate } from '../../utils/translation';
 
 function EditProfileScreen() {
-  const { name, gradYear, bio } = useViewer();
+  const { name, gradYear, bio, avatarUrl, bannerUrl } = useViewer();
   const form = useApiForm({
     schema: zProfileUpdate,
-    defaultValues: { name, gradYear: gradYear ?? undefined, bio },
+    defaultValues: { name, gradYear: gradYear ?? undefined, bio, avatarId: undefined, bannerId: undefined },
     async onSubmit(values) {
       await updateOwnProfile(values);
       showSnackbar(translate('editProfile.saved'));
@@ -25,6 +26,8 @@ function EditProfileScreen() {
       title={translate('editProfile.title')}
       submitLabel={translate('common.save')}
     >
+<ImageField form={form} name="avatarId" shape="avatar" label={translate('profile.avatar')} initialUrl={avatarUrl} />
+<ImageField form={form} name="bannerId" shape="banner" label={translate('profile.banner')} initialUrl={bannerUrl} />
       <TextField
         form={form}
         name="name"

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useGroupMemberIds } from '../../api/channels';
 import { addGroupMembers } from '../../api/channelWrites';
-import LoadedScreen from '../../components/Channels/LoadedScreen';
+import LoadedScreen from '../../components/Screens/LoadedScreen';
 import AsyncButton from '../../components/Controls/AsyncButton';
 import MemberPicker from '../../components/Members/MemberPicker';
 import ScreenFooter from '../../components/Screens/ScreenFooter';

@@ -1,7 +1,7 @@
 import { useChannelQuery } from '../../api/channels';
 import ChannelMemberList from '../../components/Channels/ChannelMemberList';
 import ChannelOverview from '../../components/Channels/ChannelOverview';
-import LoadedScreen from '../../components/Channels/LoadedScreen';
+import LoadedScreen from '../../components/Screens/LoadedScreen';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import { translate } from '../../utils/translation';

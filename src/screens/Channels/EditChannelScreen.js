@@ -1,6 +1,6 @@
 import { useCatalogChannel } from '../../api/channels';
 import ChannelEditForm from '../../components/Channels/ChannelEditForm';
-import LoadedScreen from '../../components/Channels/LoadedScreen';
+import LoadedScreen from '../../components/Screens/LoadedScreen';
 import { translate } from '../../utils/translation';
 
 function EditChannelScreen({ route }) {

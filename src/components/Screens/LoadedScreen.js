@@ -1,9 +1,9 @@
 import { ApiError } from '../../api/ApiError';
-import FailureState from '../Screens/FailureState';
-import ListSkeleton from '../Screens/ListSkeleton';
-import RequestState, { hasUsableData } from '../Screens/RequestState';
-import ScreenFrame from '../Screens/ScreenFrame';
-import ScreenHeader from '../Screens/ScreenHeader';
+import FailureState from './FailureState';
+import ListSkeleton from './ListSkeleton';
+import RequestState, { hasUsableData } from './RequestState';
+import ScreenFrame from './ScreenFrame';
+import ScreenHeader from './ScreenHeader';
 
 const NOT_FOUND_ERROR = new ApiError({ code: 'not_found', status: 404 });
 

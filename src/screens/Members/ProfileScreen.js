@@ -1,0 +1,107 @@
+import { buildApiUrl } from '../../api/client';
+import { useProfile } from '../../api/directory';
+import LoadedScreen from '../../components/Screens/LoadedScreen';
+import { useShareActions } from '../../components/Media/useShareActions';
+import {
+  confirmFriendRemoval,
+  getBlockAction,
+} from '../../components/Members/memberActions';
+import MemberProfileActions from '../../components/Members/MemberProfileActions';
+import OwnProfileActions from '../../components/Members/OwnProfileActions';
+import OwnProfileCards from '../../components/Members/OwnProfileCards';
+import ProfileHeader from '../../components/Members/ProfileHeader';
+import ProfileToolbar from '../../components/Members/ProfileToolbar';
+import { openReportSheet } from '../../components/Moderation/reportSheet';
+import ProfileFeedList from '../../components/Posts/ProfileFeedList';
+import ScreenFrame from '../../components/Screens/ScreenFrame';
+import { closeScreen, openScreen } from '../../navigation/navigationRef';
+import { showActionSheet } from '../../stores/overlays';
+import { useViewer } from '../../stores/session';
+import { translate } from '../../utils/translation';
+import { useWideLayout } from '../../utils/useWideLayout';
+
+function listOwnActions() {
+  return [
+    {
+      icon: 'cog-outline',
+      label: translate('profile.settings'),
+      onPress: () => openScreen('Settings'),
+    },
+  ];
+}
+
+function listMemberActions(member) {
+  return [
+    member.friendship === 'friends' && {
+      icon: 'account-minus-outline',
+      label: translate('friends.remove'),
+      onPress: () => confirmFriendRemoval(member),
+    },
+    {
+      icon: 'flag-outline',
+      label: translate('profile.report'),
+      onPress: () =>
+        openReportSheet({
+          targetType: 'profile',
+          targetId: member.id,
+          onReported: closeScreen,
+        }),
+    },
+    getBlockAction(member, member.blocked),
+  ];
+}
+
+/** A member's profile and feed. The viewer's own comes from the session, so it opens offline. */
+function ProfileScreen({ route }) {
+  const { profileId } = route.params;
+  const viewer = useViewer();
+  const isWide = useWideLayout();
+  const { copyText } = useShareActions();
+  const isOwn = profileId === viewer.id;
+  const query = useProfile(profileId, { enabled: !isOwn });
+
+  function showMenu(profile) {
+    showActionSheet({
+      title: profile.name,
+      actions: [
+        {
+          icon: 'link-variant',
+          label: translate('profile.copyLink'),
+          onPress: () => copyText(buildApiUrl(`/app/members/${profile.id}`)),
+        },
+        ...(isOwn ? listOwnActions() : listMemberActions(profile)),
+      ],
+    });
+  }
+
+  function renderProfile(profile) {
+    const header = (
+      <>
+        <ProfileHeader profile={profile}>
+          {isOwn ? (
+            <OwnProfileActions />
+          ) : (
+            <MemberProfileActions member={profile} />
+          )}
+        </ProfileHeader>
+        {isOwn && <OwnProfileCards profile={profile} />}
+      </>
+    );
+    return (
+      <ScreenFrame key={profile.id} hasArtworkTop={!isWide}>
+        <ProfileFeedList profile={profile} header={header} />
+        <ProfileToolbar onMenuPress={() => showMenu(profile)} />
+      </ScreenFrame>
+    );
+  }
+
+  return isOwn ? (
+    renderProfile(viewer)
+  ) : (
+    <LoadedScreen query={query} title={translate('profile.title')}>
+      {renderProfile}
+    </LoadedScreen>
+  );
+}
+
+export default ProfileScreen;
