@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: SCREEN_MARGIN,
   },
+  events: { marginTop: 10 },
   name: { flex: 1 },
   link: { alignSelf: 'flex-start', marginLeft: 2, marginTop: 4 },
 });
@@ -95,7 +96,7 @@ function ChannelDetailsPanel({ channel }) {
             onPress={openDetails}
           />
         </View>
-        {!isPrivateChannel(channel) && <NextUpList />}
+        {!isPrivateChannel(channel) && <NextUpList style={styles.events} />}
         <SectionLabel>
           {translate('channelDetails.membersHeading', {
             total: channel.memberCount.toLocaleString(),

@@ -87,7 +87,10 @@ function ChannelRow({ channel, meeting, isSelected }) {
               {meeting ? (
                 <LiveMeetingLabel meeting={meeting} />
               ) : (
-                <ChannelPreviewText channel={channel} showsDraft={!isSelected} />
+                <ChannelPreviewText
+                  channel={channel}
+                  showsDraft={!isSelected}
+                />
               )}
             </View>
             <CountBadge

@@ -49,7 +49,8 @@ function ProfileHeader({ profile, children }) {
   const surface = { backgroundColor: colors.surface };
   const details = [
     profile.chapter.campus,
-    profile.gradYear && translate('members.classOf', { year: profile.gradYear }),
+    profile.gradYear &&
+      translate('members.classOf', { year: profile.gradYear }),
   ];
 
   return (

@@ -26,7 +26,11 @@ function ProfileToolbar({ onMenuPress }) {
   const buttonProps = { fill: 'surface', size: 40, style: FLOATING_SHADOW };
   return (
     <View pointerEvents="box-none" style={styles.toolbar}>
-{!isWide && <View style={{ height: insets.top, backgroundColor: colors.backdrop }} />}
+      {!isWide && (
+        <View
+          style={{ height: insets.top, backgroundColor: colors.backdrop }}
+        />
+      )}
       <View
         pointerEvents="box-none"
         style={[styles.buttons, isWide && styles.wideButtons]}

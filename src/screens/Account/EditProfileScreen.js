@@ -13,7 +13,13 @@ function EditProfileScreen() {
   const { name, gradYear, bio, avatarUrl, bannerUrl } = useViewer();
   const form = useApiForm({
     schema: zProfileUpdate,
-    defaultValues: { name, gradYear: gradYear ?? undefined, bio, avatarId: undefined, bannerId: undefined },
+    defaultValues: {
+      name,
+      gradYear: gradYear ?? undefined,
+      bio,
+      avatarId: undefined,
+      bannerId: undefined,
+    },
     async onSubmit(values) {
       await updateOwnProfile(values);
       showSnackbar(translate('editProfile.saved'));
@@ -26,8 +32,20 @@ function EditProfileScreen() {
       title={translate('editProfile.title')}
       submitLabel={translate('common.save')}
     >
-<ImageField form={form} name="avatarId" shape="avatar" label={translate('profile.avatar')} initialUrl={avatarUrl} />
-<ImageField form={form} name="bannerId" shape="banner" label={translate('profile.banner')} initialUrl={bannerUrl} />
+      <ImageField
+        form={form}
+        name="avatarId"
+        shape="avatar"
+        label={translate('profile.avatar')}
+        initialUrl={avatarUrl}
+      />
+      <ImageField
+        form={form}
+        name="bannerId"
+        shape="banner"
+        label={translate('profile.banner')}
+        initialUrl={bannerUrl}
+      />
       <TextField
         form={form}
         name="name"
