@@ -96,7 +96,9 @@ function ChannelDetailsPanel({ channel }) {
             onPress={openDetails}
           />
         </View>
-        {!isPrivateChannel(channel) && <NextUpList style={styles.events} />}
+        {!isPrivateChannel(channel) && (
+          <NextUpList chapterId={channel.chapterId} style={styles.events} />
+        )}
         <SectionLabel>
           {translate('channelDetails.membersHeading', {
             total: channel.memberCount.toLocaleString(),

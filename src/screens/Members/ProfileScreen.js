@@ -1,6 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { buildApiUrl } from '../../api/client';
 import { useProfile } from '../../api/directory';
-import LoadedScreen from '../../components/Screens/LoadedScreen';
+import SectionHeader from '../../components/Display/SectionHeader';
 import { useShareActions } from '../../components/Media/useShareActions';
 import {
   confirmFriendRemoval,
@@ -13,12 +14,18 @@ import ProfileHeader from '../../components/Members/ProfileHeader';
 import ProfileToolbar from '../../components/Members/ProfileToolbar';
 import { openReportSheet } from '../../components/Moderation/reportSheet';
 import ProfileFeedList from '../../components/Posts/ProfileFeedList';
+import LoadedScreen from '../../components/Screens/LoadedScreen';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
+import { SCREEN_MARGIN } from '../../constants/layout';
 import { closeScreen, openScreen } from '../../navigation/navigationRef';
 import { showActionSheet } from '../../stores/overlays';
 import { useViewer } from '../../stores/session';
 import { translate } from '../../utils/translation';
 import { useWideLayout } from '../../utils/useWideLayout';
+
+const styles = StyleSheet.create({
+  postsHeader: { paddingHorizontal: SCREEN_MARGIN, marginTop: 4 },
+});
 
 function listOwnActions() {
   return [
@@ -85,11 +92,19 @@ function ProfileScreen({ route }) {
           )}
         </ProfileHeader>
         {isOwn && <OwnProfileCards profile={profile} />}
+        <SectionHeader
+          title={translate('profile.posts')}
+          style={styles.postsHeader}
+        />
       </>
     );
     return (
       <ScreenFrame key={profile.id} hasArtworkTop={!isWide}>
-        <ProfileFeedList profile={profile} header={header} />
+        <ProfileFeedList
+          profile={profile}
+          header={header}
+          onRefresh={isOwn ? undefined : query.refetch}
+        />
         <ProfileToolbar onMenuPress={() => showMenu(profile)} />
       </ScreenFrame>
     );
