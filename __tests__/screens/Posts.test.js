@@ -1,0 +1,178 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createChapterWithMembers, createPost } from '../support/communityData';
+import { setAirplaneMode } from '../support/network';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  waitForAbsence,
+} from '../support/renderApp';
+import { createAccount, createChapter } from '../support/testApi';
+
+const OFFLINE_MESSAGE = 'You’re offline. Check your connection and try again.';
+
+let president, member;
+
+beforeEach(async () => {
+  ({ president, member } = await createChapterWithMembers());
+});
+
+async function openPost(actor) {
+  const post = await createPost(president, 'Pizza on Thursday');
+  await renderApp({ actor, path: `posts/${post.id}` });
+  await screen.findByText('No comments yet');
+  return post;
+}
+
+describe('editor', () => {
+  test('a leader publishes news with a photo', async () => {
+    await renderApp({ actor: president, path: 'posts/new?scope=chapter' });
+    await fillField('What’s happening?', 'Pizza on Thursday');
+    await pressControl(/^Add/);
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Uploading')).toBeNull()
+    );
+
+    await pressControl('Post');
+
+    await screen.findByText('Posted to chapter news');
+    const { items } = await member.call('GET', '/posts?scope=chapter');
+    expect(items).toMatchObject([
+      { text: 'Pizza on Thursday', image: { width: 120 } },
+    ]);
+  });
+
+  test('an empty post is refused beside its field', async () => {
+    await renderApp({ actor: member, path: 'posts/new' });
+
+    await pressControl('Post');
+
+    expect(
+      await screen.findByText('Write something or add a photo.')
+    ).toBeOnTheScreen();
+  });
+
+  test('leaving an edited post asks first', async () => {
+    await renderApp({ actor: member, path: 'posts/new' });
+    await fillField('What’s happening?', 'Half a thought');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('an edit shows on the post', async () => {
+    await openPost(president);
+    await pressControl('Post options');
+    await pressControl('Edit');
+    await fillField('What’s happening?', 'Pizza on Friday');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Pizza on Friday')).toBeOnTheScreen();
+  });
+});
+
+describe('likes', () => {
+  test('a like shows before the server answers', async () => {
+    await openPost(member);
+
+    await pressControl('Like, 0 likes');
+
+    expect(
+      screen.getByRole('button', { name: 'Unlike, 1 like' })
+    ).toBeOnTheScreen();
+  });
+
+  test('a failed like rolls back', async () => {
+    await openPost(member);
+    setAirplaneMode(true);
+
+    await pressControl('Like, 0 likes');
+
+    await screen.findByText(OFFLINE_MESSAGE);
+    expect(
+      await screen.findByRole('button', { name: 'Like, 0 likes' })
+    ).toBeOnTheScreen();
+  });
+
+  test('a like from another device shows without a refresh', async () => {
+    const post = await openPost(member);
+
+    await member.call('PUT', `/posts/${post.id}/like`);
+
+    expect(
+      await screen.findByRole('button', { name: 'Unlike, 1 like' })
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('comments', () => {
+  test('a sent comment moves from the field to the list', async () => {
+    await openPost(member);
+    await fillField('Add a comment', 'Count me in');
+
+    await pressControl('Send');
+
+    await screen.findByText('Count me in');
+    expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+  });
+
+  test('a failed comment keeps its text', async () => {
+    await openPost(member);
+    await fillField('Add a comment', 'Count me in');
+    setAirplaneMode(true);
+
+    await pressControl('Send');
+
+    await screen.findByText(OFFLINE_MESSAGE);
+    expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue(
+      'Count me in'
+    );
+  });
+
+  test('leaving an unsent second comment asks first', async () => {
+    await openPost(member);
+    await fillField('Add a comment', 'Count me in');
+    await pressControl('Send');
+    await screen.findByText('Count me in');
+    await fillField('Add a comment', 'And a friend');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('a leader deletes a member’s comment', async () => {
+    const post = await openPost(president);
+    await member.call('POST', `/posts/${post.id}/comments`, {
+      text: 'Off topic',
+    });
+    await pressControl('Comment options');
+    await pressControl('Delete');
+    await screen.findByText('Delete this comment?');
+
+    await pressControl('Delete');
+
+    await waitForAbsence('Off topic');
+  });
+});
+
+test('an open post that is deleted becomes unavailable', async () => {
+  const post = await openPost(member);
+
+  await president.call('DELETE', `/posts/${post.id}`);
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+test('another chapter’s post is unavailable by link', async () => {
+  const post = await createPost(president, 'Pizza on Thursday');
+
+  await renderApp({
+    actor: await createAccount(await createChapter()),
+    path: `posts/${post.id}`,
+  });
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
