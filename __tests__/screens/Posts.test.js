@@ -28,7 +28,8 @@ describe('editor', () => {
   test('a leader publishes news with a photo', async () => {
     await renderApp({ actor: president, path: 'posts/new?scope=chapter' });
     await fillField('What’s happening?', 'Pizza on Thursday');
-    await pressControl(/^Add/);
+    await pressControl('Photo');
+    await screen.findByText('Change');
     await waitFor(() =>
       expect(screen.queryByLabelText('Uploading')).toBeNull()
     );

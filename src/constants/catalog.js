@@ -1,6 +1,6 @@
 /**
  * Everything that Home and More open. An entry's label is `catalog.entries.<key>`, and `isAvailable`
- * is a predicate of the viewer.
+ * is a predicate of the viewer and the current convention.
  */
 import { isLeader, isStateOfficer } from '../utils/members';
 
@@ -72,6 +72,11 @@ export const CATALOG_ENTRIES = {
   },
   notifications: { icon: 'bell-outline', screenName: 'Notifications' },
   announcements: { icon: 'bullhorn-outline', screenName: 'Announcements' },
+  checkIn: {
+    icon: 'qrcode-scan',
+    screenName: 'CheckIn',
+    isAvailable: (_viewer, convention) => Boolean(convention?.canCheckIn),
+  },
   joinCode: { icon: 'qrcode', screenName: 'ChapterQrCode' },
   myReports: { icon: 'flag-outline', screenName: 'MyReports' },
   support: { icon: 'help-circle-outline', screenName: 'Support' },
@@ -119,8 +124,9 @@ export const CATALOG_SECTIONS = [
 
 export const ROW_KEYS = [
   'notifications',
+  'support',
+  'checkIn',
   'announcements',
   'joinCode',
   'myReports',
-  'support',
 ];

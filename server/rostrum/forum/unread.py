@@ -13,6 +13,8 @@ from rostrum.forum.models import ForumReply, ForumThread, ForumVisit, ThreadVisi
 from rostrum.forum.schemas import ForumUnreadCount
 from rostrum.members.models import Profile
 from rostrum.moderation.visibility import match_visible_to
+from rostrum.notifications.delivery import mark_notifications_read
+from rostrum.notifications.models import Notification
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_invalidation
 
@@ -80,3 +82,4 @@ async def record_forum_visit(context: Context, viewer: Profile) -> None:
 async def record_thread_visit(context: Context, viewer: Profile, thread_id: UUID) -> None:
     await get_readable_thread(context, viewer, thread_id)
     await record_visit(context, viewer, ThreadVisit, thread_id=thread_id)
+    await mark_notifications_read(context, viewer.id, Notification.ref_id == thread_id)

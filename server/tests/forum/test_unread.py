@@ -81,3 +81,13 @@ async def test_hidden_reply_is_not_counted(factory, member, officer):
     await hide_target(factory, "reply", reply["id"])
 
     assert await get_unread_count(member) == 0
+
+
+async def test_thread_visit_marks_its_notifications_as_read(member, officer):
+    thread = await create_thread(member)
+    await create_reply(officer, thread)
+
+    await member.post(f"/forum/threads/{thread['id']}/visit")
+
+    notifications = await member.list_items("/notifications")
+    assert [item["read"] for item in notifications if item["refId"] == thread["id"]] == [True]

@@ -1,9 +1,11 @@
 import { useApplicantCount } from '../../api/applicants';
+import { useConvention } from '../../api/conventions';
 import { useOpenTablingCount } from '../../api/events';
 import { useForumUnreadCount } from '../../api/forum';
 import { useFriendCounts } from '../../api/friends';
 import { useUnreadNotificationCount } from '../../api/notifications';
 import { useReportCount } from '../../api/reports';
+import { useOpenTicketCount } from '../../api/support';
 import { CATALOG_ENTRIES } from '../../constants/catalog';
 import { openScreen } from '../../navigation/navigationRef';
 import { useViewer } from '../../stores/session';
@@ -16,6 +18,7 @@ function useBadgeCounts() {
     friends: useFriendCounts().incoming,
     notifications: useUnreadNotificationCount(),
     reports: useReportCount(),
+    supportQueue: useOpenTicketCount(),
     tabling: useOpenTablingCount(),
   };
 }
@@ -23,6 +26,7 @@ function useBadgeCounts() {
 /** Returns a function that lists `{key, icon, label, count, onPress}` for the keys available to the viewer. */
 export function useCatalog() {
   const viewer = useViewer();
+  const convention = useConvention().data;
   const counts = useBadgeCounts();
 
   function buildEntry(key) {
@@ -41,6 +45,8 @@ export function useCatalog() {
 
   return (keys) =>
     keys
-      .filter((key) => CATALOG_ENTRIES[key].isAvailable?.(viewer) ?? true)
+      .filter(
+        (key) => CATALOG_ENTRIES[key].isAvailable?.(viewer, convention) ?? true
+      )
       .map(buildEntry);
 }

@@ -1,19 +1,11 @@
-import RequestState from '../Screens/RequestState';
-import ScreenFrame from '../Screens/ScreenFrame';
-import ScreenHeader from '../Screens/ScreenHeader';
+import LoadedScreen from '../Screens/LoadedScreen';
 
-/**
- * Renders the form `children(data)` once `query` has the item to edit. The form stays mounted if the
- * item is deleted meanwhile, so that typed text is not lost.
- */
+/** A LoadedScreen whose form stays mounted if its item is deleted, so that typed text is not lost. */
 function EditorLoader({ query, title, children }) {
-  if (query.data !== undefined) {
-    return children(query.data);
-  }
-  return (
-    <ScreenFrame header={<ScreenHeader title={title} />}>
-      <RequestState query={query} />
-    </ScreenFrame>
+  return query.data === undefined ? (
+    <LoadedScreen query={query} title={title} />
+  ) : (
+    children(query.data)
   );
 }
 

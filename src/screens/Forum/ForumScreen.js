@@ -71,7 +71,7 @@ function ForumScreen() {
           subtitle={translate('forum.subtitle')}
         >
           <IconAction
-            icon={isSearching ? 'close' : 'magnify'}
+            icon={isSearching ? 'magnify-close' : 'magnify'}
             label={translate(
               isSearching ? 'forum.closeSearch' : 'forum.openSearch'
             )}

@@ -24,6 +24,7 @@ function ThreadScreen({ route }) {
 
   return (
     <DiscussionFrame
+      key={threadId}
       header={
         <ScreenHeader
           title={translate('forum.thread')}

@@ -4,6 +4,7 @@ import NewsSection from '../../components/Hub/NewsSection';
 import NotesSection from '../../components/Hub/NotesSection';
 import ResourcesSection from '../../components/Hub/ResourcesSection';
 import { useChapterName } from '../../components/Hub/useChapterName';
+import RosterPanel from '../../components/Roster/RosterPanel';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import { useViewer } from '../../stores/session';
@@ -14,6 +15,12 @@ const SECTIONS = [
   { key: 'news', Component: NewsSection },
   { key: 'notes', Component: NotesSection },
   { key: 'resources', Component: ResourcesSection },
+  {
+    key: 'roster',
+    Component: RosterPanel,
+    isForLeaders: true,
+    background: 'surface',
+  },
 ];
 
 function ChapterHubScreen({ route, navigation }) {
@@ -30,6 +37,7 @@ function ChapterHubScreen({ route, navigation }) {
   return (
     <ScreenFrame
       isHeaderRaised
+      background={section.background}
       header={
         <>
           <ScreenHeader title={translate('hub.title')} subtitle={chapterName}>

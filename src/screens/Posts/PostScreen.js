@@ -19,6 +19,7 @@ function PostScreen({ route }) {
 
   return (
     <DiscussionFrame
+      key={postId}
       header={
         <ScreenHeader
           title={translate(
