@@ -1,21 +1,20 @@
 """The per-process runtime, and the per-transaction context that service functions receive."""
 
 import asyncio
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable, Coroutine
 from contextlib import asynccontextmanager
-from dataclasses import dataclass, field
+from functools import cached_property
 from typing import Annotated
 
-import structlog
 from fastapi import Depends
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 from starlette.requests import HTTPConnection
 
 from rostrum.config import Settings
 from rostrum.database import create_engine
+from rostrum.logs import log_error
 from rostrum.services import Services
-
-logger = structlog.get_logger()
+from rostrum.throttle import Throttle
 
 CommitCallback = Callable[["Runtime"], Awaitable[None]]
 
@@ -26,19 +25,26 @@ class Runtime:
         self.services = services
         self.engine = create_engine(settings)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.throttle = Throttle()
         self.background_tasks: set[asyncio.Task[None]] = set()
 
     @asynccontextmanager
     async def open_context(self) -> AsyncIterator["Context"]:
         """Open a transaction that commits on exit, or rolls back on an exception."""
-        async with self.session_factory() as session:
-            context = Context(self, session, self.settings)
+        context = Context(self)
+        try:
             yield context
-            await session.commit()
+            await context.release_connection()
+        finally:
+            if context.has_session:
+                await asyncio.shield(context.session.close())
         for callback in context.commit_callbacks:
-            task = asyncio.create_task(run_commit_callback(self, callback))
-            self.background_tasks.add(task)
-            task.add_done_callback(self.background_tasks.discard)
+            self.start_task(run_commit_callback(self, callback))
+
+    def start_task(self, coroutine: Coroutine[None, None, None]) -> None:
+        task = asyncio.create_task(coroutine)
+        self.background_tasks.add(task)
+        task.add_done_callback(self.background_tasks.discard)
 
     async def wait_for_background_tasks(self) -> None:
         while self.background_tasks:
@@ -52,16 +58,21 @@ class Runtime:
 async def run_commit_callback(runtime: Runtime, callback: CommitCallback) -> None:
     try:
         await callback(runtime)
-    except Exception:
-        logger.exception("commit_callback_failed")
+    except Exception as error:
+        log_error(error)
 
 
-@dataclass
 class Context:
-    runtime: Runtime
-    session: AsyncSession
-    settings: Settings
-    commit_callbacks: list[CommitCallback] = field(default_factory=list)
+    def __init__(self, runtime: Runtime) -> None:
+        self.runtime = runtime
+        self.settings = runtime.settings
+        self.commit_callbacks: list[CommitCallback] = []
+        self.has_session = False
+
+    @cached_property
+    def session(self) -> AsyncSession:
+        self.has_session = True
+        return self.runtime.session_factory()
 
     def run_after_commit(self, callback: CommitCallback) -> None:
         """Run `callback` once, in the background, if this context exits without an error."""
@@ -70,7 +81,8 @@ class Context:
 
     async def release_connection(self) -> None:
         """Commit the work so far, so that slow work that follows holds no database connection."""
-        await self.session.commit()
+        if self.has_session:
+            await self.session.commit()
 
 
 Job = Callable[[Context], Awaitable[None]]

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, exists, select
 
 from rostrum.chat.models import Channel, ChannelKind, ChannelMember
 from rostrum.context import Context
@@ -10,6 +10,8 @@ from rostrum.errors import ForbiddenError, NotFoundError
 from rostrum.friends.blocks import match_unblocked_profiles
 from rostrum.members.filters import IS_ACTIVE
 from rostrum.members.models import Profile
+
+IdExpression = UUID | SQLColumnExpression[UUID]
 
 SELECT_JOINED_CHANNEL = (
     select(Channel)
@@ -38,12 +40,37 @@ def can_leave(profile: Profile, channel: Channel) -> bool:
     return channel.kind in (ChannelKind.COMMITTEE, ChannelKind.GROUP)
 
 
-def match_channel_members(channel_id: UUID, *, include_muted: bool = True) -> ColumnElement[bool]:
+def match_member(
+    channel_id: IdExpression, profile_id: IdExpression, *, include_muted: bool = True
+) -> ColumnElement[bool]:
+    membership = (
+        exists()
+        .correlate_except(ChannelMember)
+        .where(ChannelMember.channel_id == channel_id, ChannelMember.profile_id == profile_id)
+    )
+    return membership if include_muted else membership.where(~ChannelMember.muted)
+
+
+def match_channel_members(
+    channel_id: IdExpression, *, include_muted: bool = True
+) -> ColumnElement[bool]:
     """Match each active `Profile` in the channel."""
-    member_ids = select(ChannelMember.profile_id).where(ChannelMember.channel_id == channel_id)
-    if not include_muted:
-        member_ids = member_ids.where(~ChannelMember.muted)
-    return IS_ACTIVE & Profile.id.in_(member_ids)
+    return IS_ACTIVE & match_member(channel_id, Profile.id, include_muted=include_muted)
+
+
+def match_reachable_recipient(
+    channel_id: IdExpression, sender_id: IdExpression
+) -> ColumnElement[bool]:
+    """False if a DM's other member is blocked, blocks the sender, is suspended or is deleted."""
+    return (
+        exists()
+        .correlate_except(Profile)
+        .where(
+            match_channel_members(channel_id),
+            match_unblocked_profiles(sender_id),
+            Profile.id != sender_id,
+        )
+    )
 
 
 async def get_readable_channel(
@@ -59,27 +86,25 @@ async def get_readable_channel(
     return channel
 
 
-async def require_reachable_recipient(context: Context, viewer: Profile, channel: Channel) -> None:
-    """Refuse a DM whose other member is blocked, blocks `viewer`, is suspended or is deleted.
-
-    The four cases share one error, which keeps block lists private. Other kinds cost no query.
-    """
-    if channel.kind != ChannelKind.DM:
-        return
-    recipient_id = await context.session.scalar(
-        select(Profile.id).where(
-            match_channel_members(channel.id),
-            match_unblocked_profiles(viewer.id),
-            Profile.id != viewer.id,
-        )
-    )
-    if recipient_id is None:
+def check_recipient(channel: Channel, has_recipient: bool | None) -> None:
+    """Every cause shares one error, which keeps block lists private."""
+    if channel.kind == ChannelKind.DM and not has_recipient:
         raise ForbiddenError("cannot_message", f"The recipient of DM {channel.id} is unreachable")
 
 
-async def require_posting_access(context: Context, viewer: Profile, channel: Channel) -> None:
+def check_posting_access(viewer: Profile, channel: Channel) -> None:
     if channel.archived:
         raise ForbiddenError("channel_archived", f"Channel {channel.id} is archived")
     if not can_post(viewer, channel):
         raise ForbiddenError("channel_read_only", f"Channel {channel.id} is read-only")
+
+
+async def require_reachable_recipient(context: Context, viewer: Profile, channel: Channel) -> None:
+    if channel.kind == ChannelKind.DM:
+        statement = select(match_reachable_recipient(channel.id, viewer.id))
+        check_recipient(channel, await context.session.scalar(statement))
+
+
+async def require_posting_access(context: Context, viewer: Profile, channel: Channel) -> None:
+    check_posting_access(viewer, channel)
     await require_reachable_recipient(context, viewer, channel)

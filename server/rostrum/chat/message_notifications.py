@@ -1,7 +1,12 @@
 """Decides who is notified of a message. A member gets at most one notification for it."""
 
-from functools import partial
+from collections import defaultdict
+from collections.abc import Sequence
+from itertools import zip_longest
+from typing import NamedTuple
 from uuid import UUID
+
+from sqlalchemy import exists
 
 from rostrum.chat.access import match_channel_members
 from rostrum.chat.message_models import Message
@@ -11,8 +16,30 @@ from rostrum.chat.models import Channel, ChannelKind
 from rostrum.context import Context
 from rostrum.friends.blocks import match_unblocked_profiles
 from rostrum.members.models import Profile
-from rostrum.notifications.delivery import notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.delivery import (
+    DRAFTS,
+    NotificationDraft,
+    build_notification_insert,
+    deliver_notifications,
+)
+from rostrum.notifications.models import Notification, NotificationType
+
+IS_UNBLOCKED = match_unblocked_profiles(DRAFTS.c.actor_id)
+IS_NOTIFIED = (
+    exists()
+    .correlate_except(Notification)
+    .where(Notification.source_id == DRAFTS.c.source_id, Notification.profile_id == Profile.id)
+)
+NOTIFY_CONVERSATIONS = build_notification_insert(
+    match_channel_members(DRAFTS.c.channel_id, include_muted=False) & IS_UNBLOCKED & ~IS_NOTIFIED,
+    NotificationType.DIRECT_MESSAGE,
+)
+
+
+class SentMessage(NamedTuple):
+    sender: Profile
+    channel: Channel
+    message: MessageRead
 
 
 async def list_quoted_sender_ids(context: Context, message: MessageRead) -> set[UUID]:
@@ -22,40 +49,33 @@ async def list_quoted_sender_ids(context: Context, message: MessageRead) -> set[
     return {quoted_message.sender_id} if quoted_message.sender_id else set()
 
 
-async def notify_recipients(
-    context: Context, sender: Profile, channel: Channel, message: MessageRead
-) -> None:
-    """Mentions and replies pass a mute. In a DM they count as ordinary messages."""
-    mentioned_ids: set[UUID] = set()
-    replied_ids: set[UUID] = set()
-    if channel.kind != ChannelKind.DM:
-        mentioned_ids = list_mentioned_ids(message.text)
-        replied_ids = await list_quoted_sender_ids(context, message) - mentioned_ids
-    if not (mentioned_ids or replied_ids or channel.is_private):
-        return
+def build_draft(sent: SentMessage, ref_id: UUID) -> NotificationDraft:
+    sender, channel, message = sent
+    return NotificationDraft(ref_id, sender.id, build_excerpt(message.text), channel.id, message.id)
 
-    send_notifications = partial(
-        notify_profiles,
-        context,
-        actor=sender,
-        subject=build_excerpt(message.text),
-        channel_id=channel.id,
-        source_id=message.id,
-    )
-    is_unblocked = match_unblocked_profiles(sender.id)
+
+async def notify_addressed_members(context: Context, sent: SentMessage) -> None:
+    """Notify the members who are mentioned or replied to, also if they muted the channel."""
+    mentioned_ids = list_mentioned_ids(sent.message.text)
+    replied_ids = await list_quoted_sender_ids(context, sent.message) - mentioned_ids
     for notification_type, profile_ids in (
         (NotificationType.MENTION, mentioned_ids),
         (NotificationType.REPLY, replied_ids),
     ):
         if profile_ids:
-            recipients = match_channel_members(channel.id) & Profile.id.in_(profile_ids)
-            await send_notifications(
-                recipients & is_unblocked, notification_type, ref_id=message.id
-            )
-    if channel.is_private:
-        is_unmuted = match_channel_members(channel.id, include_muted=False)
-        await send_notifications(
-            is_unmuted & is_unblocked & Profile.id.not_in(mentioned_ids | replied_ids),
-            NotificationType.DIRECT_MESSAGE,
-            ref_id=channel.id,
-        )
+            recipients = match_channel_members(sent.channel.id) & Profile.id.in_(profile_ids)
+            statement = build_notification_insert(recipients & IS_UNBLOCKED, notification_type)
+            await deliver_notifications(context, statement, [build_draft(sent, sent.message.id)])
+
+
+async def notify_recipients(context: Context, sent_messages: Sequence[SentMessage]) -> None:
+    """In a DM, mentions and replies count as ordinary messages."""
+    drafts_by_channel_id: defaultdict[UUID, list[NotificationDraft]] = defaultdict(list)
+    for sent in sent_messages:
+        if sent.channel.kind != ChannelKind.DM:
+            await notify_addressed_members(context, sent)
+        if sent.channel.is_private:
+            drafts_by_channel_id[sent.channel.id].append(build_draft(sent, sent.channel.id))
+    # One statement cannot update a conversation's shared inbox row twice.
+    for drafts in zip_longest(*drafts_by_channel_id.values()):
+        await deliver_notifications(context, NOTIFY_CONVERSATIONS, list(filter(None, drafts)))

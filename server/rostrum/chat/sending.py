@@ -1,42 +1,111 @@
-"""Stores and broadcasts a message. A plain channel message takes three statements."""
+"""Stores and broadcasts messages. A batch takes as many statements as one plain message."""
 
+from collections import Counter
+from collections.abc import Sequence
+from typing import Any, NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import text
+from sqlalchemy import (
+    BigInteger,
+    DateTime,
+    Row,
+    Text,
+    Uuid,
+    case,
+    false,
+    func,
+    insert,
+    select,
+    update,
+)
 
-from rostrum.chat.access import get_readable_channel, require_posting_access
+from rostrum.chat.access import (
+    check_posting_access,
+    check_recipient,
+    match_member,
+    match_reachable_recipient,
+)
 from rostrum.chat.events import MessageNewEvent, MessageSendEvent
 from rostrum.chat.message_models import Message
-from rostrum.chat.message_notifications import notify_recipients
+from rostrum.chat.message_notifications import SentMessage, notify_recipients
 from rostrum.chat.message_presentation import build_message, list_message_rows
 from rostrum.chat.message_previews import schedule_preview
 from rostrum.chat.message_schemas import MessageRead
-from rostrum.chat.models import Channel
+from rostrum.chat.models import Channel, ChannelKind
 from rostrum.clock import get_current_time
 from rostrum.context import Context
-from rostrum.errors import ApiError, InvalidInputError
+from rostrum.errors import ApiError, InvalidInputError, NotFoundError
 from rostrum.media.references import build_image, get_own_image
 from rostrum.members.models import Profile
 from rostrum.realtime import topics
-from rostrum.realtime.publishing import publish_event
+from rostrum.realtime.publishing import publish_events
+from rostrum.row_sets import RowSet
 
-# Returns no row, and leaves the channel unchanged, if the sender has used the client id before.
-INSERT_MESSAGE = text(
-    """
-    WITH inserted AS (
-        INSERT INTO message (id, channel_id, sender_id, client_id, sequence, revision, text,
-                             image_id, reply_to_id, deleted, sent_at)
-        SELECT :id, id, :sender_id, :client_id, last_sequence + 1, revision + 1, :text,
-               :image_id, :reply_to_id, false, :sent_at
-        FROM channel WHERE id = :channel_id
-        ON CONFLICT (sender_id, client_id) DO NOTHING
-        RETURNING sequence, revision
-    )
-    UPDATE channel SET last_sequence = inserted.sequence, revision = inserted.revision
-    FROM inserted WHERE id = :channel_id
-    RETURNING inserted.sequence, inserted.revision
-    """
+REQUESTS = RowSet("request", channel_id=Uuid(), sender_id=Uuid(), client_id=Text())
+
+# Locking in id order keeps two processes from deadlocking.
+LOCK_CHANNELS = (
+    select(Channel)
+    .where(Channel.id.in_(select(REQUESTS.c.channel_id)))
+    .order_by(Channel.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
 )
+
+# A second statement, so that it sees what was committed while the first waited for its locks.
+SELECT_REQUEST_STATES = (
+    select(
+        match_member(Channel.id, REQUESTS.c.sender_id).label("is_member"),
+        case(
+            (
+                Channel.kind == ChannelKind.DM,
+                match_reachable_recipient(Channel.id, REQUESTS.c.sender_id),
+            )
+        ).label("has_recipient"),
+        select(Message.id)
+        .where(Message.sender_id == REQUESTS.c.sender_id, Message.client_id == REQUESTS.c.client_id)
+        .label("original_id"),
+    )
+    .select_from(REQUESTS.table)
+    .outerjoin(Channel, Channel.id == REQUESTS.c.channel_id)
+    .order_by(REQUESTS.c.position)
+)
+
+DRAFTS = RowSet(
+    "draft",
+    id=Uuid(),
+    channel_id=Uuid(),
+    sender_id=Uuid(),
+    client_id=Text(),
+    sequence=BigInteger(),
+    revision=BigInteger(),
+    text=Text(),
+    image_id=Uuid(),
+    reply_to_id=Uuid(),
+    sent_at=DateTime(timezone=True),
+)
+INSERTED = (
+    insert(Message)
+    .from_select(
+        [*DRAFTS.column_names, "deleted"], select(*DRAFTS.c[*DRAFTS.column_names], false())
+    )
+    .returning(Message.channel_id)
+    .cte()
+)
+COUNTS = select(INSERTED, func.count().label("added")).group_by(INSERTED.c.channel_id).subquery()
+INSERT_MESSAGES = (
+    update(Channel)
+    .where(Channel.id == COUNTS.c.channel_id)
+    .values(
+        last_sequence=Channel.last_sequence + COUNTS.c.added,
+        revision=Channel.revision + COUNTS.c.added,
+    )
+)
+
+
+class SendRequest(NamedTuple):
+    sender: Profile
+    event: MessageSendEvent
 
 
 async def require_reply_target(context: Context, channel: Channel, reply_to_id: UUID) -> None:
@@ -47,46 +116,91 @@ async def require_reply_target(context: Context, channel: Channel, reply_to_id: 
         )
 
 
-async def insert_message(
-    context: Context, sender: Profile, channel: Channel, event: MessageSendEvent
+async def draft_message(
+    context: Context, request: SendRequest, channel: Channel, offset: int
 ) -> MessageRead:
-    await require_posting_access(context, sender, channel)
+    """Validate `request`, and return it as the message `offset` places after the channel's last."""
+    sender, event = request
     if not event.text and not event.image_id:
         raise InvalidInputError("message_empty", "text or imageId is required")
     image = await get_own_image(context, sender, event.image_id) if event.image_id else None
     if event.reply_to_id:
         await require_reply_target(context, channel, event.reply_to_id)
+    return MessageRead(
+        id=uuid4(),
+        channel_id=channel.id,
+        sender_id=sender.id,
+        client_id=event.client_id,
+        sequence=channel.last_sequence + offset,
+        revision=channel.revision + offset,
+        text=event.text,
+        image=build_image(context, image),
+        reply_to_id=event.reply_to_id,
+        sent_at=get_current_time(),
+    )
 
-    values = {
-        "id": uuid4(),
-        "channel_id": channel.id,
-        "sender_id": sender.id,
-        "client_id": event.client_id,
-        "text": event.text,
-        "reply_to_id": event.reply_to_id,
-        "sent_at": get_current_time(),
-    }
-    result = await context.session.execute(INSERT_MESSAGE, {**values, "image_id": event.image_id})
-    position = result.mappings().first()
-    if position is None:
-        raise InvalidInputError("client_id_used", f"clientId {event.client_id} is in use")
-    return MessageRead.model_validate({**values, **position, "image": build_image(context, image)})
+
+async def store_messages(context: Context, sent_messages: Sequence[SentMessage]) -> None:
+    messages = [sent.message for sent in sent_messages]
+    rows = [
+        {**vars(message), "image_id": message.image and message.image.id} for message in messages
+    ]
+    connection = await context.session.connection()
+    await connection.execute(INSERT_MESSAGES, DRAFTS.bind_rows(rows))
+    await publish_events(
+        context,
+        [
+            ([topics.get_channel_topic(message.channel_id)], MessageNewEvent(message=message))
+            for message in messages
+        ],
+    )
+    await notify_recipients(context, sent_messages)
+    for sender, _, message in sent_messages:
+        schedule_preview(context, sender.id, message.id, message.text)
+
+
+async def send_messages(
+    context: Context, requests: Sequence[SendRequest]
+) -> list[MessageRead | ApiError]:
+    """Return each request's message or refusal. A repeated `client_id` gives the original."""
+    parameters = REQUESTS.bind_rows(
+        [{**vars(event), "sender_id": sender.id} for sender, event in requests]
+    )
+    locked_channels = await context.session.scalars(LOCK_CHANNELS, parameters)
+    channels = {channel.id: channel for channel in locked_channels}
+    states = await context.session.execute(SELECT_REQUEST_STATES, parameters)
+    sent_messages: list[SentMessage] = []
+    sent_counts: Counter[UUID] = Counter()
+
+    async def resolve_request(request: SendRequest, state: Row[*tuple[Any, ...]]) -> MessageRead:
+        if not state.is_member:
+            raise NotFoundError("Channel", request.event.channel_id)
+        # A retry succeeds even if the message would now be refused, for example after a block.
+        if state.original_id:
+            [original] = await list_message_rows(context, Message.id == state.original_id)
+            return build_message(context, original)
+        channel = channels[request.event.channel_id]
+        check_posting_access(request.sender, channel)
+        check_recipient(channel, state.has_recipient)
+        message = await draft_message(context, request, channel, sent_counts[channel.id] + 1)
+        sent_counts[channel.id] += 1
+        sent_messages.append(SentMessage(request.sender, channel, message))
+        return message
+
+    outcomes: list[MessageRead | ApiError] = []
+    for request, state in zip(requests, states, strict=True):
+        try:
+            outcomes.append(await resolve_request(request, state))
+        except ApiError as error:
+            outcomes.append(error)
+    if sent_messages:
+        await store_messages(context, sent_messages)
+    return outcomes
 
 
 async def send_message(context: Context, sender: Profile, event: MessageSendEvent) -> MessageRead:
-    """Store and broadcast a message. A repeated `client_id` returns the original instead."""
-    channel = await get_readable_channel(context, sender, event.channel_id, lock=True)
-    try:
-        message = await insert_message(context, sender, channel, event)
-    except ApiError:
-        # A retry succeeds even if the message would now be refused, for example after a block.
-        is_original = (Message.sender_id == sender.id) & (Message.client_id == event.client_id)
-        if originals := await list_message_rows(context, is_original):
-            return build_message(context, originals[0])
-        raise
-    await notify_recipients(context, sender, channel, message)
-    schedule_preview(context, sender.id, message.id, message.text)
-    await publish_event(
-        context, [topics.get_channel_topic(channel.id)], MessageNewEvent(message=message)
-    )
-    return message
+    """Send one message in the caller's transaction."""
+    [outcome] = await send_messages(context, [SendRequest(sender, event)])
+    if isinstance(outcome, ApiError):
+        raise outcome
+    return outcome

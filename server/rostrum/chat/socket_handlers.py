@@ -1,5 +1,8 @@
+from functools import cache
+
 from rostrum.accounts.authentication import Caller
-from rostrum.chat import message_editing, reactions, read_positions, sending
+from rostrum.batching import Batcher
+from rostrum.chat import message_editing, reactions, read_positions
 from rostrum.chat.events import (
     MessageDeleteEvent,
     MessageEditEvent,
@@ -9,12 +12,18 @@ from rostrum.chat.events import (
     ReadEvent,
 )
 from rostrum.chat.message_schemas import MessageRead
-from rostrum.context import Context
+from rostrum.chat.sending import SendRequest, send_messages
+from rostrum.context import Context, Runtime
 from rostrum.websocket.handler_types import HandlerTable
 
 
+@cache
+def get_send_batcher(runtime: Runtime) -> Batcher[SendRequest, MessageRead]:
+    return Batcher(runtime, send_messages)
+
+
 async def handle_send(context: Context, caller: Caller, event: MessageSendEvent) -> MessageRead:
-    return await sending.send_message(context, caller.profile, event)
+    return await get_send_batcher(context.runtime).submit(SendRequest(caller.profile, event))
 
 
 async def handle_edit(context: Context, caller: Caller, event: MessageEditEvent) -> MessageRead:

@@ -2,20 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select, union_all
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
 
 from rostrum.context import Context
 from rostrum.friends.models import Block
 from rostrum.members.models import Profile
 
 
-def match_unblocked_profiles(profile_id: UUID) -> ColumnElement[bool]:
+def match_unblocked_profiles(profile_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Match each `Profile` that neither blocks `profile_id` nor is blocked by it."""
-    return Profile.id.not_in(
-        union_all(
-            select(Block.blocked_id).where(Block.blocker_id == profile_id),
-            select(Block.blocker_id).where(Block.blocked_id == profile_id),
-        )
+    blocks = exists().select_from(Block).correlate_except(Block)
+    return and_(
+        ~blocks.where(Block.blocker_id == profile_id, Block.blocked_id == Profile.id),
+        ~blocks.where(Block.blocker_id == Profile.id, Block.blocked_id == profile_id),
     )
 
 

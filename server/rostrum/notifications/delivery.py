@@ -1,11 +1,27 @@
 """Creates, edits and deletes notifications for other domains."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Uuid, case, delete, exists, literal, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Text,
+    Uuid,
+    bindparam,
+    case,
+    delete,
+    exists,
+    false,
+    func,
+    literal,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import Insert, insert
 
+from rostrum.clock import get_current_time
 from rostrum.context import Context
 from rostrum.members.models import Profile
 from rostrum.notifications.categories import CATEGORY_BY_TYPE
@@ -18,9 +34,28 @@ from rostrum.notifications.models import (
 from rostrum.notifications.push import queue_push
 from rostrum.notifications.schemas import NotificationEvent
 from rostrum.realtime import topics
-from rostrum.realtime.publishing import publish_event, publish_invalidation
+from rostrum.realtime.publishing import publish_events, publish_invalidation
+from rostrum.row_sets import RowSet
 
 MAX_SUBJECT_LENGTH = 200
+
+DRAFTS = RowSet(
+    "draft", ref_id=Uuid(), actor_id=Uuid(), subject=Text(), channel_id=Uuid(), source_id=Uuid()
+)
+
+
+class NotificationDraft(NamedTuple):
+    """`subject` must not name a member.
+
+    `channel_id` is the conversation of a message or call. `source_id` is the message, comment or
+    reply that `subject` quotes.
+    """
+
+    ref_id: UUID
+    actor_id: UUID | None
+    subject: str
+    channel_id: UUID | None
+    source_id: UUID | None
 
 
 def truncate_subject(subject: str) -> str:
@@ -45,6 +80,63 @@ def share_conversation_row(statement: Insert) -> Insert:
     )
 
 
+def build_notification_insert(
+    recipients: ColumnElement[bool], notification_type: NotificationType
+) -> Executable:
+    """Return a statement that notifies the profiles matching `recipients` of each row of `DRAFTS`.
+
+    It skips the actor and those who opted out, and returns one row per draft that had recipients.
+    """
+    has_opted_out = exists().where(
+        DisabledCategory.profile_id == Profile.id,
+        DisabledCategory.category == CATEGORY_BY_TYPE[notification_type],
+    )
+    columns = {
+        "profile_id": Profile.id,
+        "type": literal(notification_type.value),
+        "read": false(),
+        "created_at": bindparam("now", type_=Notification.created_at.type),
+        **{name: DRAFTS.c[name] for name in DRAFTS.column_names},
+    }
+    rows = (
+        select(*columns.values())
+        .join_from(DRAFTS.table, Profile, Profile.id.is_distinct_from(DRAFTS.c.actor_id))
+        .where(recipients, ~has_opted_out)
+    )
+    statement = insert(Notification).from_select(list(columns), rows)
+    if notification_type == NotificationType.DIRECT_MESSAGE:
+        statement = share_conversation_row(statement)
+    inserted = statement.returning(Notification.__table__).cte()
+    event_columns = inserted.c["type", "ref_id", "channel_id", "subject"]
+    return (
+        select(*event_columns, Profile.name, func.array_agg(inserted.c.profile_id))
+        .outerjoin_from(inserted, Profile, Profile.id == inserted.c.actor_id)
+        .group_by(*event_columns, Profile.name)
+    )
+
+
+async def deliver_notifications(
+    context: Context, statement: Executable, drafts: Sequence[NotificationDraft]
+) -> None:
+    """Run a statement from `build_notification_insert`, and tell the recipients' devices."""
+    rows = [{**draft._asdict(), "subject": truncate_subject(draft.subject)} for draft in drafts]
+    parameters = {**DRAFTS.bind_rows(rows), "now": get_current_time()}
+    result = await context.session.execute(statement, parameters)
+    publications = []
+    for notification_type, ref_id, channel_id, subject, actor_name, recipient_ids in result:
+        event = NotificationEvent(
+            delivery_id=uuid4(),
+            notification_type=notification_type,
+            ref_id=ref_id,
+            channel_id=channel_id,
+            actor_name=actor_name,
+            subject=subject,
+        )
+        publications.append((list(map(topics.get_profile_topic, recipient_ids)), event))
+        await queue_push(context, recipient_ids, event)
+    await publish_events(context, publications)
+
+
 async def notify_profiles(
     context: Context,
     recipients: ColumnElement[bool],
@@ -56,45 +148,10 @@ async def notify_profiles(
     channel_id: UUID | None = None,
     source_id: UUID | None = None,
 ) -> None:
-    """Notify the profiles that match `recipients`, except `actor` and those who opted out.
-
-    Takes the same number of queries for any number of recipients. `subject` must not name a member.
-    `channel_id` is the conversation of a message or call. `source_id` is the message, comment or
-    reply that `subject` quotes.
-    """
-    actor_id = actor.id if actor else None
-    subject = truncate_subject(subject)
-    has_opted_out = exists().where(
-        DisabledCategory.profile_id == Profile.id,
-        DisabledCategory.category == CATEGORY_BY_TYPE[notification_type],
-    )
-    columns = {
-        "profile_id": Profile.id,
-        "type": literal(notification_type.value),
-        "ref_id": literal(ref_id),
-        "actor_id": literal(actor_id, Uuid),
-        "subject": literal(subject),
-        "channel_id": literal(channel_id, Uuid),
-        "source_id": literal(source_id, Uuid),
-    }
-    rows = select(*columns.values()).where(recipients, Profile.id != actor_id, ~has_opted_out)
-    statement = insert(Notification).from_select(list(columns), rows)
-    if notification_type == NotificationType.DIRECT_MESSAGE:
-        statement = share_conversation_row(statement)
-    recipient_ids = (
-        await context.session.scalars(statement.returning(Notification.profile_id))
-    ).all()
-    event = NotificationEvent(
-        delivery_id=uuid4(),
-        notification_type=notification_type,
-        ref_id=ref_id,
-        channel_id=channel_id,
-        actor_name=actor.name if actor else None,
-        subject=subject,
-    )
-    recipient_topics = [topics.get_profile_topic(profile_id) for profile_id in recipient_ids]
-    await publish_event(context, recipient_topics, event)
-    await queue_push(context, recipient_ids, event)
+    """Notify the profiles that match `recipients`, in a fixed number of queries."""
+    draft = NotificationDraft(ref_id, actor.id if actor else None, subject, channel_id, source_id)
+    statement = build_notification_insert(recipients, notification_type)
+    await deliver_notifications(context, statement, [draft])
 
 
 async def publish_inbox_change(context: Context, profile_ids: Iterable[UUID]) -> None:

@@ -31,9 +31,18 @@ async def resolve_payload(connection: asyncpg.Connection, payload: str) -> str:
     return stored_payload
 
 
+async def take_payload(payloads: asyncio.Queue[str | None]) -> str | None:
+    """Return the next payload, or None when the connection is due for a health check."""
+    if not payloads.empty():
+        return payloads.get_nowait()
+    with suppress(TimeoutError):
+        async with asyncio.timeout(HEALTH_CHECK_INTERVAL_SECONDS):
+            return await payloads.get()
+    return None
+
+
 async def relay_notifications(database_url: str, hub: Hub, started: asyncio.Event) -> None:
     """Dispatch notifications in commit order. Raises when the connection is lost."""
-    # None asks for a health check.
     payloads: asyncio.Queue[str | None] = asyncio.Queue()
     connection = await open_connection(database_url)
     try:
@@ -46,10 +55,7 @@ async def relay_notifications(database_url: str, hub: Hub, started: asyncio.Even
         hub.is_listening = True
         started.set()
         while True:
-            payload = None
-            with suppress(TimeoutError):
-                async with asyncio.timeout(HEALTH_CHECK_INTERVAL_SECONDS):
-                    payload = await payloads.get()
+            payload = await take_payload(payloads)
             if payload is None:
                 await connection.execute("SELECT 1", timeout=QUERY_TIMEOUT_SECONDS)
             else:

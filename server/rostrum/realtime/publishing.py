@@ -25,25 +25,52 @@ from rostrum.schemas import Schema
 
 MAX_NOTIFY_BYTES = 7999
 STORED_PAYLOAD_LIFETIME = timedelta(minutes=1)
-NOTIFY_STATEMENT = text(f"SELECT pg_notify('{NOTIFY_CHANNEL}', :payload)")
+NOTIFY_STATEMENT = text(f"SELECT pg_notify('{NOTIFY_CHANNEL}', unnest(CAST(:payloads AS text[])))")
+
+
+def encode_payload(topic_names: Sequence[str], action: Action, argument: str) -> str:
+    """Return a JSON header line followed by `argument`, which is not encoded again."""
+    return f"{orjson.dumps([action, topic_names]).decode()}\n{argument}"
+
+
+async def store_payload(context: Context, payload: str) -> str:
+    event_id = uuid4()
+    await context.session.execute(insert(RealtimeEvent).values(id=event_id, payload=payload))
+    return f"{STORED_PAYLOAD_PREFIX}{event_id}"
+
+
+async def publish_payloads(context: Context, payloads: Sequence[str]) -> None:
+    short_payloads = [
+        await store_payload(context, payload)
+        if len(payload.encode()) > MAX_NOTIFY_BYTES
+        else payload
+        for payload in payloads
+    ]
+    if short_payloads:
+        await context.session.execute(NOTIFY_STATEMENT, {"payloads": short_payloads})
 
 
 async def publish_action(
     context: Context, topic_names: Sequence[str], action: Action, argument: str
 ) -> None:
-    """The payload is a JSON header line followed by `argument`, which is not encoded again."""
-    if not topic_names:
-        return
-    payload = f"{orjson.dumps([action, topic_names]).decode()}\n{argument}"
-    if len(payload.encode()) > MAX_NOTIFY_BYTES:
-        event_id = uuid4()
-        await context.session.execute(insert(RealtimeEvent).values(id=event_id, payload=payload))
-        payload = f"{STORED_PAYLOAD_PREFIX}{event_id}"
-    await context.session.execute(NOTIFY_STATEMENT, {"payload": payload})
+    if topic_names:
+        await publish_payloads(context, [encode_payload(topic_names, action, argument)])
+
+
+async def publish_events(
+    context: Context, publications: Sequence[tuple[Sequence[str], Schema]]
+) -> None:
+    """Publish each event to its topics, in order."""
+    payloads = [
+        encode_payload(topic_names, Action.SEND, event.model_dump_json())
+        for topic_names, event in publications
+        if topic_names
+    ]
+    await publish_payloads(context, payloads)
 
 
 async def publish_event(context: Context, topic_names: Sequence[str], event: Schema) -> None:
-    await publish_action(context, topic_names, Action.SEND, event.model_dump_json())
+    await publish_events(context, [(topic_names, event)])
 
 
 async def publish_invalidation(
