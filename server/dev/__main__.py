@@ -7,6 +7,7 @@ from contextlib import AsyncExitStack
 from pathlib import Path
 from typing import Annotated
 
+import structlog
 import typer
 import uvicorn
 
@@ -64,6 +65,7 @@ def main(
         Path | None, typer.Option(help="Serve this build of the laptop client under /app/.")
     ] = None,
 ) -> None:
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     public_url = f"http://{host}:{port}" if web_directory else VITE_URL
     asyncio.run(serve_app(host, port, temporary, web_directory, public_url))
 

@@ -10,8 +10,9 @@ from rostrum.config import Settings
 from rostrum.context import Runtime
 from rostrum.error_handlers import add_error_handlers
 from rostrum.jobs import create_scheduler
+from rostrum.logs import configure_json_logs
 from rostrum.mail.smtp import SmtpMailer
-from rostrum.middleware import BodyLimitMiddleware
+from rostrum.middleware import BodyLimitMiddleware, ResponseMiddleware
 from rostrum.previews.web_client import InternetClient
 from rostrum.realtime.hub import Hub
 from rostrum.realtime.listener import run_listener
@@ -47,6 +48,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.runtime = Runtime(settings, services)
     app.state.hub = Hub()
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(ResponseMiddleware)
     add_error_handlers(app)
     add_routes(app)
     if settings.web_directory.is_dir():
@@ -60,5 +62,6 @@ def create_production_services(settings: Settings) -> Services:
 
 
 def create_production_app() -> FastAPI:
+    configure_json_logs()
     settings = Settings()
     return create_app(settings, create_production_services(settings))

@@ -2,19 +2,20 @@
 
 from http import HTTPStatus
 
-import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from rostrum.database import CONNECTION_ERRORS
 from rostrum.errors import ApiError
+from rostrum.logs import log_error
 from rostrum.schemas import ErrorResponse
 
-logger = structlog.get_logger()
-
+UNAVAILABILITY_ERRORS = (PoolTimeoutError, *CONNECTION_ERRORS)
 DATA_EXCEPTION_CLASS = "22"
 FOREIGN_KEY_VIOLATION = "23503"
 
@@ -38,7 +39,12 @@ def describe_error(error: Exception) -> tuple[int, ErrorResponse]:
             return 422, ErrorResponse(code="invalid_input", message="A value cannot be stored")
         if sql_state == FOREIGN_KEY_VIOLATION:
             return 404, ErrorResponse(code="not_found", message="A referenced row was deleted")
-    logger.error("unhandled_error", exc_info=error)
+    log_error(error)
+    is_disconnect = isinstance(error, DBAPIError) and error.connection_invalidated
+    if is_disconnect or isinstance(error, UNAVAILABILITY_ERRORS):
+        return 503, ErrorResponse(
+            code="server_error", message="The database or disk is unavailable"
+        )
     return 500, ErrorResponse(code="server_error", message="Internal server error")
 
 
@@ -52,5 +58,13 @@ async def handle_error(request: Request, error: Exception) -> JSONResponse:
 
 
 def add_error_handlers(app: FastAPI) -> None:
-    for error_class in (ApiError, RequestValidationError, HTTPException, DBAPIError, Exception):
+    # Starlette raises again after the handler for `Exception`, so known classes are listed too.
+    known_classes = (
+        ApiError,
+        RequestValidationError,
+        HTTPException,
+        DBAPIError,
+        *UNAVAILABILITY_ERRORS,
+    )
+    for error_class in (*known_classes, Exception):
         app.add_exception_handler(error_class, handle_error)

@@ -30,6 +30,7 @@ class Caller:
 
 
 async def load_caller(context: Context, claims: TokenClaims) -> Caller:
+    context.runtime.throttle.count_call(claims.session_id)
     profile = await context.session.scalar(
         SELECT_SESSION_PROFILE, {"session_id": claims.session_id}
     )

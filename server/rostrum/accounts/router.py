@@ -1,8 +1,9 @@
+from datetime import timedelta
 from typing import Annotated
 from urllib.parse import unquote
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header
+from fastapi import APIRouter, Depends, Header, Request
 
 from rostrum.accounts import devices, emails, sessions
 from rostrum.accounts.authentication import SignedInCaller, SignedInProfile, UnsuspendedProfile
@@ -23,7 +24,13 @@ from rostrum.accounts.schemas import (
 from rostrum.context import RequestContext
 from rostrum.members.schemas import PrivateProfileRead
 from rostrum.pagination import Page, PageQuery
+from rostrum.rate_limits import RateLimit, count_attempt
 from rostrum.workflows import applications, email_change, email_confirmation, magic_links
+
+# High, because a whole campus can share one address.
+CLIENT_ATTEMPTS = RateLimit(
+    "sign-in from one address", max_attempts=1000, window=timedelta(minutes=5)
+)
 
 open_router = APIRouter(tags=["accounts"])
 
@@ -32,17 +39,22 @@ async def get_device_name(x_device_name: Annotated[str, Header(max_length=200)] 
     return unquote(x_device_name)
 
 
+async def count_client_attempt(context: RequestContext, request: Request) -> None:
+    await count_attempt(context, CLIENT_ATTEMPTS, request.client and request.client.host)
+
+
+LIMITED_PER_CLIENT = [Depends(count_client_attempt)]
 DeviceName = Annotated[str, Depends(get_device_name)]
 
 
-@open_router.post("/auth/signup")
+@open_router.post("/auth/signup", dependencies=LIMITED_PER_CLIENT)
 async def sign_up(
     context: RequestContext, body: SignUpRequest, device_name: DeviceName
 ) -> SessionRead:
     return await applications.sign_up_with_password(context, body, device_name)
 
 
-@open_router.post("/auth/login")
+@open_router.post("/auth/login", dependencies=LIMITED_PER_CLIENT)
 async def log_in(
     context: RequestContext, body: LoginRequest, device_name: DeviceName
 ) -> SessionRead:
@@ -54,19 +66,19 @@ async def log_out(context: RequestContext, caller: SignedInCaller) -> None:
     await sessions.log_out(context, caller)
 
 
-@open_router.post("/auth/magic", status_code=204)
+@open_router.post("/auth/magic", status_code=204, dependencies=LIMITED_PER_CLIENT)
 async def send_magic_link(context: RequestContext, body: MagicLinkRequest) -> None:
     await emails.send_magic_link(context, body)
 
 
-@open_router.post("/auth/magic/login")
+@open_router.post("/auth/magic/login", dependencies=LIMITED_PER_CLIENT)
 async def log_in_with_magic_link(
     context: RequestContext, body: MagicLoginRequest, device_name: DeviceName
 ) -> MagicLoginRead:
     return await magic_links.log_in(context, body, device_name)
 
 
-@open_router.post("/auth/magic/signup")
+@open_router.post("/auth/magic/signup", dependencies=LIMITED_PER_CLIENT)
 async def sign_up_with_magic_link(
     context: RequestContext, body: MagicSignUpRequest, device_name: DeviceName
 ) -> SessionRead:

@@ -16,6 +16,7 @@ HANDLERS = {**chat.HANDLERS, **meetings.HANDLERS}
 
 
 async def run_handler(runtime: Runtime, caller: Caller, frame: dict[str, Any]) -> Schema | None:
+    runtime.throttle.count_call(caller.session_id)
     event_type = str(frame.get("type"))
     if event_type == "ping":
         return None

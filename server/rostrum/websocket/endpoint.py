@@ -10,7 +10,8 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from rostrum.accounts.authentication import Caller, load_caller
 from rostrum.accounts.tokens import decode_token
 from rostrum.context import Runtime
-from rostrum.errors import UnauthorizedError
+from rostrum.errors import RateLimitError, UnauthorizedError
+from rostrum.logs import log_error
 from rostrum.realtime import topics
 from rostrum.realtime.hub import Hub
 from rostrum.realtime.protocol import (
@@ -75,8 +76,10 @@ async def read_events(websocket: WebSocket, subscriber: Subscriber) -> None:
         subscriber.request_close(CloseCode.UNAUTHORIZED)
     except (ValueError, TimeoutError):
         subscriber.request_close(CloseCode.PROTOCOL_ERROR)
-    except WebSocketDisconnect:
+    except (WebSocketDisconnect, RateLimitError):
         pass
+    except Exception as error:
+        log_error(error)
     finally:
         subscriber.request_close(CloseCode.RESYNCHRONIZE)
 
