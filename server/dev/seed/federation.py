@@ -10,6 +10,7 @@ from dev.seed.forum import seed_forum
 from dev.seed.friends import seed_friends
 from dev.seed.hub import seed_hub
 from dev.seed.members import seed_members
+from dev.seed.notifications import seed_notifications
 from dev.seed.posts import seed_posts
 from dev.seed.reports import seed_reports
 from dev.seed.roster import seed_roster
@@ -36,3 +37,4 @@ async def seed_federation(runtime: Runtime) -> None:
     await seed_roster(demo)
     await seed_support(demo)
     await seed_reports(demo)
+    await seed_notifications(demo)
