@@ -1,3 +1,5 @@
+// First, because zod reads its configuration when a schema is created.
+import './configureZod';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
 import { installEscapeKeyHandler } from './escapeKey';
