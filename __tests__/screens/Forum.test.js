@@ -154,8 +154,7 @@ test('deleting a category moves its thread to the chosen one', async () => {
   await renderApp({ actor: officer, path: 'forum/categories' });
   await pressControl(new RegExp(category.name));
   await pressControl('Delete');
-  await screen.findByText('Where should its threads go?');
-  await pressControl('Careers');
+  await pressControl('Move to Careers');
 
   await pressControl('Delete');
 

@@ -69,7 +69,7 @@ function CategoryRow({ category, categories }) {
       title: translate('forum.categories.pickDestination'),
       actions: otherCategories.map((destination) => ({
         icon: 'tag-outline',
-        label: destination.name,
+        label: translate('forum.categories.moveTo', { name: destination.name }),
         onPress: () => confirmDeletion(destination),
       })),
     });
