@@ -29,7 +29,7 @@ async function createConvention({ ticketType, memberOptions } = {}) {
     salesEnd: '2098-04-01T16:00:00Z',
     ...ticketType,
   });
-  await officer.call('POST', `${path}/publish`);
+  await officer.call('POST', `/dev${path}/publish`);
 
   function reserveSeat(actor = member) {
     return actor.call('POST', '/registrations', {

@@ -1,7 +1,15 @@
 import fc from 'fast-check';
 import { parsePrice } from '../../src/components/ConventionAdmin/formRules';
-import { indexAttendees, resolveTypedCode, searchAttendees } from '../../src/utils/attendees';
-import { findClosedReason, formatDateRange, formatPrice } from '../../src/utils/convention';
+import {
+  indexAttendees,
+  resolveTypedCode,
+  searchAttendees,
+} from '../../src/utils/attendees';
+import {
+  findClosedReason,
+  formatDateRange,
+  formatPrice,
+} from '../../src/utils/convention';
 
 const JOSE_ID = '7f3a92c1-0000-4000-8000-000000000001';
 const ATTENDEES = indexAttendees([
@@ -20,9 +28,12 @@ test('every price survives a round trip through its text', () => {
   );
 });
 
-test.each(['', '-5', '1.234', '1,000', '1e3', 'free'])('%j is not a price', (text) => {
-  expect(parsePrice(text)).toBeNull();
-});
+test.each(['', '-5', '1.234', '1,000', '1e3', 'free'])(
+  '%j is not a price',
+  (text) => {
+    expect(parsePrice(text)).toBeNull();
+  }
+);
 
 test.each([
   [0, 'Free'],
@@ -37,7 +48,9 @@ test.each([
   ['2027-04-11', 'April 9–11'],
   ['2027-05-02', 'April 9 – May 2'],
 ])('a range from April 9 to %s reads as %s', (endsAt, expectedText) => {
-  expect(formatDateRange({ startsAt: '2027-04-09', endsAt })).toBe(expectedText);
+  expect(formatDateRange({ startsAt: '2027-04-09', endsAt })).toBe(
+    expectedText
+  );
 });
 
 const ON_SALE = { hasSalesEnded: false, availableCount: 3 };
@@ -52,7 +65,9 @@ test.each([
 ])('the closed reason is %s for %j', (expectedReason, ticketTypes) => {
   const convention = { published: true, ticketTypes };
 
-  expect(findClosedReason(convention, { standing: 'probation' })).toBe(expectedReason);
+  expect(findClosedReason(convention, { standing: 'probation' })).toBe(
+    expectedReason
+  );
 });
 
 test.each([

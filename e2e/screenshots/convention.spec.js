@@ -187,7 +187,7 @@ test('registrations', async ({ page }) => {
   await openApp(page, { actor, path });
   await findText(page, 'Caleb Moore').click();
   await captureScreen(page, 'registration-record-payment');
-  await findControl(page, 'Done').click();
+  await findControl(page, 'Cancel').click();
   await findText(page, 'Freya Sandoval').click();
   await captureScreen(page, 'registration-paid');
   await findControl(page, 'Done').click();

@@ -44,15 +44,15 @@ class FakePaymentGateway:
     """Approves `APPROVED_CARD_TOKEN` and declines every other token."""
 
     def __init__(self) -> None:
-        self.amount_cents_by_reference: dict[str, int] = {}
-        self.refunded_references: set[str] = set()
+        self.amount_cents_by_key: dict[str, int] = {}
+        self.refunded_keys: set[str] = set()
 
     async def charge_card(self, token: str, amount_cents: int, *, idempotency_key: str) -> str:
-        reference = f"ch_{idempotency_key.replace('-', '')[:16]}"
-        if token != APPROVED_CARD_TOKEN and reference not in self.amount_cents_by_reference:
+        if token != APPROVED_CARD_TOKEN and idempotency_key not in self.amount_cents_by_key:
             raise CardDeclinedError
-        self.amount_cents_by_reference.setdefault(reference, amount_cents)
-        return reference
+        self.amount_cents_by_key.setdefault(idempotency_key, amount_cents)
+        return f"ch_{idempotency_key[:8]}"
 
-    async def refund_charge(self, reference: str) -> None:
-        self.refunded_references.add(reference)
+    async def refund_charge(self, idempotency_key: str) -> None:
+        if idempotency_key in self.amount_cents_by_key:
+            self.refunded_keys.add(idempotency_key)

@@ -32,8 +32,8 @@ class PaymentGateway(Protocol):
         A key that has already been charged returns the same reference without a second charge.
         """
 
-    async def refund_charge(self, reference: str) -> None:
-        """Refund a charge in full. Refunding it again has no effect."""
+    async def refund_charge(self, idempotency_key: str) -> None:
+        """Refund the key's charge in full. Has no effect if there is none, or it is refunded."""
 
 
 @dataclass(frozen=True)

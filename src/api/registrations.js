@@ -1,12 +1,8 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { sendRequest } from './client';
 import { addDeadline, updateCachedConvention } from './conventions';
 import { refreshResources } from './queryClient';
-import {
-  usePagedQuery,
-  useResourceMutation,
-  useResourceQuery,
-} from './queryHooks';
+import { usePagedQuery, useResourceQuery } from './queryHooks';
 import {
   zCsvFileRead,
   zPageManagedRegistrationRead,
@@ -41,8 +37,7 @@ async function sendOwnWrite(path, body) {
 }
 
 export function useRegister() {
-  return useResourceMutation({
-    resources: ['events'],
+  return useMutation({
     mutationFn: (ticketTypeId) =>
       sendOwnWrite('/registrations', { ticketTypeId }),
   });

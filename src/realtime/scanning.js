@@ -61,7 +61,8 @@ export async function scanTicket(conventionId, scannedText) {
   const hasQueuedOperation = useScanQueueStore
     .getState()
     .queue.some((operation) => operation.registrationId === code);
-  if (useConnectionStore.getState().hasNetwork && !hasQueuedOperation) {
+  const { hasNetwork, socketStatus } = useConnectionStore.getState();
+  if (hasNetwork && socketStatus !== 'disconnected' && !hasQueuedOperation) {
     try {
       const scan = await sendScan(conventionId, { clientId, code });
       storeAttendee(conventionId, scan.attendee);

@@ -1,7 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createConvention } from '../../support/conventionApi';
 import { setAirplaneMode } from '../../support/network';
-import { fillField, pressControl, renderApp, waitForAbsence } from '../../support/renderApp';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  waitForAbsence,
+} from '../../support/renderApp';
 import { waitForStoredText } from '../../support/waitForStoredText';
 
 async function openCheckIn(serviceOverrides) {
@@ -21,7 +26,9 @@ async function scanCode(code) {
 }
 
 function waitForCounts({ fetchCheckInCounts }, expectedCounts) {
-  return waitFor(async () => expect(await fetchCheckInCounts()).toMatchObject(expectedCounts));
+  return waitFor(async () =>
+    expect(await fetchCheckInCounts()).toMatchObject(expectedCounts)
+  );
 }
 
 afterEach(() => {
@@ -65,11 +72,16 @@ test('undo reverses an admission', async () => {
   await pressControl('Undo');
 
   await waitForCounts(convention, { admittedCount: 0 });
-  expect(await screen.findByRole('button', { name: 'Check in Inés Duarte' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Check in Inés Duarte' })
+  ).toBeOnTheScreen();
 });
 
 test('a denied camera leads to Settings', async () => {
-  const permissions = { requestPermission: async () => false, openSettings: jest.fn() };
+  const permissions = {
+    requestPermission: async () => false,
+    openSettings: jest.fn(),
+  };
   await openCheckIn({ permissions });
 
   await pressControl('Settings');
@@ -130,10 +142,15 @@ test('a ticket admitted at another door meanwhile is listed as a conflict', asyn
   setAirplaneMode(true);
   await scanCode(ticket.id);
   await screen.findByText('1 to sync');
-  await officer.call('POST', `${path}/scans`, { clientId: ticket.id, code: ticket.id });
+  await officer.call('POST', `${path}/scans`, {
+    clientId: ticket.id,
+    code: ticket.id,
+  });
 
   setAirplaneMode(false);
-  fireEvent.press((await screen.findAllByRole('button', { name: 'Review' }))[0]);
+  fireEvent.press(
+    (await screen.findAllByRole('button', { name: 'Review' }))[0]
+  );
 
   expect(await screen.findByText('Let in offline')).toBeOnTheScreen();
 });
@@ -153,5 +170,8 @@ test('a scan whose response is lost does not conflict with itself', async () => 
 
   await screen.findByText(/Saved on this device/);
   await waitForAbsence(/to sync/);
-  expect(await convention.fetchCheckInCounts()).toMatchObject({ admittedCount: 1, conflictCount: 0 });
+  expect(await convention.fetchCheckInCounts()).toMatchObject({
+    admittedCount: 1,
+    conflictCount: 0,
+  });
 });

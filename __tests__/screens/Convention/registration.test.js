@@ -8,7 +8,11 @@ import { waitForStoredText } from '../../support/waitForStoredText';
 
 async function openConvention(options, services) {
   const convention = await createConvention(options);
-  await renderApp({ actor: convention.member, path: `convention${convention.query}`, services });
+  await renderApp({
+    actor: convention.member,
+    path: `convention${convention.query}`,
+    services,
+  });
   return convention;
 }
 
@@ -22,7 +26,9 @@ async function payWithCard(number) {
 
 function advanceDeviceClock(minutes) {
   const getTime = Date.now.bind(Date);
-  jest.spyOn(Date, 'now').mockImplementation(() => getTime() + minutes * 60_000);
+  jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => getTime() + minutes * 60_000);
 }
 
 afterEach(() => {
@@ -54,7 +60,9 @@ test('a declined card is explained and stays in the form', async () => {
   await payWithCard('4000 0000 0000 0002');
 
   expect(await screen.findByText(/card was declined/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Card number')).toHaveDisplayValue('4000 0000 0000 0002');
+  expect(screen.getByLabelText('Card number')).toHaveDisplayValue(
+    '4000 0000 0000 0002'
+  );
 });
 
 test('the server receives a token, not the card number', async () => {
@@ -64,7 +72,9 @@ test('the server receives a token, not the card number', async () => {
   await payWithCard('4242 4242 4242 4242');
 
   await screen.findByLabelText('Ticket QR code');
-  const [, { body }] = fetchSpy.mock.calls.find(([url]) => url.endsWith('/confirm'));
+  const [, { body }] = fetchSpy.mock.calls.find(([url]) =>
+    url.endsWith('/confirm')
+  );
   expect(JSON.parse(body)).toEqual({ paymentToken: 'tok_approved' });
 });
 
@@ -77,12 +87,17 @@ test('a free ticket skips the payment screen', async () => {
 });
 
 test('without a card form, the ticket appears when an officer records the payment', async () => {
-  const { officer, fetchConvention } = await openConvention({}, { payment: undefined });
+  const { officer, fetchConvention } = await openConvention(
+    {},
+    { payment: undefined }
+  );
   await pressControl('Register');
   await screen.findByText('How to pay');
 
   const { registration } = await fetchConvention();
-  await officer.call('POST', `/registrations/${registration.id}/payment`, { method: 'cash' });
+  await officer.call('POST', `/registrations/${registration.id}/payment`, {
+    method: 'cash',
+  });
 
   expect(await screen.findByLabelText('Ticket QR code')).toBeOnTheScreen();
 });
@@ -95,7 +110,9 @@ test('without a card form, an expired reservation waits for an officer', async (
 
   advanceDeviceClock(31);
 
-  expect(await screen.findByText('Waiting for an officer to record your payment')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Waiting for an officer to record your payment')
+  ).toBeOnTheScreen();
 });
 
 test('a wrong device clock does not shorten the countdown', async () => {
@@ -104,7 +121,9 @@ test('a wrong device clock does not shorten the countdown', async () => {
 
   await pressControl('Register');
 
-  expect(await screen.findByRole('timer')).toHaveTextContent(/(29:\d\d|30:00)$/);
+  expect(await screen.findByRole('timer')).toHaveTextContent(
+    /(29:\d\d|30:00)$/
+  );
 });
 
 test('giving up a seat returns it to sale', async () => {
@@ -118,12 +137,16 @@ test('giving up a seat returns it to sale', async () => {
 });
 
 test('selling the last seat disables Register for others', async () => {
-  const { officer, reserveSeat } = await openConvention({ ticketType: { quantity: 1 } });
+  const { officer, reserveSeat } = await openConvention({
+    ticketType: { quantity: 1 },
+  });
   await screen.findByText('1 left');
 
   await reserveSeat(officer);
 
-  expect(await screen.findByRole('button', { name: 'Register', disabled: true })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Register', disabled: true })
+  ).toBeOnTheScreen();
 });
 
 test('Register needs a connection', async () => {

@@ -1061,6 +1061,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("charge_started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
@@ -1077,6 +1078,12 @@ def upgrade() -> None:
             ["ticket_type_id"], ["ticket_type.id"], name=op.f("fk_registration_ticket_type_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_registration")),
+    )
+    op.create_index(
+        op.f("ix_registration_charge_started_at"),
+        "registration",
+        ["charge_started_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_registration_event_id_created_at_id"),

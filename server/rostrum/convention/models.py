@@ -86,6 +86,8 @@ class Registration(Record):
     price_cents: Mapped[int]
     payment_method: Mapped[PaymentMethod | None]
     payment_ref: Mapped[str | None]
+    # Set from a card charge's start until it has paid the registration or been refunded.
+    charge_started_at: Mapped[datetime | None] = mapped_column(index=True)
     paid_at: Mapped[datetime | None]
     refunded_at: Mapped[datetime | None]
 

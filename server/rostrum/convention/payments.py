@@ -6,13 +6,17 @@ No lock or connection is held during a gateway call, so the registration is chec
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from datetime import timedelta
 from uuid import UUID
+
+from sqlalchemy import not_, select, update
 
 from rostrum.audit.recording import record_action
 from rostrum.clock import get_current_time
 from rostrum.context import Context
 from rostrum.convention.access import lock_registration
 from rostrum.convention.expiry import mark_expired
+from rostrum.convention.filters import match_reserved
 from rostrum.convention.models import PaymentMethod, Registration, RegistrationStatus
 from rostrum.convention.presentation import build_registration
 from rostrum.convention.publishing import format_price, notify_ticket_refunded
@@ -24,6 +28,8 @@ from rostrum.members.models import Profile
 from rostrum.services import CardDeclinedError
 
 GATEWAY_TIMEOUT_SECONDS = 10
+# Longer than any request, so that a charge in progress is never taken for an abandoned one.
+ABANDONED_CHARGE_AGE = timedelta(minutes=10)
 
 
 class PaymentRequiredError(ApiError):
@@ -78,6 +84,7 @@ async def confirm_payment(
     if gateway is None:
         raise ConflictError("cards_not_accepted", "No payment gateway is configured")
 
+    registration.charge_started_at = get_current_time()
     async with call_gateway(context):
         reference = await gateway.charge_card(
             payment_token, registration.price_cents, idempotency_key=str(registration.id)
@@ -86,13 +93,35 @@ async def confirm_payment(
     convention, registration = await lock_registration(context, member, registration_id, owner=None)
     if registration.is_unpaid and await has_seat(context, registration):
         await mark_paid(context, convention, registration, PaymentMethod.CARD, reference)
-    elif registration.payment_ref != reference:
+        registration.charge_started_at = None
+    elif registration.payment_method != PaymentMethod.CARD:
         # During the charge it was withdrawn, lost its seat, or an officer recorded a payment.
         async with call_gateway(context):
-            await gateway.refund_charge(reference)
+            await gateway.refund_charge(str(registration.id))
         if registration.status != RegistrationStatus.PAID:
             raise build_expired_error(registration)
     return build_registration(registration, None)
+
+
+async def refund_abandoned_charges(context: Context) -> None:
+    """Refund charges that bought no ticket, as when a response was lost and nobody retried."""
+    gateway = context.runtime.services.payment_gateway
+    if gateway is None:
+        return
+    registration_ids = await context.session.scalars(
+        select(Registration.id).where(
+            Registration.charge_started_at < get_current_time() - ABANDONED_CHARGE_AGE,
+            not_(match_reserved()),
+        )
+    )
+    for registration_id in registration_ids.all():
+        async with call_gateway(context):
+            await gateway.refund_charge(str(registration_id))
+        await context.session.execute(
+            update(Registration)
+            .where(Registration.id == registration_id)
+            .values(charge_started_at=None)
+        )
 
 
 def describe_ticket(registration: Registration) -> str:
@@ -123,10 +152,9 @@ async def refund_registration(context: Context, officer: Profile, registration_i
     """Void the ticket and free its seat. A card payment is also refunded through the gateway."""
     _, registration = await lock_registration(context, officer, registration_id, owner=None)
     gateway = context.runtime.services.payment_gateway
-    card_reference = registration.payment_method == PaymentMethod.CARD and registration.payment_ref
-    if gateway and card_reference:
+    if gateway and registration.payment_method == PaymentMethod.CARD:
         async with call_gateway(context):
-            await gateway.refund_charge(card_reference)
+            await gateway.refund_charge(str(registration.id))
 
     convention, registration = await lock_registration(
         context, officer, registration_id, owner=None

@@ -27,9 +27,8 @@ async def publish_availability_change(context: Context) -> None:
 
 async def publish_registration_change(context: Context, *profile_ids: UUID | None) -> None:
     owner_topics = [topics.get_profile_topic(value) for value in profile_ids if value]
-    await publish_invalidation(
-        context, [*owner_topics, topics.STATE_OFFICERS], "conventions", "registrations"
-    )
+    await publish_invalidation(context, owner_topics, "conventions", "events")
+    await publish_invalidation(context, [topics.STATE_OFFICERS], "registrations")
 
 
 async def publish_check_in_change(context: Context, registration: Registration) -> None:

@@ -88,6 +88,32 @@ async def mark_paid(
         await notify_ticket_paid(context, convention, registration, registration.profile)
 
 
+async def reserve_seat(
+    context: Context, member: Profile, ticket_type: TicketType, previous: Registration | None
+) -> Registration:
+    """Renew or replace the unpaid `previous` registration.
+
+    Renewal keeps the code that the member may have sent with a payment. With a gateway the id
+    may be the idempotency key of a refunded charge, so the registration is replaced.
+    """
+    has_gateway = context.runtime.services.payment_gateway is not None
+    if previous and previous.ticket_type_id == ticket_type.id and not has_gateway:
+        registration = previous
+    else:
+        if previous:
+            await release_seat(context, previous, RegistrationStatus.CANCELLED)
+        registration = Registration(
+            event_id=ticket_type.event_id, ticket_type=ticket_type, profile=member
+        )
+        context.session.add(registration)
+    registration.status = RegistrationStatus.PENDING_PAYMENT
+    registration.expired = False
+    registration.price_cents = ticket_type.price_cents
+    registration.expires_at = get_current_time() + RESERVATION_TIMEOUT
+    await context.session.flush()
+    return registration
+
+
 async def create_registration(
     context: Context, member: Profile, ticket_type_id: UUID
 ) -> RegistrationRead:
@@ -112,17 +138,7 @@ async def create_registration(
     if available_count <= 0:
         raise build_sold_out_error(ticket_type)
 
-    if previous:
-        await release_seat(context, previous, RegistrationStatus.CANCELLED)
-    registration = Registration(
-        event_id=convention.id,
-        ticket_type=ticket_type,
-        profile=member,
-        price_cents=ticket_type.price_cents,
-        expires_at=get_current_time() + RESERVATION_TIMEOUT,
-    )
-    context.session.add(registration)
-    await context.session.flush()
+    registration = await reserve_seat(context, member, ticket_type, previous)
     if ticket_type.price_cents == 0:
         await mark_paid(context, convention, registration, PaymentMethod.FREE, None)
     else:

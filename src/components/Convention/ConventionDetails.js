@@ -30,7 +30,7 @@ import { useRegistrationState } from './useRegistrationState';
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sheet: { gap: 8, padding: SCREEN_MARGIN, paddingTop: 20 },
+  sheet: { gap: 10, padding: SCREEN_MARGIN, paddingTop: 20 },
   raisedSheet: {
     marginTop: -RADII.sheet,
     borderTopLeftRadius: RADII.sheet,

@@ -8,6 +8,7 @@ import { translate } from '../../utils/translation';
 import PillButton from '../Controls/PillButton';
 import ThemedText from '../Display/ThemedText';
 import ScreenFooter from '../Screens/ScreenFooter';
+import { useCardForm } from './useCardForm';
 import { useRegistrationState } from './useRegistrationState';
 
 const styles = StyleSheet.create({
@@ -19,6 +20,7 @@ const styles = StyleSheet.create({
 function ConventionFooter({ convention, selectedType, closedReason }) {
   const { registration } = convention;
   const { state, remainingSeconds } = useRegistrationState(registration);
+  const hasCardForm = Boolean(useCardForm(convention));
   const isOffline = useIsOffline();
   const register = useRegister();
   const params = { conventionId: convention.id };
@@ -57,6 +59,23 @@ function ConventionFooter({ convention, selectedType, closedReason }) {
         }),
         button: {
           label: translate('convention.finishPaying'),
+          onPress: () => openScreen('ConventionPayment', params),
+        },
+      };
+    }
+    const isRegisteredTypeShown =
+      !selectedType || selectedType.id === registration?.ticketTypeId;
+    if (
+      state === 'expired' &&
+      !hasCardForm &&
+      isRegisteredTypeShown &&
+      !['lapsed', 'ended'].includes(closedReason)
+    ) {
+      return {
+        title: formatMoney(registration.priceCents),
+        detail: registration.ticketName,
+        button: {
+          label: translate('convention.howToPay'),
           onPress: () => openScreen('ConventionPayment', params),
         },
       };

@@ -28,6 +28,14 @@ function PaymentPanel({ convention }) {
   const CardForm = useCardForm(convention);
   const isOffline = useIsOffline();
   const register = useRegister();
+  const reserveAction = {
+    label: translate('payment.reserveAgain'),
+    isBusy: register.isPending,
+    onPress: () =>
+      register.mutate(registration.ticketTypeId, {
+        onError: showErrorSnackbar,
+      }),
+  };
 
   if (state === 'none' || state === 'refunded') {
     return (
@@ -48,14 +56,7 @@ function PaymentPanel({ convention }) {
         icon="timer-off-outline"
         title={translate('convention.notices.expired.title')}
         message={translate('convention.notices.expired.message')}
-        action={{
-          label: translate('payment.reserveAgain'),
-          isBusy: register.isPending,
-          onPress: () =>
-            register.mutate(registration.ticketTypeId, {
-              onError: showErrorSnackbar,
-            }),
-        }}
+        action={reserveAction}
       />
     );
   }
@@ -91,6 +92,7 @@ function PaymentPanel({ convention }) {
       ) : (
         <PaymentInstructions convention={convention} />
       )}
+      {state === 'expired' && <PillButton tone="tonal" {...reserveAction} />}
       <PillButton
         tone="quiet"
         label={translate('payment.withdraw.action')}

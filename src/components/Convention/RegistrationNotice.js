@@ -1,4 +1,3 @@
-import { openScreen } from '../../navigation/navigationRef';
 import { formatMoney } from '../../utils/convention';
 import { translate } from '../../utils/translation';
 import NoticeBanner from '../Display/NoticeBanner';
@@ -46,13 +45,6 @@ function RegistrationNotice({ convention, state, closedReason }) {
       {...PROPS_BY_KIND[kind]}
       title={translate(`convention.notices.${kind}.title`)}
       message={translate(`convention.notices.${kind}.message`, values)}
-      action={
-        kind === 'awaitingOfficer' && {
-          label: translate('convention.howToPay'),
-          onPress: () =>
-            openScreen('ConventionPayment', { conventionId: convention.id }),
-        }
-      }
     />
   );
 }

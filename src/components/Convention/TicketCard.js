@@ -28,15 +28,14 @@ const styles = StyleSheet.create({
   ticket: { borderRadius: RADII.sheet, backgroundColor: colors.surface },
   heading: {
     gap: 10,
-    padding: 24,
-    paddingBottom: 20,
+    padding: 20,
     borderTopLeftRadius: RADII.sheet - 1,
     borderTopRightRadius: RADII.sheet - 1,
     backgroundColor: colors.gold,
   },
   titleRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   title: { flex: 1 },
-  fields: { gap: 14, paddingHorizontal: 24, paddingTop: 20, paddingBottom: 12 },
+  fields: { gap: 14, paddingHorizontal: 20, paddingTop: 20, paddingBottom: 12 },
   fieldRow: { flexDirection: 'row', gap: 12 },
   perforation: {
     flexDirection: 'row',
@@ -96,7 +95,7 @@ function TicketCard({ convention }) {
             >
               {convention.title}
             </ThemedText>
-            <HemicycleArt width={96} palette="gold" />
+            <HemicycleArt width={88} palette="gold" />
           </View>
         </View>
         <View style={styles.fields}>

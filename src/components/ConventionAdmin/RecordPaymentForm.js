@@ -1,15 +1,12 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { recordPayment } from '../../api/registrations';
 import { zRecordedPayment } from '../../api/schemas.gen';
-import { showSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
 import FilterChip from '../Controls/FilterChip';
 import PillButton from '../Controls/PillButton';
 import ThemedText from '../Display/ThemedText';
 import FormError from '../Forms/FormError';
 import TextField from '../Forms/TextField';
-import { useApiForm } from '../Forms/useApiForm';
 
 const METHODS = zRecordedPayment.shape.method.options;
 
@@ -19,16 +16,7 @@ const styles = StyleSheet.create({
   method: { flexGrow: 1, paddingHorizontal: 10 },
 });
 
-function RecordPaymentForm({ registration, onDone }) {
-  const form = useApiForm({
-    schema: zRecordedPayment,
-    defaultValues: { method: 'cash', reference: '' },
-    async onSubmit(values) {
-      await recordPayment(registration.id, values);
-      showSnackbar(translate('registrations.recorded'));
-      onDone();
-    },
-  });
+function RecordPaymentForm({ form }) {
   const { field } = useController({ control: form.control, name: 'method' });
   return (
     <View style={styles.form}>

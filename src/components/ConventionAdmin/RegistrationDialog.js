@@ -1,4 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { recordPayment } from '../../api/registrations';
+import { zRecordedPayment } from '../../api/schemas.gen';
+import { showSnackbar } from '../../stores/overlays';
 import { formatMoney, formatTicketCode } from '../../utils/convention';
 import { getDisplayName } from '../../utils/members';
 import { formatDayAndTime } from '../../utils/time';
@@ -7,6 +10,7 @@ import PillButton from '../Controls/PillButton';
 import RegistrationTag from '../Convention/RegistrationTag';
 import DialogFrame from '../Dialogs/DialogFrame';
 import ThemedText from '../Display/ThemedText';
+import { useApiForm } from '../Forms/useApiForm';
 import { confirmRefund } from './conventionDialogs';
 import RecordPaymentForm from './RecordPaymentForm';
 
@@ -45,6 +49,16 @@ function RegistrationDialog({ registration, onClose }) {
   const name = getDisplayName(registration.profile);
   const isUnpaid =
     registration.status === 'pending_payment' || registration.expired;
+  const form = useApiForm({
+    schema: zRecordedPayment,
+    defaultValues: { method: 'cash', reference: '' },
+    async onSubmit(values) {
+      await recordPayment(registration.id, values);
+      showSnackbar(translate('registrations.recorded'));
+      onClose();
+    },
+  });
+  const { isDirty, isSubmitting } = form.formState;
 
   function startRefund() {
     onClose();
@@ -52,7 +66,10 @@ function RegistrationDialog({ registration, onClose }) {
   }
 
   return (
-    <DialogFrame label={name} onDismiss={onClose}>
+    <DialogFrame
+      label={name}
+      onDismiss={isDirty || isSubmitting ? undefined : onClose}
+    >
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -80,9 +97,7 @@ function RegistrationDialog({ registration, onClose }) {
             </View>
           ))}
         </View>
-        {isUnpaid && (
-          <RecordPaymentForm registration={registration} onDone={onClose} />
-        )}
+        {isUnpaid && <RecordPaymentForm form={form} />}
         {registration.status === 'paid' && (
           <PillButton
             tone="error"
@@ -93,7 +108,8 @@ function RegistrationDialog({ registration, onClose }) {
         )}
         <PillButton
           tone="quiet"
-          label={translate('common.done')}
+          label={translate(isUnpaid ? 'common.cancel' : 'common.done')}
+          disabled={isSubmitting}
           onPress={onClose}
         />
       </ScrollView>

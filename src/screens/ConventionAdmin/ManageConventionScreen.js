@@ -34,7 +34,7 @@ function lacksPaymentInstructions(convention) {
 
 function ManageConventionScreen({ route }) {
   const params = { conventionId: route.params.conventionId };
-  const query = useConvention(params);
+  const query = useConvention(params, { staleTime: 0 });
   const { data: totals } = useSalesTotals(params.conventionId);
   const title = translate('conventionAdmin.manageTitle');
 
