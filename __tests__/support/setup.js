@@ -5,6 +5,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
 import { queryClient } from '../../src/api/queryClient';
 import { installNetwork, restoreNetwork } from './network';
+// Loaded before `installNetwork`, so that it keeps the unswitched fetch.
+import './testApi';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest')

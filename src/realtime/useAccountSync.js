@@ -12,6 +12,23 @@ import { updateViewer, useSessionStore } from '../stores/session';
 import { CONNECTED_EVENT, useSocketEvent } from './events';
 import { startSocket } from './socket';
 
+// Holds each resource that is being refetched, and whether it has changed again since.
+const hasChangedByResource = new Map();
+
+/** Events that arrive during a refetch share one more, so that a burst cannot starve the fetch. */
+async function refreshWithoutOverlap(resource) {
+  const isRunning = hasChangedByResource.has(resource);
+  hasChangedByResource.set(resource, true);
+  if (isRunning) {
+    return;
+  }
+  while (hasChangedByResource.get(resource)) {
+    hasChangedByResource.set(resource, false);
+    await refreshResources([resource]);
+  }
+  hasChangedByResource.delete(resource);
+}
+
 function handleConnected() {
   expireProfiles();
   refreshQueries();
@@ -39,7 +56,9 @@ export function useAccountSync() {
   });
 
   useSocketEvent(CONNECTED_EVENT, handleConnected);
-  useSocketEvent('invalidate', (event) => refreshResources(event.resources));
+  useSocketEvent('invalidate', (event) =>
+    event.resources.forEach(refreshWithoutOverlap)
+  );
   useSocketEvent('profile.updated', handleProfileUpdated);
 
   useEffect(() => {

@@ -1,8 +1,12 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import CountBadge, { addCountToLabel } from '../Display/CountBadge';
 import ThemedText from '../Display/ThemedText';
 import PressableSurface from './PressableSurface';
+
+// Leaves part of the previous tab visible, which shows that the row scrolls.
+const SCROLL_MARGIN = 96;
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
@@ -23,8 +27,19 @@ const styles = StyleSheet.create({
 /** Underlined tabs within a screen. `tabs` holds `{key, label, count}`. */
 function SectionTabs({ tabs, selectedKey, onSelect }) {
   const { colors } = useTheme();
+  const scrollRef = useRef(null);
+  const [offsetsByKey, setOffsetsByKey] = useState({});
+  const selectedOffset = offsetsByKey[selectedKey] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current.scrollTo({
+      x: Math.max(0, selectedOffset - SCROLL_MARGIN),
+    });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -41,6 +56,9 @@ function SectionTabs({ tabs, selectedKey, onSelect }) {
             aria-label={addCountToLabel(label, count)}
             aria-selected={isSelected}
             onPress={() => onSelect(key)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsetsByKey((offsets) => ({ ...offsets, [key]: layout.x }))
+            }
             style={styles.tab}
           >
             <View style={styles.label}>

@@ -10,7 +10,8 @@ const styles = StyleSheet.create({
   banner: { marginHorizontal: SCREEN_MARGIN, marginVertical: 6 },
 });
 
-function OfflineBanner() {
+/** `message` replaces the default second line. */
+function OfflineBanner({ message }) {
   const isOffline = useIsOffline();
   const viewer = useViewer();
   if (!isOffline) {
@@ -20,11 +21,14 @@ function OfflineBanner() {
     <NoticeBanner
       icon="cloud-off-outline"
       title={translate('states.offline.title')}
-      message={translate(
-        viewer?.status === 'active'
-          ? 'states.offline.memberBanner'
-          : 'states.offline.banner'
-      )}
+      message={
+        message ??
+        translate(
+          viewer?.status === 'active'
+            ? 'states.offline.memberBanner'
+            : 'states.offline.banner'
+        )
+      }
       action={
         viewer && {
           label: translate('common.retry'),

@@ -36,6 +36,7 @@ function ScreenFrame({
   hasArtworkTop,
   hasCallBar = true,
   avoidsKeyboard = true,
+  offlineMessage,
   children,
 }) {
   const { colors, dark } = useTheme();
@@ -85,9 +86,9 @@ function ScreenFrame({
         </View>
       </View>
       <View style={[styles.fill, column]}>
-        {!hasArtworkTop && <OfflineBanner />}
+        {!hasArtworkTop && <OfflineBanner message={offlineMessage} />}
         <View style={styles.fill}>{children}</View>
-        {hasArtworkTop && <OfflineBanner />}
+        {hasArtworkTop && <OfflineBanner message={offlineMessage} />}
         {hasCallBar && isFocused && <CallBar isAboveTabBar={isAboveTabBar} />}
       </View>
       <View
