@@ -53,7 +53,8 @@ test('channel administration', async ({ page }) => {
 
 test('channel details', async ({ page }) => {
   const channel = await maya.findChannel('chapter');
-  await openApp(page, { actor: maya, path: `chat/${channel.id}` });
+  const actor = await logInAs('ava.kessler@alder.example');
+  await openApp(page, { actor, path: `chat/${channel.id}` });
   await captureScreen(page, 'channel-panel');
   await captureStates(page, 'channel-details', {
     actor: maya,

@@ -15,6 +15,7 @@ const {
   openApp,
   test,
 } = require('../support/app');
+const { sendText } = require('../support/messages');
 
 let chapter;
 let member;
@@ -25,11 +26,6 @@ test.beforeEach(async () => {
   member = await createAccount(chapter, { name: 'Sam Delgado' });
   other = await createAccount(chapter, { name: createUniqueName('Noor') });
 });
-
-async function sendMessage(page, text) {
-  await page.getByRole('textbox', { name: /^Message / }).fill(text);
-  await findControl(page, 'Send').click();
-}
 
 async function listTexts(actor, channel) {
   const page = await actor.call('GET', `/channels/${channel.id}/messages`);
@@ -46,7 +42,7 @@ test('acceptance 3: a member joins a committee and posts without an invite', asy
   await findField(page, 'Search channels').fill(committee.name);
   await findControl(page, `Join ${committee.name}`).click();
   await findControl(page, `Open ${committee.name}`).click();
-  await sendMessage(page, 'Glad to be here');
+  await sendText(page, 'Glad to be here');
 
   await expect
     .poll(() => listTexts(member, committee))
@@ -71,7 +67,7 @@ test('a block refuses a message in a DM that is already open', async ({
   await expect(findControl(page, 'Send')).toBeVisible();
 
   await other.call('PUT', `/blocks/${member.id}`);
-  await sendMessage(page, 'Hello?');
+  await sendText(page, 'Hello?');
 
   await expect(page.getByText("Can't message this member")).toBeVisible();
   expect(await listTexts(other, await other.findChannel('dm'))).toEqual([]);

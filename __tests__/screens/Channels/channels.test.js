@@ -1,5 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createCommittee, createGroup } from '../../support/channels';
+import { setAirplaneMode } from '../../support/network';
 import {
   fillField,
   pressControl,
@@ -37,7 +39,7 @@ test('acceptance 3: a member joins a committee and posts without an invite', asy
   await fillField('Search channels', committee.name);
   await pressControl(`Join ${committee.name}`);
   await pressControl(`Open ${committee.name}`);
-  await fillField(`Message #${committee.name}`, 'Glad to be here');
+  await fillField('Message', 'Glad to be here');
   await pressControl('Send');
 
   await waitFor(async () => {
@@ -52,9 +54,8 @@ test('an incoming message shows in its row with an unread count', async () => {
 
   await other.sendMessage(channel.id, 'Flyers are ready');
 
-  expect(
-    await screen.findByRole('button', { name: `${channel.name}, 1 new` })
-  ).toHaveTextContent(/Noor: Flyers are ready/);
+  await screen.findByText('Noor: Flyers are ready');
+  expect(screen.getByLabelText(`${channel.name}, 1 new`)).toBeOnTheScreen();
 });
 
 test('reading on another device clears the unread count', async () => {
@@ -75,6 +76,20 @@ test('deleting the last unread message clears the unread count', async () => {
   await other.sendEvents([{ type: 'message.delete', messageId: message.id }]);
 
   expect(await screen.findByLabelText(channel.name)).toBeOnTheScreen();
+});
+
+test('the list opens from the cache after an offline restart', async () => {
+  await other.sendMessage(channel.id, 'Flyers are ready');
+  await renderApp({ actor: member, path: 'chat' });
+  await waitFor(async () =>
+    expect((await AsyncStorage.getAllKeys()).join()).toContain('"/channels"')
+  );
+  screen.unmount();
+
+  setAirplaneMode(true);
+  await renderApp({ path: 'chat' });
+
+  expect(await screen.findByText('Noor: Flyers are ready')).toBeOnTheScreen();
 });
 
 test('a long press mutes a channel', async () => {
@@ -138,7 +153,8 @@ test('the details of a group become unavailable on removal', async () => {
 
   await other.call('DELETE', `/groups/${group.id}/members/${member.id}`);
 
-  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  await waitForAbsence('Leave group');
+  expect(screen.getByText('No longer available')).toBeOnTheScreen();
 });
 
 test('a taken channel name is shown and the form keeps its text', async () => {

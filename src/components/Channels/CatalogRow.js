@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { joinChannel } from '../../api/channelWrites';
 import { openScreen } from '../../navigation/navigationRef';
 import { showActionSheet, showSnackbar } from '../../stores/overlays';
+import { useViewer } from '../../stores/session';
 import { formatMemberCount } from '../../utils/channels';
 import { translate } from '../../utils/translation';
 import AsyncButton from '../Controls/AsyncButton';
@@ -19,9 +20,10 @@ const styles = StyleSheet.create({
 
 /** A channel of Browse channels, with Join or Open and a moderator's menu. */
 function CatalogRow({ channel, isJoined }) {
+  const viewer = useViewer();
   const { id, name } = channel;
   const details = [
-    channel.chapterName,
+    channel.chapterId !== viewer.chapterId && channel.chapterName,
     formatMemberCount(channel.memberCount),
     channel.description,
   ];

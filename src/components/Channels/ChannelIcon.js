@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import IconTile from '../Display/IconTile';
 import MemberAvatar from '../Display/MemberAvatar';
 
@@ -20,6 +21,7 @@ function getTileProps({ kind, archived }, tone) {
 
 /** The avatar of a DM, two avatars of a group, or the tile of a channel in `tone`. */
 function ChannelIcon({ channel, size = 40, tone = 'tonal', tileStyle }) {
+  const { colors } = useTheme();
   const [first, second] = channel.participants ?? [];
   if (channel.kind === 'dm') {
     return <MemberAvatar profile={first} size={size} />;
@@ -32,7 +34,10 @@ function ChannelIcon({ channel, size = 40, tone = 'tonal', tileStyle }) {
         <MemberAvatar
           profile={second}
           size={avatarSize}
-          style={styles.frontAvatar}
+          style={[
+            styles.frontAvatar,
+            { boxShadow: `0 0 0 2px ${colors.surface}` },
+          ]}
         />
       </View>
     );

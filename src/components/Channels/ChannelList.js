@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useChannels } from '../../api/channels';
 import { useLiveMeetings } from '../../api/meetings';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
 import { useCollapsedSections } from '../../stores/channelSections';
 import { buildChannelRows } from '../../utils/channels';
+import { formatCompactTime } from '../../utils/time';
 import { translate } from '../../utils/translation';
 import PillButton from '../Controls/PillButton';
 import EmptyState from '../Screens/EmptyState';
@@ -22,6 +24,7 @@ const styles = StyleSheet.create({
 
 /** The viewer's conversations in collapsible sections. */
 function ChannelList({ selectedChannelId }) {
+  const { colors } = useTheme();
   const query = useChannels();
   const meetings = useLiveMeetings().data?.items ?? [];
   const collapsedKeys = useCollapsedSections();
@@ -36,6 +39,7 @@ function ChannelList({ selectedChannelId }) {
     ) : (
       <ChannelRow
         channel={row}
+        timeText={row.lastMessage && formatCompactTime(row.lastMessage.sentAt)}
         meeting={meetings.find((meeting) => meeting.channelId === row.id)}
         isSelected={row.id === selectedChannelId}
       />
@@ -46,16 +50,18 @@ function ChannelList({ selectedChannelId }) {
     <PagedList
       query={query}
       items={rows}
+      // Each refetch formats the times again, which change at midnight.
+      extraData={query.dataUpdatedAt}
       renderItem={renderRow}
       getItemType={(row) => (row.isHeader ? 'header' : 'channel')}
       header={
         <PillButton
           isSmall
-          tone="neutral"
+          tone="quiet"
           icon="magnify"
           label={translate('channels.searchMessages')}
           onPress={() => openScreen('MessageSearch')}
-          style={styles.search}
+          style={[styles.search, { backgroundColor: colors.surfaceVariant }]}
         />
       }
       emptyState={

@@ -4,7 +4,6 @@ import { useTheme } from 'react-native-paper';
 import { RADII } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
 import { getChannelTitle } from '../../utils/channels';
-import { formatCompactTime } from '../../utils/time';
 import { translate } from '../../utils/translation';
 import PressableSurface from '../Controls/PressableSurface';
 import CountBadge, { addCountToLabel } from '../Display/CountBadge';
@@ -15,7 +14,7 @@ import JoinMeetingButton from '../Meetings/JoinMeetingButton';
 import LiveMeetingLabel from '../Meetings/LiveMeetingLabel';
 import { showChannelMenu } from './channelActions';
 import ChannelIcon from './ChannelIcon';
-import ChannelPreviewText from './ChannelPreviewText';
+import { useChannelPreview } from './useChannelPreview';
 
 const styles = StyleSheet.create({
   container: { marginHorizontal: 8, borderRadius: RADII.input },
@@ -33,9 +32,10 @@ const styles = StyleSheet.create({
 });
 
 /** One conversation of the channel list. A live `meeting` replaces its last message and time. */
-function ChannelRow({ channel, meeting, isSelected }) {
+function ChannelRow({ channel, timeText, meeting, isSelected }) {
   const { colors } = useTheme();
-  const { lastMessage, muted, unreadCount } = channel;
+  const { muted, unreadCount } = channel;
+  const preview = useChannelPreview(channel, !isSelected);
   const title = getChannelTitle(channel);
   const isUnread = unreadCount > 0 && !muted;
   const label = addCountToLabel(title, unreadCount);
@@ -52,6 +52,7 @@ function ChannelRow({ channel, meeting, isSelected }) {
         isRow
         aria-label={muted ? translate('channels.mutedLabel', { label }) : label}
         onPress={() => openScreen('Conversation', { channelId: channel.id })}
+        accessibilityHint={preview.text}
         onLongPress={() => showChannelMenu(channel)}
         style={styles.row}
       >
@@ -72,13 +73,13 @@ function ChannelRow({ channel, meeting, isSelected }) {
               {title}
             </ThemedText>
             {muted && <GlyphIcon name="bell-off-outline" size={15} />}
-            {lastMessage && !meeting && (
+            {timeText && !meeting && (
               <ThemedText
                 variant="labelMedium"
                 weight={isUnread ? 'semiBold' : 'regular'}
                 color={isUnread ? 'primary' : 'onSurfaceVariant'}
               >
-                {formatCompactTime(lastMessage.sentAt)}
+                {timeText}
               </ThemedText>
             )}
           </View>
@@ -87,10 +88,18 @@ function ChannelRow({ channel, meeting, isSelected }) {
               {meeting ? (
                 <LiveMeetingLabel meeting={meeting} />
               ) : (
-                <ChannelPreviewText
-                  channel={channel}
-                  showsDraft={!isSelected}
-                />
+                <ThemedText
+                  variant="bodyMedium"
+                  color="onSurfaceVariant"
+                  numberOfLines={1}
+                >
+                  {preview.isDraft && (
+                    <ThemedText variant="labelLarge" color="tertiary">
+                      {translate('channels.draft')}
+                    </ThemedText>
+                  )}
+                  {preview.text}
+                </ThemedText>
               )}
             </View>
             <CountBadge

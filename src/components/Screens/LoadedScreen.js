@@ -11,16 +11,17 @@ const NOT_FOUND_ERROR = new ApiError({ code: 'not_found', status: 404 });
  * Renders the screen `children(data)` once `query` has loaded, and until then its request state under
  * `title`. Null data is "no longer available".
  */
-function LoadedScreen({ query, title, children }) {
+function LoadedScreen({ query, title, skeleton = <ListSkeleton />, children }) {
   if (hasUsableData(query) && query.data !== null) {
     return children(query.data);
   }
-  const skeleton = <ListSkeleton />;
+  // A cached list may predate the item, so its absence counts only after a fetch.
+  const isFirstFetch = query.isFetching && !query.isFetchedAfterMount;
   return (
     <ScreenFrame background="surface" header={<ScreenHeader title={title} />}>
       <RequestState query={query} skeleton={skeleton}>
         {() =>
-          query.isFetching ? skeleton : <FailureState error={NOT_FOUND_ERROR} />
+          isFirstFetch ? skeleton : <FailureState error={NOT_FOUND_ERROR} />
         }
       </RequestState>
     </ScreenFrame>

@@ -11,6 +11,7 @@ import MemberProfileActions from '../../components/Members/MemberProfileActions'
 import OwnProfileActions from '../../components/Members/OwnProfileActions';
 import OwnProfileCards from '../../components/Members/OwnProfileCards';
 import ProfileHeader from '../../components/Members/ProfileHeader';
+import ProfileSkeleton from '../../components/Members/ProfileSkeleton';
 import ProfileToolbar from '../../components/Members/ProfileToolbar';
 import { openReportSheet } from '../../components/Moderation/reportSheet';
 import ProfileFeedList from '../../components/Posts/ProfileFeedList';
@@ -113,7 +114,11 @@ function ProfileScreen({ route }) {
   return isOwn ? (
     renderProfile(viewer)
   ) : (
-    <LoadedScreen query={query} title={translate('profile.title')}>
+    <LoadedScreen
+      query={query}
+      title={translate('profile.title')}
+      skeleton={<ProfileSkeleton />}
+    >
       {renderProfile}
     </LoadedScreen>
   );

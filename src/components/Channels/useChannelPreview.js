@@ -5,10 +5,9 @@ import { useViewer } from '../../stores/session';
 import { getDisplayName } from '../../utils/members';
 import { getFirstName } from '../../utils/text';
 import { translate } from '../../utils/translation';
-import ThemedText from '../Display/ThemedText';
 import { useMessagePreview } from '../Messages/useMessagePreview';
 
-function usePreviewText({ kind, description, lastMessage }) {
+function useLastMessageText({ kind, description, lastMessage }) {
   const viewer = useViewer();
   const blockedIds = useBlockedIds();
   const sender = useProfileSummary(lastMessage?.senderId);
@@ -34,21 +33,10 @@ function usePreviewText({ kind, description, lastMessage }) {
   });
 }
 
-/** The second line of a channel row: the viewer's draft, or else the last message. */
-function ChannelPreviewText({ channel, showsDraft }) {
-  const previewText = usePreviewText(channel);
-  const draftText = useDraftText(channel.id);
-  const hasDraft = showsDraft && Boolean(draftText?.trim());
-  return (
-    <ThemedText variant="bodyMedium" color="onSurfaceVariant" numberOfLines={1}>
-      {hasDraft && (
-        <ThemedText variant="labelLarge" color="tertiary">
-          {translate('channels.draft')}
-        </ThemedText>
-      )}
-      {hasDraft ? draftText : previewText}
-    </ThemedText>
-  );
+/** Returns the second line of a channel row: the viewer's draft, or else the last message. */
+export function useChannelPreview(channel, showsDraft) {
+  const messageText = useLastMessageText(channel);
+  const draftText = useDraftText(channel.id).trim();
+  const isDraft = showsDraft && draftText !== '';
+  return { isDraft, text: isDraft ? draftText : messageText };
 }
-
-export default ChannelPreviewText;
