@@ -20,6 +20,19 @@ const ROSTER_FILE = [
   'Marco Bell,marco.bell@alder,2029,good',
   'Caleb Moore,caleb.moore@juniper.example,2030,good',
 ].join('\n');
+// Serves as both the empty list and its summary.
+const EMPTY_ROSTER = {
+  items: [],
+  nextCursor: null,
+  total: 0,
+  good: 0,
+  probation: 0,
+  lapsed: 0,
+  suspended: 0,
+  manageable: 0,
+  invited: 0,
+  gradYears: [],
+};
 const NEW_CHECKLIST = {
   dismissed: false,
   hasReviewedSettings: true,
@@ -38,7 +51,13 @@ async function findFirstId(actor, path) {
 }
 
 for (const [name, email, path, requests, options] of [
-  ['roster', PRESIDENT, 'console/roster', /^\/roster$/],
+  [
+    'roster',
+    PRESIDENT,
+    'console/roster',
+    /^\/roster(\/summary)?$/,
+    { emptyBody: EMPTY_ROSTER },
+  ],
   ['invitations', PRESIDENT, 'roster/invitations', /invitations$/],
   ['roles', STATE_OFFICER, 'console/roles', /^\/roster$/],
   ['support', MEMBER, 'support', /^\/support\/tickets$/],

@@ -59,6 +59,13 @@ export function useChapterOverviews() {
   });
 }
 
+/** `data` is null when no chapter has `chapterId`. */
+export function useChapterOverview(chapterId) {
+  const { items, ...query } = useChapterOverviews();
+  const chapter = items.find(({ id }) => id === chapterId) ?? null;
+  return { ...query, data: query.data && chapter };
+}
+
 /** Creates a chapter when `chapterId` is undefined. */
 export function useSaveChapter(chapterId) {
   return useResourceMutation({

@@ -21,7 +21,7 @@ async function openRoles() {
   await renderApp({ actor: officer, path: 'console/roles' });
   await fillField('Find a member', member.profile.name);
   await pressControl(new RegExp(member.profile.name));
-  await pressControl(/^President\s*Leads the chapter/);
+  await pressControl(/^Leads the chapter/);
   return { president, member };
 }
 

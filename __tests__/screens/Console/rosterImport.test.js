@@ -52,7 +52,7 @@ test('confirming reports the invited and skipped rows', async () => {
 
 test('the leader matches a column with an unknown header', async () => {
   const actor = await chooseFile(`Who,Contact\nDana,${createUniqueEmail()}`);
-  await pressControl(/^Name\s*None/);
+  await pressControl('Name, None');
   await pressControl(/^Who/, 'radio');
 
   await pressControl('Import 1 row');

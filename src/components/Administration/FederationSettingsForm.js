@@ -70,7 +70,7 @@ function FederationSettingsForm({ settings }) {
         name="codeOfConduct"
         label={translate('codeOfConduct.title')}
         hint={translate('federationSettings.codeOfConductHint')}
-        lineCount={10}
+        lineCount={14}
       />
       <TextField
         form={form}

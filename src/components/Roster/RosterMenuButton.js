@@ -42,7 +42,7 @@ function RosterMenuButton({ filter }) {
 
   return (
     <IconAction
-      icon="swap-vertical"
+      icon="dots-horizontal"
       label={translate('roster.menu')}
       color="onPrimaryContainer"
       fill="primaryContainer"

@@ -7,6 +7,7 @@ import CheckboxIcon from '../Controls/CheckboxIcon';
 import StandingTag from '../Display/StandingTag';
 import StatusTag from '../Display/StatusTag';
 import MemberRow from '../Lists/MemberRow';
+import { describeMembership } from '../Members/memberText';
 
 const styles = StyleSheet.create({ disabled: { opacity: 0.5 } });
 
@@ -15,8 +16,10 @@ function RosterRow({ member, showsChapter, isSelected, onToggle }) {
   const isWide = useWideLayout();
   const details = [
     isLeader(member) && translate(`roles.${member.role}`),
-    showsChapter && member.chapter.name,
-    member.gradYear && translate('members.classOf', { year: member.gradYear }),
+    showsChapter
+      ? describeMembership(member)
+      : member.gradYear &&
+        translate('members.classOf', { year: member.gradYear }),
     isWide && member.email,
   ];
   const selectionProps = onToggle && {

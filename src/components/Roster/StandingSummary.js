@@ -3,11 +3,15 @@ import { useTheme } from 'react-native-paper';
 import { RADII } from '../../constants/layout';
 import { translate } from '../../utils/translation';
 import PressableSurface from '../Controls/PressableSurface';
-import { TONES_BY_STANDING } from '../Display/StandingTag';
 import SurfaceCard from '../Display/SurfaceCard';
 import ThemedText from '../Display/ThemedText';
 
-const STANDINGS = Object.keys(TONES_BY_STANDING);
+const COLORS_BY_STANDING = {
+  good: 'success',
+  probation: 'gold',
+  lapsed: 'error',
+};
+const STANDINGS = Object.keys(COLORS_BY_STANDING);
 
 const styles = StyleSheet.create({
   card: { padding: 6, paddingBottom: 14, gap: 6 },
@@ -29,7 +33,7 @@ const styles = StyleSheet.create({
 /** The member count of each standing. Pressing a count filters the roster by it. */
 function StandingSummary({ summary, selectedStanding, onSelect }) {
   const { colors } = useTheme();
-  const getColor = (standing) => colors[TONES_BY_STANDING[standing]];
+  const getColor = (standing) => colors[COLORS_BY_STANDING[standing]];
   const segments = STANDINGS.filter((standing) => summary?.[standing]).map(
     (standing) => ({
       flexGrow: summary[standing],

@@ -37,6 +37,9 @@ function describeOutcome(row) {
       standing,
     });
   }
+  if (row.outcome === 'unchanged') {
+    return standing;
+  }
   const gradYear =
     row.gradYear && translate('members.classOf', { year: row.gradYear });
   return [row.chapterName, gradYear, standing].filter(Boolean).join(' · ');

@@ -3,7 +3,6 @@ import { CARD_GAP, SCREEN_MARGIN } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
 import { useViewer } from '../../stores/session';
 import { translate } from '../../utils/translation';
-import StandingTag from '../Display/StandingTag';
 import StatusTag from '../Display/StatusTag';
 import ThemedText from '../Display/ThemedText';
 import MemberRow from '../Lists/MemberRow';
@@ -53,9 +52,7 @@ function SupportTicketHeader({ ticket }) {
             profile={opener}
             subtitle={`${opener.chapter.name}\n${opener.email}`}
             trailing={
-              opener.status === 'active' ? (
-                <StandingTag standing={opener.standing} />
-              ) : (
+              opener.status !== 'active' && (
                 <StatusTag
                   tone="neutral"
                   label={translate(`support.openerStatuses.${opener.status}`)}

@@ -11,33 +11,38 @@ import ScrollContent from '../../components/Screens/ScrollContent';
 import { openScreen } from '../../navigation/navigationRef';
 import { translate } from '../../utils/translation';
 
-const ICONS_BY_SCREEN_BY_SECTION = {
-  federation: {
-    FederationSettings: 'tune-variant',
-    ChapterList: 'school-outline',
-    ConventionList: 'ticket-outline',
-    AuditLog: 'history',
-  },
-  community: {
-    BrowseChannels: 'account-group-outline',
-    ForumCategories: 'forum-outline',
-    CustomEmoji: 'emoticon-outline',
-  },
+const LINKS_BY_SECTION = {
+  federation: [
+    { screen: 'FederationSettings', icon: 'tune-variant' },
+    { screen: 'ChapterList', icon: 'school-outline' },
+    {
+      screen: 'Console',
+      params: { tab: 'roles' },
+      icon: 'account-star-outline',
+    },
+    { screen: 'ConventionList', icon: 'ticket-outline' },
+    { screen: 'AuditLog', icon: 'history' },
+  ],
+  community: [
+    { screen: 'BrowseChannels', icon: 'account-group-outline' },
+    { screen: 'ForumCategories', icon: 'forum-outline' },
+    { screen: 'CustomEmoji', icon: 'emoticon-outline' },
+  ],
 };
 
-function renderSection([section, iconsByScreen]) {
+function renderSection([section, links]) {
   return (
     <View key={section}>
       <SectionHeader title={translate(`administration.sections.${section}`)} />
       <RowGroup>
-        {Object.entries(iconsByScreen).map(([screen, icon]) => (
+        {links.map(({ screen, params, icon }) => (
           <ListRow
             key={screen}
             hasChevron
             leading={<IconTile icon={icon} />}
             title={translate(`administration.links.${screen}.title`)}
             subtitle={translate(`administration.links.${screen}.hint`)}
-            onPress={() => openScreen(screen)}
+            onPress={() => openScreen(screen, params)}
           />
         ))}
       </RowGroup>
@@ -59,7 +64,7 @@ function AdministrationScreen() {
     >
       <ScrollContent>
         <SetupChecklist />
-        {Object.entries(ICONS_BY_SCREEN_BY_SECTION).map(renderSection)}
+        {Object.entries(LINKS_BY_SECTION).map(renderSection)}
       </ScrollContent>
     </ScreenFrame>
   );

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useChapterOverviews } from '../../api/administration';
 import ChapterOverviewCard from '../../components/Administration/ChapterOverviewCard';
 import FloatingButton from '../../components/Controls/FloatingButton';
@@ -5,6 +6,8 @@ import PagedList from '../../components/Screens/PagedList';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import { translate } from '../../utils/translation';
+
+const styles = StyleSheet.create({ list: { paddingTop: 8 } });
 
 /** Every chapter, for state officers. A federation has at least one, so the list is never empty. */
 function ChapterListScreen({ navigation }) {
@@ -23,6 +26,7 @@ function ChapterListScreen({ navigation }) {
         isCards
         hasFloatingButton
         query={query}
+        contentContainerStyle={styles.list}
         renderItem={(chapter) => <ChapterOverviewCard chapter={chapter} />}
       />
       <FloatingButton

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useInvitations, useRevokeInvitation } from '../../api/roster';
 import IconAction from '../../components/Controls/IconAction';
 import MemberRow from '../../components/Lists/MemberRow';
@@ -8,6 +9,8 @@ import ScreenHeader from '../../components/Screens/ScreenHeader';
 import { confirmAction, showSnackbar } from '../../stores/overlays';
 import { formatDate } from '../../utils/time';
 import { translate } from '../../utils/translation';
+
+const styles = StyleSheet.create({ list: { paddingTop: 8 } });
 
 function describeInvitation({ email, chapterName, createdAt }) {
   const date = formatDate(createdAt);
@@ -45,6 +48,7 @@ function InvitationsScreen({ navigation, route }) {
     >
       <PagedList
         query={query}
+        contentContainerStyle={styles.list}
         renderItem={(invitation) => (
           <MemberRow
             profile={invitation}

@@ -21,7 +21,7 @@ function describeResult(result) {
   return Object.entries(result)
     .filter(([, count]) => count > 0)
     .map(([key, count]) => translate(`rosterImport.result.${key}`, { count }))
-    .join(' ');
+    .join('\n');
 }
 
 /** Imports a roster in three steps: choose a file, review it, read the result. */

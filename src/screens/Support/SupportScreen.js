@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useOwnTickets } from '../../api/support';
 import FloatingButton from '../../components/Controls/FloatingButton';
 import EmptyState from '../../components/Screens/EmptyState';
@@ -6,6 +7,8 @@ import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import SupportTicketCard from '../../components/Support/SupportTicketCard';
 import { translate } from '../../utils/translation';
+
+const styles = StyleSheet.create({ list: { paddingTop: 8 } });
 
 /** The viewer's own support tickets, for an account of any status. */
 function SupportScreen({ navigation }) {
@@ -28,6 +31,7 @@ function SupportScreen({ navigation }) {
         isCards
         hasFloatingButton
         query={query}
+        contentContainerStyle={styles.list}
         renderItem={(ticket) => <SupportTicketCard ticket={ticket} />}
         emptyState={
           <EmptyState

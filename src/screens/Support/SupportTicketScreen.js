@@ -3,7 +3,7 @@ import {
   useSupportReplies,
   useSupportTicket,
 } from '../../api/support';
-import PillButton from '../../components/Controls/PillButton';
+import AsyncButton from '../../components/Controls/AsyncButton';
 import ListSkeleton from '../../components/Screens/ListSkeleton';
 import PagedList from '../../components/Screens/PagedList';
 import RequestState, {
@@ -14,7 +14,7 @@ import ScreenHeader from '../../components/Screens/ScreenHeader';
 import SupportMessage from '../../components/Support/SupportMessage';
 import SupportReplyForm from '../../components/Support/SupportReplyForm';
 import SupportTicketHeader from '../../components/Support/SupportTicketHeader';
-import { showErrorSnackbar, showSnackbar } from '../../stores/overlays';
+import { showSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
 
 /** One ticket with its replies, for its opener and the state officers. */
@@ -25,10 +25,9 @@ function SupportTicketScreen({ route }) {
   const closing = useCloseSupportTicket(ticketId);
   const hasTicket = hasUsableData(ticketQuery);
 
-  function closeTicket() {
-    closing
-      .mutateAsync()
-      .then(() => showSnackbar(translate('support.closed')), showErrorSnackbar);
+  async function closeTicket() {
+    await closing.mutateAsync();
+    showSnackbar(translate('support.closed'));
   }
 
   return (
@@ -36,12 +35,11 @@ function SupportTicketScreen({ route }) {
       header={
         <ScreenHeader title={translate('support.ticket')}>
           {hasTicket && ticketQuery.data.status !== 'closed' && (
-            <PillButton
+            <AsyncButton
               isSmall
               tone="tonal"
               icon="check"
               label={translate('support.close')}
-              isBusy={closing.isPending}
               onPress={closeTicket}
             />
           )}
