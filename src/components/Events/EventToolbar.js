@@ -47,7 +47,7 @@ function EventToolbar({ event }) {
     const confirmation = {
       title: translate('events.cancellation.title', { count }),
       message: translate('events.cancellation.message', { title }),
-      confirmLabel: label,
+      confirmLabel: translate('events.cancellation.confirm', { count }),
       cancelLabel: translate('events.cancellation.keep'),
       isDestructive: true,
       async onConfirm() {
