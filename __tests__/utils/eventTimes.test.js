@@ -32,7 +32,7 @@ test('each day gets one header, and an event in progress belongs to today', () =
     { id: 'c', ...buildPeriod('11T19:00', '11T21:00') },
   ]);
 
-  expect(rows.map((row) => row.day?.title ?? row.id)).toEqual([
+  expect(rows.map((row) => row.title ?? row.id)).toEqual([
     'Today',
     'a',
     'b',

@@ -71,7 +71,7 @@ function describeDay(day) {
     : { title: day.format('dddd'), detail: formatDate(day) };
 }
 
-/** Returns `events` with a `{id, day}` row before each day's first. One in progress belongs to today. */
+/** Returns `events` with a `{id, type: 'day', title, detail}` row before each day's first. One in progress belongs to today. */
 export function addDayRows(events) {
   const now = moment();
   let previousId = null;
@@ -82,7 +82,7 @@ export function addDayRows(events) {
     const isNewDay = id !== previousId;
     previousId = id;
     return isNewDay
-      ? [{ id: `${id}:${event.id}`, day: describeDay(day) }, event]
+      ? [{ id: `${id}:${event.id}`, type: 'day', ...describeDay(day) }, event]
       : [event];
   });
 }

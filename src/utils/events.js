@@ -15,7 +15,10 @@ export function openEvent({ id, kind }) {
 /** Splits "Main Quad, by the library steps" at its first comma. */
 export function splitLocation(location) {
   const [, name, detail] = location.match(/^(.+?)(?:,\s+(.+))?$/s);
-  return { name, detail };
+  return {
+    name,
+    detail: detail?.replace(/^./u, (initial) => initial.toUpperCase()),
+  };
 }
 
 export function isOpenToJoin(event) {

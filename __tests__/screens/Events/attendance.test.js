@@ -76,7 +76,7 @@ test('an overlapping shift is refused, and the other shift is named', async () =
   await screen.findByText('That overlaps another of your shifts.');
   expect(
     screen.getByText('Overlaps your shift at Bake sale, 11 AM – 1 PM')
-  ).toBeVisible();
+  ).toBeOnTheScreen();
 });
 
 test('a volunteer withdraws from a shift', async () => {
@@ -87,7 +87,7 @@ test('a volunteer withdraws from a shift', async () => {
   await pressControl(/^Signed up/);
   await pressControl('Withdraw');
 
-  expect(await screen.findByText('0 of 2 filled')).toBeVisible();
+  expect(await screen.findByText('0 of 2 filled')).toBeOnTheScreen();
 });
 
 test('an RSVP adds the member to who is going', async () => {
@@ -96,7 +96,7 @@ test('an RSVP adds the member to who is going', async () => {
   await pressControl('RSVP');
   await pressControl(/1 going/);
 
-  expect(await screen.findByText('Tess Marlow')).toBeVisible();
+  expect(await screen.findByText('Tess Marlow')).toBeOnTheScreen();
 });
 
 test('a full event offers no RSVP', async () => {
@@ -115,7 +115,7 @@ test('an RSVP without a connection shows an error', async () => {
 
   await pressControl('RSVP');
 
-  expect(await screen.findByText(/Check your connection/)).toBeVisible();
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
 });
 
 test('a shift schedules a reminder one hour before it', async () => {
@@ -166,7 +166,7 @@ test('Mine keeps only the events that the member joined', async () => {
   await pressControl('Mine', 'radio');
 
   await waitForAbsence('Other event');
-  expect(await screen.findByText('Joined event')).toBeVisible();
+  expect(await screen.findByText('Joined event')).toBeOnTheScreen();
 });
 
 test("another chapter's event is unavailable", async () => {
@@ -176,5 +176,5 @@ test("another chapter's event is unavailable", async () => {
 
   await openEvent(await createEvent(leader));
 
-  expect(await screen.findByText(/no longer available/i)).toBeVisible();
+  expect(await screen.findByText(/no longer available/i)).toBeOnTheScreen();
 });

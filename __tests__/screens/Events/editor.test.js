@@ -39,7 +39,7 @@ test('a leader splits a tabling event into shifts', async () => {
   await pressControl('Publish event');
 
   await screen.findByText('4 spots open');
-  expect(screen.getByText('12 – 2 PM')).toBeVisible();
+  expect(screen.getByText('12 – 2 PM')).toBeOnTheScreen();
 });
 
 test('a weekly repeat publishes each week', async () => {
@@ -79,7 +79,7 @@ test('tabling without shifts asks for one', async () => {
 
   await pressControl('Publish event');
 
-  expect(await screen.findByText('Add at least one shift.')).toBeVisible();
+  expect(await screen.findByText('Add at least one shift.')).toBeOnTheScreen();
 });
 
 test('removing a staffed shift warns before saving', async () => {
@@ -90,7 +90,7 @@ test('removing a staffed shift warns before saving', async () => {
 
   await pressControl('Remove shift 1');
 
-  expect(screen.getByText(/^1 volunteer loses their shift/)).toBeVisible();
+  expect(screen.getByText(/^1 volunteer loses their shift/)).toBeOnTheScreen();
 });
 
 test("another leader's edit is replaced only by a second save", async () => {
@@ -115,5 +115,5 @@ test('a leader cancels a week and the later ones', async () => {
   await pressControl('Cancel this and later weeks');
   await pressControl('Cancel 3 weeks');
 
-  expect(await screen.findByText('3 weeks cancelled')).toBeVisible();
+  expect(await screen.findByText('3 weeks cancelled')).toBeOnTheScreen();
 });

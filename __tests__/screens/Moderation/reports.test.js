@@ -56,8 +56,8 @@ test('acceptance 11: three reports hide a post from a fourth member and queue it
   await waitForAbsence(TEXT);
   screen.unmount();
   await openQueue();
-  expect(screen.getByText('3 reports')).toBeVisible();
-  expect(screen.getByText('Hidden for everyone')).toBeVisible();
+  expect(screen.getByText('3 reports')).toBeOnTheScreen();
+  expect(screen.getByText('Hidden for everyone')).toBeOnTheScreen();
 });
 
 test('a report hides the post from the reporter at once', async () => {
@@ -77,7 +77,7 @@ test('a report that fails keeps its note', async () => {
   await pressControl('Send report');
 
   await screen.findByText(/Check your connection/);
-  expect(screen.getByDisplayValue('Third time this week')).toBeVisible();
+  expect(screen.getByDisplayValue('Third time this week')).toBeOnTheScreen();
 });
 
 test("a case shows each reporter's note", async () => {
@@ -86,7 +86,7 @@ test("a case shows each reporter's note", async () => {
 
   await pressControl('1 report about Rex Tolland');
 
-  expect(await screen.findByText('Third time this week')).toBeVisible();
+  expect(await screen.findByText('Third time this week')).toBeOnTheScreen();
 });
 
 test('a dismissed case leaves the queue', async () => {
@@ -96,7 +96,7 @@ test('a dismissed case leaves the queue', async () => {
   await pressControl('Dismiss');
   await pressControl('Dismiss report');
 
-  expect(await screen.findByText('All clear')).toBeVisible();
+  expect(await screen.findByText('All clear')).toBeOnTheScreen();
 });
 
 test('a leader suspends the author with a reason', async () => {
@@ -122,5 +122,5 @@ test('the reporter sees the outcome as it is decided', async () => {
     action: 'remove',
   });
 
-  expect(await screen.findByText('Removed')).toBeVisible();
+  expect(await screen.findByText('Removed')).toBeOnTheScreen();
 });

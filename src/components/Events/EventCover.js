@@ -1,23 +1,25 @@
 import { pickByHash } from '../../utils/text';
 import CoverArt from '../Brand/CoverArt';
 
-const PATTERNS_BY_KIND = { tabling: 'ballot', convention: 'rings' };
-const MEETING_PATTERNS = ['speech', 'arches'];
+const ARTWORK_BY_KIND = {
+  chapter: [
+    { pattern: 'speech', palette: 'pink' },
+    { pattern: 'speech', palette: 'plum' },
+    { pattern: 'arches', palette: 'plum' },
+    { pattern: 'arches', palette: 'pink' },
+  ],
+  state: [{ pattern: 'arches', palette: 'amber' }],
+  tabling: [{ pattern: 'ballot', palette: 'teal' }],
+  convention: [{ pattern: 'rings', palette: 'plum' }],
+};
 
-/** The weeks of a series share a cover. */
-export function getCoverId(event) {
-  return event.seriesId ?? event.id;
+/** Returns `{pattern, palette}`. Each kind has its own look, and the weeks of a series share one. */
+export function getEventArtwork(event) {
+  return pickByHash(event.seriesId ?? event.id, ARTWORK_BY_KIND[event.kind]);
 }
 
 function EventCover({ event, ...props }) {
-  const id = getCoverId(event);
-  return (
-    <CoverArt
-      id={id}
-      pattern={PATTERNS_BY_KIND[event.kind] ?? pickByHash(id, MEETING_PATTERNS)}
-      {...props}
-    />
-  );
+  return <CoverArt id={event.id} {...getEventArtwork(event)} {...props} />;
 }
 
 export default EventCover;

@@ -1,11 +1,12 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COVER_PALETTES } from '../../constants/colors';
 import { RADII, SCREEN_MARGIN } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
 import { isOpenToJoin } from '../../utils/events';
 import { translate } from '../../utils/translation';
-import { getCoverPalette } from '../Brand/CoverArt';
 import IconTile from '../Display/IconTile';
 import NoticeBanner from '../Display/NoticeBanner';
 import StatusTag from '../Display/StatusTag';
@@ -15,7 +16,7 @@ import RowGroup from '../Lists/RowGroup';
 import LinkedText from '../Media/LinkedText';
 import ScreenFrame from '../Screens/ScreenFrame';
 import { usePullToRefresh } from '../Screens/usePullToRefresh';
-import EventCover, { getCoverId } from './EventCover';
+import EventCover, { getEventArtwork } from './EventCover';
 import EventFacts from './EventFacts';
 import EventToolbar from './EventToolbar';
 import RsvpFooter from './RsvpFooter';
@@ -66,9 +67,9 @@ function EventOverview({ event, onRefresh }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
-  const coverFill = {
-    backgroundColor: getCoverPalette(getCoverId(event)).background,
-  };
+  const isFocused = useIsFocused();
+  const { palette } = getEventArtwork(event);
+  const coverFill = { backgroundColor: COVER_PALETTES[palette].background };
   const isTabling = event.kind === 'tabling';
 
   return (
@@ -77,6 +78,9 @@ function EventOverview({ event, onRefresh }) {
       background="surface"
       footer={<RsvpFooter event={event} />}
     >
+      {isFocused && palette === 'amber' && (
+        <StatusBar barStyle="dark-content" />
+      )}
       <View style={[coverFill, { paddingTop: insets.top }]}>
         <EventToolbar event={event} />
       </View>

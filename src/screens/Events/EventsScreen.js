@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEvents } from '../../api/events';
 import IconAction from '../../components/Controls/IconAction';
 import PillButton from '../../components/Controls/PillButton';
+import ConventionBanner from '../../components/Convention/ConventionBanner';
 import DayHeader from '../../components/Events/DayHeader';
 import EventCard from '../../components/Events/EventCard';
 import EventFilterRow, {
@@ -18,19 +19,14 @@ import { addDayRows } from '../../utils/eventTimes';
 import { isLeader, isStateOfficer } from '../../utils/members';
 import { translate } from '../../utils/translation';
 
+const PAST_LINK_ROW = { id: 'past', type: 'pastLink' };
+
 const styles = StyleSheet.create({
   newButton: { marginRight: 8 },
   banner: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  pastLink: { alignSelf: 'center', marginTop: 8 },
   card: { marginHorizontal: SCREEN_MARGIN, marginBottom: 8 },
 });
-
-function renderRow(row) {
-  return row.day ? (
-    <DayHeader {...row.day} />
-  ) : (
-    <EventCard event={row} style={styles.card} />
-  );
-}
 
 function EventsScreen({ navigation, route: { params = {} } }) {
   const viewer = useViewer();
@@ -40,6 +36,16 @@ function EventsScreen({ navigation, route: { params = {} } }) {
   const past = filter === 'past';
   const query = useEvents({ filter: past ? 'all' : filter, past, chapterId });
 
+  const rows = addDayRows(query.items);
+  const endsWithPastLink =
+    filter === 'all' && rows.length > 0 && !query.hasNextPage;
+
+  const pastAction = {
+    tone: 'tonal',
+    icon: 'history',
+    label: translate('events.showPast'),
+    onPress: () => navigation.setParams({ filter: 'past' }),
+  };
   const creationAction = {
     icon: 'plus',
     label: translate('events.new'),
@@ -50,6 +56,17 @@ function EventsScreen({ navigation, route: { params = {} } }) {
     label: translate('events.empty.browse'),
     onPress: () => navigation.setParams({ filter: 'all' }),
   };
+
+  function renderRow(row) {
+    switch (row.type) {
+      case 'day':
+        return <DayHeader title={row.title} detail={row.detail} />;
+      case 'pastLink':
+        return <PillButton isSmall style={styles.pastLink} {...pastAction} />;
+      default:
+        return <EventCard event={row} style={styles.card} />;
+    }
+  }
 
   return (
     <ScreenFrame
@@ -81,12 +98,14 @@ function EventsScreen({ navigation, route: { params = {} } }) {
       <PagedList
         key={`${filter}:${chapterId}`}
         query={query}
-        items={addDayRows(query.items)}
-        getItemType={(row) => (row.day ? 'day' : 'event')}
+        items={endsWithPastLink ? [...rows, PAST_LINK_ROW] : rows}
+        getItemType={(row) => row.type}
         renderItem={renderRow}
         header={
           ['all', 'state'].includes(filter) ? (
-            <View style={styles.banner}>{null}</View>
+            <View style={styles.banner}>
+              <ConventionBanner />
+            </View>
           ) : null
         }
         emptyState={
@@ -94,7 +113,7 @@ function EventsScreen({ navigation, route: { params = {} } }) {
             icon="calendar-blank-outline"
             title={translate(`events.empty.${filter}.title`)}
             message={translate(`events.empty.${filter}.message`)}
-            action={filter === 'all' ? undefined : browsingAction}
+            action={filter === 'all' ? pastAction : browsingAction}
           />
         }
       />
