@@ -65,7 +65,12 @@ def main(
         Path | None, typer.Option(help="Serve this build of the laptop client under /app/.")
     ] = None,
 ) -> None:
-    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
+    structlog.configure(
+        wrapper_class=structlog.make_filtering_bound_logger("warning"),
+        processors=[
+            structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
+        ],
+    )
     public_url = f"http://{host}:{port}" if web_directory else VITE_URL
     asyncio.run(serve_app(host, port, temporary, web_directory, public_url))
 

@@ -70,7 +70,9 @@ async def maintain_connection(runtime: Runtime, hub: Hub, started: asyncio.Event
         try:
             await relay_notifications(runtime.settings.database_url, hub, started)
         except Exception as error:
-            logger.warning("listen_connection_lost", error=repr(error))
+            logger.warning("listen_connection_lost", error=type(error).__name__)
+            # If the database restarted, the pooled connections are dead too.
+            await runtime.engine.dispose()
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
