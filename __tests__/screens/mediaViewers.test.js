@@ -49,12 +49,16 @@ describe('the image viewer', () => {
   });
 
   test('loads the image again after a failure', async () => {
-    Image.getSize.mockImplementationOnce((uri, onSuccess, onFailure) =>
+    Image.getSize.mockImplementation((uri, onSuccess, onFailure) =>
       onFailure()
     );
     await renderScreen('ImageViewer', params);
+    const retryButton = await screen.findByRole('button', {
+      name: 'Try again',
+    });
+    Image.getSize.mockImplementation((uri, onSuccess) => onSuccess(400, 200));
 
-    await pressControl('Try again');
+    fireEvent.press(retryButton);
 
     expect(await screen.findByLabelText('Image')).toBeOnTheScreen();
   });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { emitEvent } from '../../src/realtime/events';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -216,7 +217,10 @@ describe('the settings', () => {
     await screen.findByText(
       'You’re offline. Check your connection and try again.'
     );
-    expect(screen.getByLabelText('Your chapter')).toHaveProp('value', true);
+    expect(screen.getByLabelText('Your chapter')).toHaveProp(
+      Platform.select({ ios: 'value', android: 'on' }),
+      true
+    );
   });
 
   test('lead to the system settings when alerts are denied', async () => {
