@@ -1,6 +1,6 @@
 import { Image } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openScreen } from '../../src/navigation/navigationRef';
+import { navigationRef, openScreen } from '../../src/navigation/navigationRef';
 import { pressControl, renderApp } from '../support/renderApp';
 import { createAccount, createChapter } from '../support/testApi';
 
@@ -77,6 +77,15 @@ describe('the in-app browser', () => {
     const webView = await screen.findByTestId('web-view');
 
     expect(webView.props.onShouldStartLoadWithRequest({ url })).toBe(isAllowed);
+  });
+
+  test('cannot be opened by a link', async () => {
+    await renderApp({
+      actor: member,
+      path: `WebPage?url=${encodeURIComponent(params.url)}`,
+    });
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Home');
   });
 
   test('shows the real host after a navigation', async () => {

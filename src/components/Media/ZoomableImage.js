@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { translate } from '../../utils/translation';
+import { useWideLayout } from '../../utils/useWideLayout';
 import IconAction from '../Controls/IconAction';
 
 const MAX_SCALE = 4;
@@ -10,6 +11,7 @@ const DISMISS_DISTANCE = 120;
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  wideViewport: { marginHorizontal: 24, marginBottom: 24 },
   controls: {
     position: 'absolute',
     right: 16,
@@ -21,6 +23,7 @@ const styles = StyleSheet.create({
 
 /** An image that zooms by pinch, double tap or button. Dragging it down unzoomed calls `onDismiss`. */
 function ZoomableImage({ uri, aspectRatio, onDismiss }) {
+  const isWide = useWideLayout();
   const zoomRef = useRef(null);
   const [viewportSize, setViewportSize] = useState(null);
 
@@ -40,7 +43,7 @@ function ZoomableImage({ uri, aspectRatio, onDismiss }) {
 
   return (
     <View
-      style={styles.viewport}
+      style={[styles.viewport, isWide && styles.wideViewport]}
       onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
     >
       <ResumableZoom
