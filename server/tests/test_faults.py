@@ -108,4 +108,4 @@ async def test_uploads_fail_only_while_the_media_directory_is_unwritable(
         refusal = await member.post("/media", files=files)
 
     assert get_error(refusal) == (503, "server_error")
-    assert (await member.post("/media", files=files)).status_code == 200
+    assert (await member.post("/media", files=files)).status_code == 201
