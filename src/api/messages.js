@@ -1,12 +1,18 @@
 /** Changes to sent messages, and the lists of messages outside a conversation. */
 import { keepPreviousData } from '@tanstack/react-query';
 import { sendEvent } from '../realtime/socket';
+import { updateConversation } from '../stores/messages';
+import { addPendingReaction } from '../stores/pendingReactions';
+import { mergeMessage, mergeViewerState } from '../utils/conversationState';
+import { applyOwnReaction } from '../utils/reactions';
 import { usePagedQuery } from './queryHooks';
-import { zListReactorsResponse, zMessageList } from './schemas.gen';
+import {
+  zListReactorsResponse,
+  zMessageList,
+  zMessageRead,
+} from './schemas.gen';
 
 export const MESSAGE_LISTS_RESOURCE = 'messageLists';
-
-// The message store is updated by the event that follows each acknowledgement.
 
 export function editMessage(messageId, text) {
   return sendEvent('message.edit', { messageId, text });
@@ -20,8 +26,29 @@ export function setMessagePinned(messageId, pinned) {
   return sendEvent('message.pin', { messageId, pinned });
 }
 
-export function setReaction(messageId, emoji, active) {
-  return sendEvent('react', { messageId, emoji, active });
+function applyReactionResult(conversation, message, change) {
+  const { reactions = [], reported = false } =
+    conversation.viewerStates[message.id] ?? {};
+  return mergeViewerState(mergeMessage(conversation, message), {
+    messageId: message.id,
+    revision: message.revision,
+    reactions: applyOwnReaction(reactions, change),
+    reported,
+  });
+}
+
+/** Shows the reaction at once. The acknowledgement replaces it, because that may precede the events. */
+export async function setReaction(messageId, emoji, active) {
+  const change = { messageId, emoji, active };
+  const removePendingReaction = addPendingReaction(change);
+  try {
+    const message = zMessageRead.parse(await sendEvent('react', change));
+    updateConversation(message.channelId, (conversation) =>
+      applyReactionResult(conversation, message, change)
+    );
+  } finally {
+    removePendingReaction();
+  }
 }
 
 export function markRead(channelId, sequence) {

@@ -14,7 +14,15 @@ import { getViewer } from '../stores/session';
 import { mergeMessage } from '../utils/conversationState';
 import { sendEvent } from './socket';
 
+// These occur while the database restarts. Past the attempt limit they count as a refusal, so that
+// one message cannot hold back the others forever.
+const TRANSIENT_CODES = ['server_error', 'rate_limited'];
+const MAX_TRANSIENT_FAILURE_COUNT = 10;
+const RETRY_DELAY_MS = 3000;
+
 let sendingOperations = Promise.resolve();
+let retryTimer = null;
+let transientFailureCount = 0;
 
 async function takeNextItem() {
   await waitForOutboxStorage();
@@ -37,6 +45,7 @@ async function sendItem({ clientId, channelId, text, image, replyToId }) {
 }
 
 async function sendWaitingItems() {
+  clearTimeout(retryTimer);
   for (let item = await takeNextItem(); item; item = await takeNextItem()) {
     try {
       await sendItem(item);
@@ -44,8 +53,17 @@ async function sendWaitingItems() {
       if (isConnectionError(error)) {
         return;
       }
+      if (
+        TRANSIENT_CODES.includes(error.code) &&
+        transientFailureCount < MAX_TRANSIENT_FAILURE_COUNT
+      ) {
+        transientFailureCount += 1;
+        retryTimer = setTimeout(flushOutbox, RETRY_DELAY_MS);
+        return;
+      }
       setOutboxError(item.clientId, error.code ?? 'server_error');
     }
+    transientFailureCount = 0;
   }
 }
 

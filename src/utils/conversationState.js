@@ -26,10 +26,9 @@ export const EMPTY_CONVERSATION = {
   fetchedAt: 0,
 };
 
-function pickNewer(existing, candidate) {
-  return existing && existing.revision >= candidate.revision
-    ? existing
-    : candidate;
+/** Either may be undefined. At an equal revision `preferred` wins. */
+function pickNewer(preferred, other) {
+  return !preferred || other?.revision > preferred.revision ? other : preferred;
 }
 
 function filterValues(object, isKept) {
@@ -79,7 +78,7 @@ export function mergeViewerState(conversation, state) {
     ...conversation,
     viewerStates: {
       ...viewerStates,
-      [state.messageId]: pickNewer(viewerStates[state.messageId], state),
+      [state.messageId]: pickNewer(state, viewerStates[state.messageId]),
     },
   };
 }
@@ -90,7 +89,7 @@ export function mergePage(conversation, page) {
   const viewerStates = { ...conversation.viewerStates };
   for (const message of [...page.items, ...page.quotedMessages]) {
     const known = messages[message.id] ?? conversation.earlyUpdates[message.id];
-    messages[message.id] = known ? pickNewer(message, known) : message;
+    messages[message.id] = pickNewer(message, known);
     if (viewerStates[message.id]?.revision <= message.revision) {
       delete viewerStates[message.id];
     }

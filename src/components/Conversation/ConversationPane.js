@@ -6,6 +6,7 @@ import LiveMeetingBanner from '../Meetings/LiveMeetingBanner';
 import MessageActionSheet from '../Messages/MessageActionSheet';
 import { addReaction } from '../Messages/messageCommands';
 import ReactorSheet from '../Messages/ReactorSheet';
+import UnsentActionSheet from '../Messages/UnsentActionSheet';
 import ScreenFrame from '../Screens/ScreenFrame';
 import ConversationHeader from './ConversationHeader';
 import ConversationTimeline from './ConversationTimeline';
@@ -16,7 +17,7 @@ import { useTimeline } from './useTimeline';
 function ConversationPane({ channel, linkedMessageId, onLinkHandled }) {
   const timeline = useTimeline(channel);
   const { isLoaded, jumpToMessage } = timeline;
-  // `{kind, message}`, where kind is 'actions', 'emoji' or 'reactors'.
+  // `{kind, message}`, where kind is 'actions', 'unsent', 'emoji' or 'reactors'.
   const [sheet, setSheet] = useState(null);
   const [revealedIds, setRevealedIds] = useState(() => new Set());
   const [startedAtLink] = useState(Boolean(linkedMessageId));
@@ -29,7 +30,8 @@ function ConversationPane({ channel, linkedMessageId, onLinkHandled }) {
       canReply,
       canReact,
       jumpToMessage,
-      showActions: (message) => setSheet({ kind: 'actions', message }),
+      showActions: (message) =>
+        setSheet({ kind: message.id ? 'actions' : 'unsent', message }),
       pickReaction: (message) => setSheet({ kind: 'emoji', message }),
       showReactors: (message) => setSheet({ kind: 'reactors', message }),
       revealMessages: (messageIds) =>
@@ -82,6 +84,9 @@ function ConversationPane({ channel, linkedMessageId, onLinkHandled }) {
           conversation={conversation}
           onClose={closeSheet}
         />
+      )}
+      {sheet?.kind === 'unsent' && (
+        <UnsentActionSheet item={sheet.message} onClose={closeSheet} />
       )}
       {sheet?.kind === 'emoji' && (
         <EmojiPicker

@@ -12,18 +12,14 @@ import { translate } from '../../utils/translation';
 import MessageRow from '../Messages/MessageRow';
 import ConversationIntro from './ConversationIntro';
 import PageStatus from './PageStatus';
+import { useBottomAnchor } from './useBottomAnchor';
 
-const SCROLLED_UP_DISTANCE = 240;
 const HIGHLIGHT_DURATION_MS = 2500;
 // Leaves some of the preceding messages in view above a jump's target.
 const TARGET_OFFSET = { viewOffset: -120 };
 const INTRO_ROW = { key: 'intro' };
 
-const FOLLOW_LATEST = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-};
-const HOLD_POSITION = { startRenderingFromBottom: true };
+const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
 const styles = StyleSheet.create({ end: { height: 10 } });
 
@@ -48,7 +44,7 @@ function MessageList({
 }) {
   const { target, older, newer } = timeline;
   const listRef = useRef(null);
-  const hasIntro = timeline.messages[0]?.sequence === 1;
+  const hasIntro = timeline.isLoaded && !older.hasPage;
   const data = useMemo(
     () => (hasIntro ? [INTRO_ROW, ...rows] : rows),
     [hasIntro, rows]
@@ -60,17 +56,19 @@ function MessageList({
   const [fadedTarget, setFadedTarget] = useState(null);
   const highlightedSequence = target === fadedTarget ? null : target?.sequence;
 
+  const { listProps, anchorToEnd, releaseAnchor } = useBottomAnchor({
+    listRef,
+    startsAtEnd: start.index < 0,
+    isEndLoaded: !newer.hasPage,
+    onScrolledUpChange,
+  });
+
   const scrollToTarget = useEffectEvent(() => {
     const index = findRowIndex(data, target?.sequence);
     if (index < 0) {
-      onScrolledUpChange(false);
-    }
-    if (target === start.target) {
-      return;
-    }
-    if (index < 0) {
-      listRef.current.scrollToEnd({ animated: false });
-    } else {
+      anchorToEnd();
+    } else if (target !== start.target) {
+      releaseAnchor();
       listRef.current.scrollToIndex({
         index,
         viewPosition: 0.4,
@@ -104,15 +102,6 @@ function MessageList({
     [channelId, highlightedSequence]
   );
 
-  function handleScroll({
-    nativeEvent: { contentOffset, contentSize, layoutMeasurement },
-  }) {
-    onScrolledUpChange(
-      contentSize.height - contentOffset.y - layoutMeasurement.height >
-        SCROLLED_UP_DISTANCE
-    );
-  }
-
   function handleViewableRows({ viewableItems }) {
     if (viewableItems.some(({ item }) => item?.startsUnread)) {
       onDividerSeen();
@@ -131,9 +120,7 @@ function MessageList({
         initialScrollIndex: start.index,
         initialScrollIndexParams: TARGET_OFFSET,
       })}
-      maintainVisibleContentPosition={
-        newer.hasPage ? HOLD_POSITION : FOLLOW_LATEST
-      }
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       ListHeaderComponent={<PageStatus loader={older} />}
       ListFooterComponent={
         newer.hasPage ? (
@@ -146,7 +133,7 @@ function MessageList({
       onStartReachedThreshold={1}
       onEndReached={newer.loadPage}
       onEndReachedThreshold={1}
-      onScroll={handleScroll}
+      {...listProps}
       onViewableItemsChanged={handleViewableRows}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

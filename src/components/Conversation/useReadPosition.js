@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { markRead } from '../../api/messages';
 import { useConnectionStore } from '../../stores/connection';
 
-const READ_INTERVAL_MS = 1000;
+const MIN_READ_INTERVAL_MS = 1000;
 
 function subscribeToAppState(onChange) {
   const subscription = AppState.addEventListener('change', onChange);
@@ -16,10 +16,10 @@ function isAppInForeground() {
 }
 
 /**
- * Marks the channel read up to `seenSequence` while it is in front. In a busy channel that happens at
- * most once an interval. `seenSequence` is null while the newest message is out of view.
+ * Marks the channel read up to `seenSequence` while it is in front: at once, then at most once an
+ * interval, and on leaving. `seenSequence` is null while the newest message is out of view.
  */
-export function useReadPosition(channel, seenSequence) {
+export function useReadPosition({ id, lastReadSequence }, seenSequence) {
   const isFocused = useIsFocused();
   const isInForeground = useSyncExternalStore(
     subscribeToAppState,
@@ -28,25 +28,27 @@ export function useReadPosition(channel, seenSequence) {
   const isConnected = useConnectionStore(
     (state) => state.socketStatus === 'connected'
   );
-  const isReading =
-    isFocused && isInForeground && isConnected && seenSequence !== null;
+  const isInFront = isFocused && isInForeground && isConnected;
+  const sentAtRef = useRef(0);
 
   const sendPosition = useEffectEvent(() => {
-    if (seenSequence > channel.lastReadSequence) {
-      // After a failure the position is still behind, so the next interval tries again.
-      markRead(channel.id, seenSequence).catch(() => {});
+    if (seenSequence > lastReadSequence) {
+      sentAtRef.current = Date.now();
+      // After a failure the position is still behind, so the next connection sends it again.
+      markRead(id, seenSequence).catch(() => {});
     }
   });
 
   useEffect(() => {
-    if (!isReading) {
+    if (!isInFront) {
       return undefined;
     }
-    sendPosition();
-    const timer = setInterval(() => sendPosition(), READ_INTERVAL_MS);
-    return () => {
-      clearInterval(timer);
-      sendPosition();
-    };
-  }, [isReading]);
+    const timer = setTimeout(
+      () => sendPosition(),
+      Math.max(0, sentAtRef.current + MIN_READ_INTERVAL_MS - Date.now())
+    );
+    return () => clearTimeout(timer);
+  }, [isInFront, seenSequence]);
+
+  useEffect(() => (isInFront ? () => sendPosition() : undefined), [isInFront]);
 }

@@ -108,10 +108,11 @@ function MessageBody({ message, withheldReason, ownReactions, onLongPress }) {
           </ThemedText>
         </View>
       )}
-      {message.reactions?.length > 0 && (
+      {message.id ? (
         <ReactionRow message={message} ownReactions={ownReactions} />
+      ) : (
+        <DeliveryStatus item={message} />
       )}
-      {!message.id && <DeliveryStatus item={message} />}
     </>
   );
 }

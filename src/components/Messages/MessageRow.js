@@ -47,7 +47,7 @@ function MessageRow({
   const [isFocused, setIsFocused] = useState(false);
 
   const withheldReason = getWithheldReason(message, viewerState);
-  const hasActions = Boolean(message.id) && !withheldReason;
+  const hasActions = !withheldReason;
   const handleLongPress = hasActions ? () => showActions(message) : undefined;
 
   function getRowStyle({ pressed }) {

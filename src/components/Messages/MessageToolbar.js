@@ -34,7 +34,7 @@ function MessageToolbar({ message }) {
         { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
       ]}
     >
-      {canReact && (
+      {canReact && message.id && (
         <IconAction
           icon="emoticon-plus-outline"
           label={translate('messages.actions.addReaction')}
@@ -42,7 +42,7 @@ function MessageToolbar({ message }) {
           {...BUTTON_PROPS}
         />
       )}
-      {canReply && (
+      {canReply && message.id && (
         <IconAction
           icon="reply-outline"
           label={translate('messages.actions.reply')}

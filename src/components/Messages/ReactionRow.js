@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADII } from '../../constants/layout';
 import { ConversationContext } from '../../context/conversationContext';
+import { usePendingReactions } from '../../stores/pendingReactions';
+import { listVisibleReactions } from '../../utils/reactions';
 import { translate } from '../../utils/translation';
 import PressableSurface from '../Controls/PressableSurface';
 import GlyphIcon from '../Display/GlyphIcon';
@@ -45,8 +47,16 @@ function ReactionRow({ message, ownReactions = [] }) {
     borderColor: colors.primary,
   };
 
-  function renderChip({ emoji, count }) {
-    const isOwn = ownReactions.includes(emoji);
+  const reactions = listVisibleReactions(
+    message.reactions,
+    ownReactions,
+    usePendingReactions(message.id)
+  );
+  if (reactions.length === 0) {
+    return null;
+  }
+
+  function renderChip({ emoji, count, isOwn }) {
     return (
       <PressableSurface
         key={emoji}
@@ -76,7 +86,7 @@ function ReactionRow({ message, ownReactions = [] }) {
 
   return (
     <View style={styles.row}>
-      {message.reactions.map(renderChip)}
+      {reactions.map(renderChip)}
       {canReact && (
         <PressableSurface
           aria-label={translate('messages.actions.addReaction')}

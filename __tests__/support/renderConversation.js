@@ -1,0 +1,49 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useConnectionStore } from '../../src/stores/connection';
+import { getConversation } from '../../src/stores/messages';
+import { readCache } from '../../src/utils/accountStorage';
+import { listMessageRun } from '../../src/utils/conversationState';
+import { fillField, pressControl, renderApp } from './renderApp';
+
+export function listLoadedTexts(channelId) {
+  return listMessageRun(getConversation(channelId)).map(({ text }) => text);
+}
+
+export function waitForSocket() {
+  return waitFor(() =>
+    expect(useConnectionStore.getState().socketStatus).toBe('connected')
+  );
+}
+
+/** Opens the conversation of `createConversation`, and resolves to the services once it is live. */
+export async function renderConversation({ viewer, channelId, path }) {
+  const services = await renderApp({ actor: viewer, path });
+  await waitForSocket();
+  await waitFor(() =>
+    expect(getConversation(channelId).syncedRevision).not.toBeNull()
+  );
+  return services;
+}
+
+/** Resolves once the device has stored the channel list and the channel's current messages. */
+export function waitForCache({ viewer, channelId }) {
+  return waitFor(async () => {
+    expect(
+      await readCache(viewer.id, 'query:["channels","/channels",{}]')
+    ).not.toBeNull();
+    const cached = await readCache(viewer.id, `messages:${channelId}`);
+    expect(cached?.syncedRevision).toBe(
+      getConversation(channelId).syncedRevision
+    );
+  });
+}
+
+export async function sendText(text) {
+  await fillField('Message', text);
+  await pressControl('Send');
+}
+
+export async function openMessageActions(text) {
+  fireEvent(await screen.findByText(text), 'longPress');
+  await screen.findByRole('button', { name: 'Share' });
+}
