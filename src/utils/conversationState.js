@@ -107,7 +107,14 @@ export function applyLatestPage(conversation, page, fetchedAt) {
     conversation.syncedRevision !== null &&
     conversation.syncedRevision >= page.revision
   ) {
-    return { ...mergePage(conversation, page), fetchedAt };
+    // Events have overtaken the page. It only renews the media URLs of what is loaded.
+    const isLoaded = ({ id }) => id in conversation.messages;
+    const loadedPart = {
+      ...page,
+      items: page.items.filter(isLoaded),
+      quotedMessages: page.quotedMessages.filter(isLoaded),
+    };
+    return { ...mergePage(conversation, loadedPart), fetchedAt };
   }
   const isNewerThanPage = ({ revision }) => revision > page.revision;
   const newerMessages = Object.values({
@@ -184,6 +191,7 @@ export function trimConversation(conversation) {
       (state) => state.messageId in messages
     ),
     earlyUpdates: {},
+    pendingRevisions: [],
     lastSequence: Math.max(
       conversation.lastSequence,
       latestMessages[0]?.sequence ?? 0

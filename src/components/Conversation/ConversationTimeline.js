@@ -53,14 +53,11 @@ function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
     )
   );
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const [hasSeenDivider, setHasSeenDivider] = useState(false);
+  const [seenDividerSequence, setSeenDividerSequence] = useState(null);
   const { messages, isLoaded, isSynchronized, newer } = timeline;
 
-  // The divider stays where it was on opening, although the messages are marked read at once.
-  const [{ unreadCount, lastReadSequence }] = useState(channel);
-
   const isAtLatest = !newer.hasPage && !isScrolledUp;
-  useReadPosition(
+  const { unreadCount, lastReadSequence } = useReadPosition(
     channel,
     isAtLatest && isSynchronized && !isLocating
       ? (messages.at(-1)?.sequence ?? null)
@@ -120,18 +117,20 @@ function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
         rows={rows}
         timeline={timeline}
         onScrolledUpChange={setIsScrolledUp}
-        onDividerSeen={() => setHasSeenDivider(true)}
+        onDividerSeen={() => setSeenDividerSequence(lastReadSequence)}
       />
-      {unreadCount >= MIN_UNREAD_JUMP_COUNT && !hasSeenDivider && (
-        <PillButton
-          isSmall
-          tone="gold"
-          icon="arrow-up"
-          label={describeUnreadCount(unreadCount)}
-          onPress={() => timeline.jumpToSequence(lastReadSequence + 1)}
-          style={styles.unreadButton}
-        />
-      )}
+      {isAtLatest &&
+        unreadCount >= MIN_UNREAD_JUMP_COUNT &&
+        seenDividerSequence !== lastReadSequence && (
+          <PillButton
+            isSmall
+            tone="gold"
+            icon="arrow-up"
+            label={describeUnreadCount(unreadCount)}
+            onPress={() => timeline.jumpToSequence(lastReadSequence + 1)}
+            style={styles.unreadButton}
+          />
+        )}
       {!isAtLatest && (
         <PillButton
           isSmall

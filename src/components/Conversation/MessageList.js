@@ -56,18 +56,21 @@ function MessageList({
   const [fadedTarget, setFadedTarget] = useState(null);
   const highlightedSequence = target === fadedTarget ? null : target?.sequence;
 
-  const { listProps, anchorToEnd, releaseAnchor } = useBottomAnchor({
-    listRef,
-    startsAtEnd: start.index < 0,
-    isEndLoaded: !newer.hasPage,
-    onScrolledUpChange,
-  });
+  const { listProps, anchorIfAtEnd, anchorToEnd, releaseAnchor } =
+    useBottomAnchor({
+      listRef,
+      startsAtEnd: start.index < 0,
+      isEndLoaded: !newer.hasPage,
+      onScrolledUpChange,
+    });
 
   const scrollToTarget = useEffectEvent(() => {
     const index = findRowIndex(data, target?.sequence);
     if (index < 0) {
       anchorToEnd();
-    } else if (target !== start.target) {
+    } else if (target === start.target) {
+      onScrolledUpChange(true);
+    } else {
       releaseAnchor();
       listRef.current.scrollToIndex({
         index,
@@ -77,11 +80,16 @@ function MessageList({
     }
   });
 
+  // A target near the end causes no scroll event, which would otherwise restore the anchor.
+  const finishJump = useEffectEvent(() => {
+    setFadedTarget(target);
+    anchorIfAtEnd();
+  });
+
   useEffect(() => {
     scrollToTarget();
     const timer =
-      target?.sequence &&
-      setTimeout(() => setFadedTarget(target), HIGHLIGHT_DURATION_MS);
+      target?.sequence && setTimeout(() => finishJump(), HIGHLIGHT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [target]);
 

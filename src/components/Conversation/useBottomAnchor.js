@@ -16,41 +16,61 @@ export function useBottomAnchor({
   onScrolledUpChange,
 }) {
   const isAnchoredRef = useRef(startsAtEnd);
-  const offsetRef = useRef(0);
+  const metricsRef = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0 });
 
-  function followEnd() {
+  function getDistanceToEnd() {
+    const { offset, contentHeight, viewportHeight } = metricsRef.current;
+    return contentHeight - offset - viewportHeight;
+  }
+
+  function reportPosition() {
+    onScrolledUpChange(
+      !isAnchoredRef.current && getDistanceToEnd() > SCROLLED_UP_DISTANCE
+    );
+  }
+
+  function anchorIfAtEnd() {
+    if (getDistanceToEnd() <= ANCHOR_DISTANCE) {
+      isAnchoredRef.current = isEndLoaded;
+    }
+  }
+
+  function handleResize(sizes) {
+    Object.assign(metricsRef.current, sizes);
     if (isAnchoredRef.current) {
       listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
+    reportPosition();
   }
 
   // Growing content also puts distance below the viewport, so only an upward move releases the anchor.
   function handleScroll({
     nativeEvent: { contentOffset, contentSize, layoutMeasurement },
   }) {
-    const distance =
-      contentSize.height - contentOffset.y - layoutMeasurement.height;
-    if (distance <= ANCHOR_DISTANCE) {
-      isAnchoredRef.current = isEndLoaded;
-    } else if (contentOffset.y < offsetRef.current) {
+    if (contentOffset.y < metricsRef.current.offset) {
       isAnchoredRef.current = false;
     }
-    offsetRef.current = contentOffset.y;
-    onScrolledUpChange(
-      !isAnchoredRef.current && distance > SCROLLED_UP_DISTANCE
-    );
+    metricsRef.current = {
+      offset: contentOffset.y,
+      contentHeight: contentSize.height,
+      viewportHeight: layoutMeasurement.height,
+    };
+    anchorIfAtEnd();
+    reportPosition();
   }
 
   return {
     listProps: {
       onScroll: handleScroll,
-      onContentSizeChange: followEnd,
-      onLayout: followEnd,
+      onContentSizeChange: (_width, contentHeight) =>
+        handleResize({ contentHeight }),
+      onLayout: ({ nativeEvent }) =>
+        handleResize({ viewportHeight: nativeEvent.layout.height }),
     },
+    anchorIfAtEnd,
     anchorToEnd() {
       isAnchoredRef.current = true;
-      onScrolledUpChange(false);
-      followEnd();
+      handleResize({});
     },
     releaseAnchor() {
       isAnchoredRef.current = false;

@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { AppState } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { markRead } from '../../api/messages';
@@ -18,8 +24,14 @@ function isAppInForeground() {
 /**
  * Marks the channel read up to `seenSequence` while it is in front: at once, then at most once an
  * interval, and on leaving. `seenSequence` is null while the newest message is out of view.
+ *
+ * Returns `{lastReadSequence, unreadCount}` as they were before the member last started reading, which
+ * keeps the "New" divider in place although its messages are marked read.
  */
-export function useReadPosition({ id, lastReadSequence }, seenSequence) {
+export function useReadPosition(
+  { id, lastReadSequence, unreadCount },
+  seenSequence
+) {
   const isFocused = useIsFocused();
   const isInForeground = useSyncExternalStore(
     subscribeToAppState,
@@ -30,6 +42,15 @@ export function useReadPosition({ id, lastReadSequence }, seenSequence) {
   );
   const isInFront = isFocused && isInForeground && isConnected;
   const sentAtRef = useRef(0);
+
+  const [unread, setUnread] = useState({ lastReadSequence, unreadCount });
+  const isReading = isInFront && seenSequence !== null;
+  const hasChanged =
+    unread.lastReadSequence !== lastReadSequence ||
+    unread.unreadCount !== unreadCount;
+  if (!isReading && unreadCount > 0 && hasChanged) {
+    setUnread({ lastReadSequence, unreadCount });
+  }
 
   const sendPosition = useEffectEvent(() => {
     if (seenSequence > lastReadSequence) {
@@ -51,4 +72,6 @@ export function useReadPosition({ id, lastReadSequence }, seenSequence) {
   }, [isInFront, seenSequence]);
 
   useEffect(() => (isInFront ? () => sendPosition() : undefined), [isInFront]);
+
+  return unread;
 }
