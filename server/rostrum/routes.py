@@ -30,6 +30,9 @@ from rostrum.roster import router as roster
 from rostrum.support import router as support
 from rostrum.websocket import endpoint as websocket
 
+# Routes are tried in order, and trying them all takes about a millisecond, so chat comes first.
+CHAT_ROUTERS = [message_router.router, channel_router.router]
+
 OPEN_ROUTERS = [
     accounts.open_router,
     chapters.open_router,
@@ -45,7 +48,6 @@ OPEN_ROUTERS = [
 MEMBER_ROUTERS = [
     administration.router,
     applicant_router.router,
-    channel_router.router,
     convention.router,
     directory_router.router,
     emoji.router,
@@ -54,7 +56,6 @@ MEMBER_ROUTERS = [
     friends.router,
     hub.router,
     meetings.router,
-    message_router.router,
     moderation.router,
     posts.router,
     previews.router,
@@ -63,7 +64,10 @@ MEMBER_ROUTERS = [
 
 
 def add_routes(app: FastAPI) -> None:
+    member_dependencies = [Depends(get_active_member)]
+    for router in CHAT_ROUTERS:
+        app.include_router(router, dependencies=member_dependencies)
     for router in OPEN_ROUTERS:
         app.include_router(router)
     for router in MEMBER_ROUTERS:
-        app.include_router(router, dependencies=[Depends(get_active_member)])
+        app.include_router(router, dependencies=member_dependencies)
