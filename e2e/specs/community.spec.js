@@ -135,3 +135,19 @@ test('a reported thread leaves the reporter’s forum', async ({ page }) => {
   await expect(findControl(page, 'New thread')).toBeVisible();
   await expect(findText(page, thread.title)).toHaveCount(0);
 });
+
+test('a reply below the fold is scrolled into view', async ({ page }) => {
+  const thread = await createThread(president);
+  for (let index = 0; index < 15; index += 1) {
+    await president.call('POST', `/forum/threads/${thread.id}/replies`, {
+      body: `Reply ${index}`,
+    });
+  }
+  await openApp(page, { actor: member, path: `threads/${thread.id}` });
+  await findField(page, 'Write a reply').fill('Late to the party');
+
+  await findControl(page, 'Send').click();
+
+  await expect(findField(page, 'Write a reply')).toHaveValue('');
+  await expect(findText(page, 'Late to the party')).toBeInViewport();
+});

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { translate } from '../../utils/translation';
@@ -33,19 +33,20 @@ function DiscussionFrame({
   onSend,
 }) {
   const list = useRef(null);
-  const sentResponseId = useRef(null);
+  const [sentId, setSentId] = useState(null);
+  const scrolledId = useRef(null);
   const { items } = responseQuery;
 
   useEffect(() => {
-    const index = items.findIndex((item) => item.id === sentResponseId.current);
-    if (index >= 0) {
-      sentResponseId.current = null;
+    const index = items.findIndex((item) => item.id === sentId);
+    if (index >= 0 && scrolledId.current !== sentId) {
+      scrolledId.current = sentId;
       list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
     }
-  }, [items]);
+  }, [items, sentId]);
 
   async function sendResponse(text) {
-    sentResponseId.current = (await onSend(text)).id;
+    setSentId((await onSend(text)).id);
     // Oldest first, the new response would follow pages that are not loaded.
     if (responseQuery.hasNextPage) {
       onOrderChange(true);
