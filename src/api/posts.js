@@ -26,6 +26,8 @@ export function usePosts(query) {
     query,
     schema: zListPostsResponse,
     persist: true,
+    // No event announces another member's new profile post.
+    ...(query.scope === 'profile' && { staleTime: 0 }),
   });
 }
 

@@ -14,7 +14,7 @@ import ThreadTags from './ThreadTags';
 const styles = StyleSheet.create({
   card: { paddingVertical: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  age: { marginLeft: 'auto' },
+  age: { flexShrink: 0, marginLeft: 'auto' },
   unreadDot: { width: 8, height: 8, borderRadius: RADII.pill },
   title: { marginTop: 8, marginBottom: 2 },
   footer: { marginTop: 10 },

@@ -44,7 +44,13 @@ function HomeHeader() {
             name: getFirstName(viewer.name),
           })}
         </ThemedText>
-        <ThemedText variant="headlineMedium" role="heading" numberOfLines={1}>
+        <ThemedText
+          variant="headlineMedium"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+        >
           {viewer.chapter.name}
         </ThemedText>
       </View>

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useChapters } from '../../api/federation';
+import { useChapterOverviews } from '../../api/administration';
 import { translate } from '../../utils/translation';
 import PillButton from '../Controls/PillButton';
 import OptionSheet from '../Dialogs/OptionSheet';
 
-/** Lets a state officer pick the chapter whose hub is shown. */
+/** Lets a state officer pick the chapter whose hub is shown, inactive chapters included. */
 function ChapterSwitcher({ chapterId, onSelect }) {
   const [isOpen, setIsOpen] = useState(false);
-  const chapters = useChapters().data?.items ?? [];
+  const chapters = useChapterOverviews().items;
   return (
     <>
       <PillButton

@@ -1,11 +1,11 @@
-import { useChapters } from '../../api/federation';
+import { useChapterOverviews } from '../../api/administration';
 import { useViewer } from '../../stores/session';
 import { translate } from '../../utils/translation';
 
-/** Returns undefined for a null `chapterId`, and a generic name for a chapter that is not listed. */
+/** Returns undefined for a null `chapterId`, and a generic name until another chapter's has loaded. */
 export function useChapterName(chapterId) {
   const viewer = useViewer();
-  const chapters = [viewer.chapter, ...(useChapters().data?.items ?? [])];
+  const chapters = [viewer.chapter, ...useChapterOverviews().items];
   if (!chapterId) {
     return undefined;
   }

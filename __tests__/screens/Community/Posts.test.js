@@ -1,13 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createChapterWithMembers, createPost } from '../support/communityData';
-import { setAirplaneMode } from '../support/network';
+import {
+  createChapterWithMembers,
+  createPost,
+} from '../../support/communityData';
+import { setAirplaneMode } from '../../support/network';
 import {
   fillField,
   pressControl,
   renderApp,
   waitForAbsence,
-} from '../support/renderApp';
-import { createAccount, createChapter } from '../support/testApi';
+} from '../../support/renderApp';
+import { createAccount, createChapter } from '../../support/testApi';
 
 const OFFLINE_MESSAGE = 'You’re offline. Check your connection and try again.';
 

@@ -1,9 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { RESOURCE_FORM_SCHEMA } from '../../src/components/Hub/resourceFormValues';
-import { createChapterWithMembers, createNote } from '../support/communityData';
-import { fillField, pressControl, renderApp } from '../support/renderApp';
-import { createAccount, createChapter } from '../support/testApi';
-import { uploadImage } from '../support/uploads';
+import { RESOURCE_FORM_SCHEMA } from '../../../src/components/Hub/resourceFormValues';
+import {
+  createChapterWithMembers,
+  createNote,
+} from '../../support/communityData';
+import { fillField, pressControl, renderApp } from '../../support/renderApp';
+import { createAccount, createChapter } from '../../support/testApi';
+import { uploadImage } from '../../support/uploads';
 
 let chapter, president, member;
 

@@ -2,14 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   createChapterWithMembers,
   createThread,
-} from '../support/communityData';
+} from '../../support/communityData';
 import {
   fillField,
   pressControl,
   renderApp,
   waitForAbsence,
-} from '../support/renderApp';
-import { createAccount, createUniqueName } from '../support/testApi';
+} from '../../support/renderApp';
+import { createAccount, createUniqueName } from '../../support/testApi';
 
 let chapter, president, member;
 

@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { createChapterWithMembers, createPost } from '../support/communityData';
-import { setAirplaneMode } from '../support/network';
-import { pressControl, renderApp, waitForAbsence } from '../support/renderApp';
-import { createAccount } from '../support/testApi';
+import {
+  createChapterWithMembers,
+  createPost,
+} from '../../support/communityData';
+import { setAirplaneMode } from '../../support/network';
+import {
+  pressControl,
+  renderApp,
+  waitForAbsence,
+} from '../../support/renderApp';
+import { createAccount } from '../../support/testApi';
 
 let chapter, president, member;
 
