@@ -18,11 +18,6 @@ from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_invalidation
 
 
-async def lock_chapter(context: Context, chapter_id: UUID) -> None:
-    if not await context.session.get(Chapter, chapter_id, with_for_update={"key_share": True}):
-        raise NotFoundError("Chapter", chapter_id)
-
-
 async def save_channel(context: Context, channel: Channel) -> None:
     """Write `channel`. The database keeps names unique per chapter and among public channels."""
     name = channel.name
@@ -43,7 +38,8 @@ async def create_channel(context: Context, leader: Profile, values: ChannelCreat
         raise ForbiddenError("forbidden", f"role {leader.role} does not lead chapter {chapter_id}")
     members = Profile.id == leader.id
     if chapter_id:
-        await lock_chapter(context, chapter_id)
+        if await context.session.get(Chapter, chapter_id) is None:
+            raise NotFoundError("Chapter", chapter_id)
         members |= IS_APPROVED & (Profile.chapter_id == chapter_id)
     channel = Channel(
         kind=ChannelKind.CHAPTER if chapter_id else ChannelKind.COMMITTEE,
@@ -54,7 +50,9 @@ async def create_channel(context: Context, leader: Profile, values: ChannelCreat
         created_by=leader.id,
     )
     await save_channel(context, channel)
-    await add_members(context, channel, members)
+    # The lock keeps out a member who is being moved to another chapter at this moment.
+    member_ids = select(Profile.id).where(members).order_by(Profile.id).with_for_update(read=True)
+    await add_members(context, channel, Profile.id.in_(member_ids))
     return channel
 
 
@@ -63,7 +61,7 @@ async def require_archivable_channel(context: Context, channel: Channel) -> None
     if channel.kind == ChannelKind.COMMITTEE:
         return
     if channel.chapter_id:
-        await lock_chapter(context, channel.chapter_id)
+        await context.session.get(Chapter, channel.chapter_id, with_for_update={"key_share": True})
         has_open_sibling = exists().where(
             Channel.chapter_id == channel.chapter_id, Channel.id != channel.id, ~Channel.archived
         )

@@ -87,6 +87,8 @@ async def get_catalog_channel(
 
 async def join_channel(context: Context, viewer: Profile, channel_id: UUID) -> None:
     """Join a channel of the catalog. Joining twice changes nothing."""
+    # Waits for a concurrent move or demotion, which would otherwise miss the new membership.
+    await context.session.refresh(viewer, with_for_update={"read": True})
     channel = await context.session.scalar(
         select(Channel).where(Channel.id == channel_id, match_catalog_channels(viewer))
     )

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from rostrum.chat import channel_list
@@ -148,6 +150,17 @@ async def test_demoted_state_officer_loses_other_chapters(runtime, member, offic
     channel = await join_channel(officer, await member.find_channel("chapter"))
 
     await change_profile(runtime, officer, role=Role.MEMBER)
+
+    assert await get_listed_channel(officer, channel) is None
+
+
+async def test_join_simultaneous_with_a_demotion_does_not_survive(runtime, member, officer):
+    channel = await member.find_channel("chapter")
+
+    await asyncio.gather(
+        officer.put(f"/channels/{channel['id']}/membership"),
+        change_profile(runtime, officer, role=Role.MEMBER),
+    )
 
     assert await get_listed_channel(officer, channel) is None
 

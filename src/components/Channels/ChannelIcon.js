@@ -3,7 +3,7 @@ import { useTheme } from 'react-native-paper';
 import IconTile from '../Display/IconTile';
 import MemberAvatar from '../Display/MemberAvatar';
 
-const GROUP_AVATAR_RATIO = 0.66;
+const GROUP_AVATAR_RATIO = 0.6;
 
 const styles = StyleSheet.create({
   frontAvatar: { position: 'absolute', right: 0, bottom: 0 },
