@@ -144,7 +144,8 @@ async def seed_conversation(demo: Demo, channel_id: UUID, messages: list[DemoMes
     for values in messages:
         async with demo.open_context(timedelta(minutes=values.age_minutes)) as context:
             message = await send_demo_message(demo, context, channel_id, values, sent)
-            sent.append(message)
+        sent.append(message)
+        async with demo.open_context(timedelta(minutes=values.age_minutes)) as context:
             for emoji, names in values.reactions.items():
                 for name in names.split():
                     reactor = await demo.get_profile(context, name)

@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { FONTS } from '../../constants/typography';
 import { translate } from '../../utils/translation';
@@ -6,6 +6,10 @@ import IconAction from '../Controls/IconAction';
 
 // `web/page.css` makes such a field grow with its text, as a native one does.
 const INPUT_DATA = { autogrow: true };
+
+// What the buttons and padding take of a phone's width, and the mean width of a character.
+const CONTROLS_WIDTH = 178;
+const CHARACTER_WIDTH = 8;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
@@ -32,8 +36,17 @@ const styles = StyleSheet.create({
   },
 });
 
+/** Leaves out a conversation's `title` that would wrap to a second line. */
+function getPlaceholder(title, { width, fontScale }) {
+  const placeholder = translate('composer.placeholder', { title });
+  const fits =
+    placeholder.length * CHARACTER_WIDTH * fontScale <= width - CONTROLS_WIDTH;
+  return fits ? placeholder : translate('composer.label');
+}
+
 /** The text input between the photo, emoji and send buttons. Other props go to the input. */
 function ComposerField({
+  title,
   isWide,
   isEdit,
   canSubmit,
@@ -43,6 +56,7 @@ function ComposerField({
   ...inputProps
 }) {
   const { colors } = useTheme();
+  const dimensions = useWindowDimensions();
   const fieldFill = { backgroundColor: colors.surfaceVariant };
   return (
     <View style={[styles.row, isWide && [styles.wideRow, fieldFill]]}>
@@ -57,6 +71,7 @@ function ComposerField({
         <TextInput
           multiline
           aria-label={translate('composer.label')}
+          placeholder={getPlaceholder(title, dimensions)}
           placeholderTextColor={colors.onSurfaceVariant}
           selectionColor={colors.primary}
           dataSet={INPUT_DATA}

@@ -27,8 +27,6 @@ import { useComposerText } from './useComposerText';
 import { useSuggestions } from './useSuggestions';
 
 const LENGTH_WARNING_COUNT = 200;
-// A longer placeholder would wrap on a small phone.
-const MAX_PLACEHOLDER_NAME_LENGTH = 16;
 
 const styles = StyleSheet.create({
   composer: { gap: 4, paddingLeft: 6, paddingRight: 12, paddingVertical: 8 },
@@ -40,13 +38,6 @@ const styles = StyleSheet.create({
   },
   length: { textAlign: 'right' },
 });
-
-function getPlaceholder(channel, isWide) {
-  const title = getChannelLabel(channel);
-  return isWide || title.length <= MAX_PLACEHOLDER_NAME_LENGTH
-    ? translate('composer.placeholder', { title })
-    : translate('composer.label');
-}
 
 /** Writes a new message, a reply or an edit. Its text lives in the draft store, so typing renders only this. */
 function MessageComposer({ channel, onSend }) {
@@ -186,7 +177,7 @@ function MessageComposer({ channel, onSend }) {
         isWide={isWide}
         isEdit={isEdit}
         canSubmit={canSubmit}
-        placeholder={getPlaceholder(channel, isWide)}
+        title={getChannelLabel(channel)}
         onPickImage={attachment.pick}
         onPickEmoji={() => setIsPickingEmoji(true)}
         onSubmit={submitDraft}

@@ -119,6 +119,7 @@ function MessageList({
   return (
     <FlashList
       ref={listRef}
+      role="region"
       aria-label={translate('conversation.messages')}
       data={data}
       keyExtractor={(row) => row.key}
