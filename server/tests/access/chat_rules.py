@@ -44,6 +44,8 @@ RULES = [
     *(Rule(route, PARTICIPANTS, body, ids=DM) for route, body in CONVERSATION_ROUTES),
     Rule("GET /channels", ACTIVE),
     Rule("GET /channel-catalog", ACTIVE),
+    Rule("GET /channel-catalog/{channel_id}", CHAPTER_READERS),
+    Rule("GET /channel-catalog/{channel_id}", set(), ids=GROUP),
     Rule("POST /channels", STATE_OFFICERS, {"name": "outreach"}),
     Rule("POST /channels", CHAPTER_LEADERS, {"name": "outreach", "chapterId": "{chapter_id}"}),
     Rule("PATCH /channels/{channel_id}", CHAPTER_LEADERS, {"description": "General"}),

@@ -6,6 +6,7 @@ from rostrum.audit.models import AuditEntry
 from rostrum.members.models import Role, Status
 from rostrum.realtime.protocol import CloseCode
 from tests.support.clients import get_error
+from tests.support.events import add_rsvp, create_event, get_event
 
 
 @pytest.fixture
@@ -78,6 +79,15 @@ async def test_suspension_ends_a_presidency(officer, president):
     assert (detail["role"], detail["chapterPresident"]) == ("chapter_officer", None)
 
 
+async def test_suspension_releases_an_upcoming_rsvp(president, member):
+    event = await create_event(president)
+    (await add_rsvp(member, event)).raise_for_status()
+
+    await suspend_member(president, member)
+
+    assert (await get_event(president, event))["rsvpCount"] == 0
+
+
 async def test_reinstated_member_has_their_channels_again(factory, president):
     member = await factory.create_member(status=Status.SUSPENDED)
 
@@ -116,6 +126,17 @@ async def test_moved_member_receives_no_message_from_the_previous_chapter(
     await move_member(officer, member, other_chapter)
 
     assert await list_received_messages(member, president) == []
+
+
+async def test_move_releases_an_rsvp_in_the_previous_chapter(
+    officer, president, member, other_chapter
+):
+    event = await create_event(president)
+    (await add_rsvp(member, event)).raise_for_status()
+
+    await move_member(officer, member, other_chapter)
+
+    assert (await get_event(president, event))["rsvpCount"] == 0
 
 
 async def test_moved_president_becomes_a_member(officer, president, other_chapter):
