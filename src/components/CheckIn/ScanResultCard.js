@@ -1,13 +1,16 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { FLOATING_SHADOW, RADII } from '../../constants/layout';
 import { getDisplayName } from '../../utils/members';
+import { LIGHT_THEME } from '../../utils/themes';
 import { translate } from '../../utils/translation';
 import PillButton from '../Controls/PillButton';
 import GlyphIcon from '../Display/GlyphIcon';
 import ThemedText from '../Display/ThemedText';
 import { describeAdmission, describeTicket } from './describeScan';
 
+// The dark theme's pastel red and green are too alike at a glance.
+const { colors } = LIGHT_THEME;
 const ICON_SIZE = 56;
 const REFUSED = { fill: 'error', text: 'onError', icon: 'close-octagon' };
 // The icon's shape differs too, so that the result does not rest on color.
@@ -55,7 +58,6 @@ function explainResult({ result, attendee, isOffline }) {
 
 /** The latest scan, readable at arm's length. The next scan replaces it. */
 function ScanResultCard({ scan, onUndo, onDismiss }) {
-  const { colors } = useTheme();
   const { result, attendee } = scan;
   const { fill, text, icon } = APPEARANCES_BY_RESULT[result] ?? REFUSED;
 
@@ -75,36 +77,44 @@ function ScanResultCard({ scan, onUndo, onDismiss }) {
   }
 
   return (
-    <View role="alert" style={[styles.card, { backgroundColor: colors[fill] }]}>
-      {icon ? (
-        <GlyphIcon name={icon} size={ICON_SIZE} color={text} />
-      ) : (
-        <ActivityIndicator size="large" color={colors[text]} aria-hidden />
-      )}
-      {renderLine('displaySmall', translate(`checkIn.results.${result}.title`))}
-      {renderLine('titleLarge', attendee && getDisplayName(attendee))}
-      {renderLine('titleSmall', attendee && describeTicket(attendee))}
-      {renderLine('bodyLarge', explainResult(scan))}
-      {icon && (
-        <View style={styles.buttons}>
-          {attendee?.admission && (
+    <ThemeProvider theme={LIGHT_THEME}>
+      <View
+        role="alert"
+        style={[styles.card, { backgroundColor: colors[fill] }]}
+      >
+        {icon ? (
+          <GlyphIcon name={icon} size={ICON_SIZE} color={text} />
+        ) : (
+          <ActivityIndicator size="large" color={colors[text]} aria-hidden />
+        )}
+        {renderLine(
+          'displaySmall',
+          translate(`checkIn.results.${result}.title`)
+        )}
+        {renderLine('titleLarge', attendee && getDisplayName(attendee))}
+        {renderLine('titleSmall', attendee && describeTicket(attendee))}
+        {renderLine('bodyLarge', explainResult(scan))}
+        {icon && (
+          <View style={styles.buttons}>
+            {attendee?.admission && (
+              <PillButton
+                tone="neutral"
+                icon="undo"
+                label={translate('checkIn.undo')}
+                onPress={onUndo}
+                style={styles.button}
+              />
+            )}
             <PillButton
               tone="neutral"
-              icon="undo"
-              label={translate('checkIn.undo')}
-              onPress={onUndo}
+              label={translate('checkIn.next')}
+              onPress={onDismiss}
               style={styles.button}
             />
-          )}
-          <PillButton
-            tone="neutral"
-            label={translate('checkIn.next')}
-            onPress={onDismiss}
-            style={styles.button}
-          />
-        </View>
-      )}
-    </View>
+          </View>
+        )}
+      </View>
+    </ThemeProvider>
   );
 }
 

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
-  wideButtons: { top: 32, left: 16, right: 16 },
+  wideButtons: { top: 32, left: 32, right: 32 },
 });
 
 function ConventionDetails({ convention, onRefresh }) {
@@ -83,6 +83,7 @@ function ConventionDetails({ convention, onRefresh }) {
   return (
     <ScreenFrame
       hasArtworkTop
+      offlineMessage={translate('convention.offline')}
       background="surface"
       footer={
         <ConventionFooter

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { RADII } from '../../constants/layout';
+import { RADII, SCREEN_MARGIN } from '../../constants/layout';
 import { formatDateRange } from '../../utils/convention';
 import { useWideLayout } from '../../utils/useWideLayout';
 import HemicycleArt from '../Brand/HemicycleArt';
@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
   },
   wideHero: {
     marginTop: 16,
+    marginHorizontal: SCREEN_MARGIN,
     paddingTop: 28,
     paddingBottom: 28,
     borderRadius: RADII.sheet,

@@ -14,6 +14,7 @@ function CheckInScreen({ route }) {
       {(convention) => (
         <ScreenFrame
           background="surface"
+          offlineMessage={translate('checkIn.offline')}
           header={<ScreenHeader title={title} subtitle={convention.title} />}
         >
           {convention.canCheckIn ? (

@@ -14,6 +14,7 @@ function AgendaScreen({ route }) {
       {(convention) => (
         <ScreenFrame
           background="surface"
+          offlineMessage={translate('convention.offline')}
           header={<ScreenHeader title={title} subtitle={convention.title} />}
         >
           <ScrollContent onRefresh={query.refetch}>

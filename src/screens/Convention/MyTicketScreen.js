@@ -45,6 +45,7 @@ function renderTicket(convention) {
   return (
     <ScreenFrame
       background="brand"
+      offlineMessage={translate('ticket.offline')}
       maxWidth={TICKET_MAX_WIDTH}
       header={
         <ScreenHeader title={translate('ticket.title')} color="onBrand">

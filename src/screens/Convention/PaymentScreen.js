@@ -26,6 +26,7 @@ function PaymentScreen({ route, navigation }) {
       {(convention) => (
         <ScreenFrame
           background="surface"
+          offlineMessage={translate('payment.needsConnection')}
           maxWidth={FORM_MAX_WIDTH}
           avoidsKeyboard={false}
           header={<ScreenHeader title={title} />}
