@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { zMeetingStartEvent } from '../../api/schemas.gen';
 import { useJoinMeeting } from '../../realtime/meetings/useJoinMeeting';
+import { isPrivateChannel } from '../../utils/channels';
 import { translate } from '../../utils/translation';
 import IconAction from '../Controls/IconAction';
 import PillButton from '../Controls/PillButton';
@@ -34,7 +35,6 @@ function StartMeetingDialog({ channel, onClose }) {
       joinMeeting({ channelId: channel.id, ...values });
     },
   });
-  const isPrivate = channel.kind === 'dm' || channel.kind === 'group';
   const title = translate('meetings.startTitle');
 
   function submitWithCamera(cameraOn) {
@@ -69,7 +69,7 @@ function StartMeetingDialog({ channel, onClose }) {
         </View>
         <ThemedText color="onSurfaceVariant">
           {translate(
-            isPrivate
+            isPrivateChannel(channel)
               ? 'meetings.startPrivateMessage'
               : 'meetings.startChannelMessage'
           )}
