@@ -202,7 +202,9 @@ test('suspension stops every track', async () => {
   const leader = await createAccount(chapter, { role: 'chapter_officer' });
   const services = await startMeeting('Video');
 
-  await leader.call('POST', `/profiles/${sam.id}/suspend`, { reason: 'Spam' });
+  await leader.call('POST', `/roster/members/${sam.id}/suspend`, {
+    reason: 'Spam',
+  });
 
   await waitForTracksToEnd(services);
 });
