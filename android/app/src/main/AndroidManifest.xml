@@ -5,6 +5,9 @@
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
 
+    <!-- Ticket scanning -->
+    <uses-permission android:name="android.permission.VIBRATE" />
+
     <!-- Meetings and ticket scanning -->
     <uses-permission android:name="android.permission.CAMERA" />
 
