@@ -84,7 +84,8 @@ beforeEach(() => {
   services = createFakeMeetingServices();
   server = { requests: [] };
   onFailure = jest.fn();
-  call = new MeetingCall({ services, sendRequest: answerRequest, onFailure });
+  const socket = { sendEvent: answerRequest, waitForAttempt: async () => {} };
+  call = new MeetingCall({ services, socket, onFailure });
 });
 
 afterEach(() => {

@@ -22,11 +22,12 @@ function waitForSocket(status = 'connected') {
   );
 }
 
-async function openConversation(overrides) {
-  const services = await renderApp({ actor: sam, services: overrides });
-  await waitForSocket();
-  openScreen('Conversation', { channelId });
-  return services;
+function openConversation(overrides) {
+  return renderApp({
+    actor: sam,
+    path: `chat/${channelId}`,
+    services: overrides,
+  });
 }
 
 async function startMeeting(kind = 'Voice', overrides = {}) {
@@ -162,7 +163,7 @@ test('a denied permission links to Settings', async () => {
 
   await pressControl('Settings');
 
-  expect(screen.getByText('Rostrum can’t use your mic or camera')).toBeTruthy();
+  expect(screen.getByText('Mic and camera blocked')).toBeTruthy();
   expect(permissions.openSettings).toHaveBeenCalled();
 });
 

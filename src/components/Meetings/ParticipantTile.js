@@ -5,20 +5,13 @@ import { useServices } from '../../context/servicesContext';
 import { getFirstName } from '../../utils/text';
 import { translate } from '../../utils/translation';
 import IconAction from '../Controls/IconAction';
-import GlyphIcon from '../Display/GlyphIcon';
 import MemberAvatar, { getAvatarTint } from '../Display/MemberAvatar';
 import ThemedText from '../Display/ThemedText';
+import AudioBadge from './AudioBadge';
 
 const AVATAR_SIZE_RANGE = { min: 32, max: 112 };
 const AVATAR_SHARE_OF_TILE = 0.44;
 const HALF_OPACITY_HEX = '80';
-
-const BADGES_BY_STATE = {
-  connecting: { icon: 'dots-horizontal', text: 'onSurfaceVariant' },
-  speaking: { icon: 'volume-high', text: 'onGold', fill: 'gold' },
-  unmuted: { icon: 'microphone', text: 'onSurface' },
-  muted: { icon: 'microphone-off', text: 'onSurfaceVariant' },
-};
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -36,6 +29,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: 'transparent',
   },
+  connecting: { opacity: 0.5 },
   outline: { borderRadius: RADII.tile, borderWidth: 2 },
   footer: {
     position: 'absolute',
@@ -54,13 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   nameOverVideo: { marginLeft: 4, paddingHorizontal: 10 },
-  badge: {
-    width: 28,
-    height: 28,
-    borderRadius: RADII.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   hint: { paddingHorizontal: 12, paddingVertical: 6, borderRadius: RADII.pill },
   hintOverVideo: { position: 'absolute', top: 16 },
   flipButton: { position: 'absolute', top: 10, right: 10 },
@@ -95,7 +82,6 @@ function ParticipantTile({
   const { colors } = useTheme();
   const { VideoView } = useServices().webRtc;
   const state = getTileState(audioProps);
-  const badge = BADGES_BY_STATE[state];
   const name = isOwn ? translate('meetings.you') : profile.name;
   const speakingBorder = state === 'speaking' && { borderColor: colors.gold };
   const scrim = { backgroundColor: colors.backdrop };
@@ -117,7 +103,11 @@ function ParticipantTile({
           <VideoView track={videoTrack} isMirrored={Boolean(isMirrored)} />
         ) : (
           <View style={[styles.ring, speakingBorder]}>
-            <MemberAvatar profile={profile} size={getAvatarSize(side)} />
+            <MemberAvatar
+              profile={profile}
+              size={getAvatarSize(side)}
+              style={state === 'connecting' && styles.connecting}
+            />
           </View>
         )}
         {hint && (
@@ -133,18 +123,9 @@ function ParticipantTile({
           >
             <ThemedText variant="labelLarge" numberOfLines={1}>
               {getFirstName(name)}
-              {state === 'connecting' &&
-                ` · ${translate('meetings.connecting')}`}
             </ThemedText>
           </View>
-          <View
-            style={[
-              styles.badge,
-              { backgroundColor: colors[badge.fill ?? 'background'] },
-            ]}
-          >
-            <GlyphIcon name={badge.icon} size={16} color={badge.text} />
-          </View>
+          <AudioBadge state={state} />
         </View>
         {speakingBorder && (
           <View

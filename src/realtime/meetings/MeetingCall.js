@@ -12,13 +12,13 @@ export const LEVEL_INTERVAL_MS = 400;
 /**
  * This device's stay in one meeting, from joining to leaving. It is not reused.
  *
- * `sendRequest(type, fields)` sends a socket event and resolves to its result. `onFailure(code)` is
- * called when the call ends for any reason other than `leave`.
+ * `socket` has `sendEvent(type, fields)` and `waitForAttempt()`. `onFailure(code)` is called when the
+ * call ends for any reason other than `leave`.
  */
 export default class MeetingCall {
-  constructor({ services, sendRequest, onFailure }) {
+  constructor({ services, socket, onFailure }) {
     this.services = services;
-    this.sendRequest = sendRequest;
+    this.socket = socket;
     this.onFailure = onFailure;
     this.localMedia = new LocalMedia(services, () => this.applyLocalMedia());
     this.speakerDetector = new SpeakerDetector();
@@ -35,13 +35,14 @@ export default class MeetingCall {
     try {
       await this.localMedia.open({ cameraOn });
       await this.services.audioRouting.requestHeadsetAccess();
+      await this.socket.waitForAttempt();
       if (this.isClosed) {
         return;
       }
       const { mediaState } = this.localMedia;
       const result = await (meetingId
-        ? this.sendRequest('meeting.join', { meetingId, ...mediaState })
-        : this.sendRequest('meeting.start', {
+        ? this.socket.sendEvent('meeting.join', { meetingId, ...mediaState })
+        : this.socket.sendEvent('meeting.start', {
             channelId,
             sessionName,
             ...mediaState,
@@ -67,7 +68,7 @@ export default class MeetingCall {
     this.localMedia.close();
     if (this.participantId) {
       this.services.audioRouting.stopSession();
-      this.sendEvent('meeting.leave');
+      this.notifyServer('meeting.leave');
     }
     useMeetingStore.setState(NO_MEETING);
   }
@@ -103,7 +104,7 @@ export default class MeetingCall {
   acceptAdmission({ participantId, meeting, rtcConfiguration }) {
     this.participantId = participantId;
     if (this.isClosed) {
-      this.sendEvent('meeting.leave');
+      this.notifyServer('meeting.leave');
       return;
     }
     this.services.audioRouting.startSession();
@@ -112,7 +113,7 @@ export default class MeetingCall {
       ownId: participantId,
       rtcConfiguration,
       sendSignal: (recipientId, signal) =>
-        this.sendEvent('meeting.signal', { recipientId, signal }),
+        this.notifyServer('meeting.signal', { recipientId, signal }),
       onChange: (peers) => this.updateStore({ peers }),
       onTimeout: () => this.fail('media_timeout'),
     });
@@ -128,6 +129,7 @@ export default class MeetingCall {
     this.updateStore({ participantId, meeting });
     this.mesh.setParticipants(meeting.participants);
     this.earlyEvents.splice(0).forEach((event) => this.receiveEvent(event));
+    this.resendLostMediaState();
   }
 
   applySnapshot(meeting) {
@@ -163,7 +165,7 @@ export default class MeetingCall {
     });
     if (this.mesh) {
       this.mesh.setLocalTracks(tracks);
-      this.sendEvent('meeting.update', mediaState);
+      this.notifyServer('meeting.update', mediaState);
     }
   }
 
@@ -176,7 +178,7 @@ export default class MeetingCall {
   async sendHeartbeat() {
     let result;
     try {
-      result = await this.sendRequest('meeting.heartbeat', {
+      result = await this.socket.sendEvent('meeting.heartbeat', {
         participantId: this.participantId,
       });
     } catch (error) {
@@ -198,7 +200,7 @@ export default class MeetingCall {
     const { microphoneOn, cameraOn } = this.localMedia.mediaState;
     const stored = this.getOwnParticipant();
     if (stored.microphoneOn !== microphoneOn || stored.cameraOn !== cameraOn) {
-      this.sendEvent('meeting.update', { microphoneOn, cameraOn });
+      this.notifyServer('meeting.update', { microphoneOn, cameraOn });
     }
   }
 
@@ -226,9 +228,9 @@ export default class MeetingCall {
   }
 
   /** Ignores a failure: heartbeats, ICE restarts and the server's timeout repair a lost event. */
-  sendEvent(type, fields) {
+  notifyServer(type, fields) {
     const { participantId } = this;
-    this.sendRequest(type, { participantId, ...fields }).catch(() => {});
+    this.socket.sendEvent(type, { participantId, ...fields }).catch(() => {});
   }
 
   fail(code) {

@@ -1,10 +1,25 @@
 import { useServices } from '../../context/servicesContext';
 import { openScreen } from '../../navigation/navigationRef';
+import { useConnectionStore } from '../../stores/connection';
 import { getCurrentCall, useMeetingStore } from '../../stores/meeting';
 import { confirmAction, showSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
 import { sendEvent } from '../socket';
 import MeetingCall from './MeetingCall';
+
+/** Resolves once the socket is connected or has failed, as it is neither just after a launch. */
+function waitForAttempt() {
+  return new Promise((resolve) => {
+    const unsubscribe = useConnectionStore.subscribe(resolveIfSettled);
+    function resolveIfSettled({ hasNetwork, socketStatus }) {
+      if (!hasNetwork || socketStatus !== 'idle') {
+        unsubscribe();
+        resolve();
+      }
+    }
+    resolveIfSettled(useConnectionStore.getState());
+  });
+}
 
 /** A refusal has its own words. Any other failure is "Can't connect", with another try. */
 function showFailure(code, retry) {
@@ -23,7 +38,7 @@ function startCall(services, options) {
   getCurrentCall()?.leave();
   const call = new MeetingCall({
     services,
-    sendRequest: sendEvent,
+    socket: { sendEvent, waitForAttempt },
     onFailure: (code) =>
       showFailure(code, () => joinMeeting(services, options)),
   });

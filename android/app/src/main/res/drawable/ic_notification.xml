@@ -4,10 +4,10 @@
     android:viewportWidth="24"
     android:viewportHeight="24">
     <group
-        android:scaleX="0.55"
-        android:scaleY="0.55"
-        android:translateX="-1.2"
-        android:translateY="-1.2">
+        android:scaleX="0.5"
+        android:scaleY="0.5"
+        android:translateX="0"
+        android:translateY="0">
         <path
             android:fillColor="#FFFFFF"
             android:pathData="M8.6,25.2L38.4,18l0.9,3.6L9.5,28.8z M18.6,26.4L29.4,23.8L27.2,41h-6.4z M14.5,40.8h19v1.4h-19z"
