@@ -74,4 +74,10 @@ async def create_temporary_database() -> AsyncIterator[str]:
         yield database_url
     finally:
         async with connect_to_server() as connection:
-            await connection.execute(f'DROP DATABASE "{name}" WITH (FORCE)')
+            # WITH (FORCE) would fail on an autovacuum worker, which only a superuser may signal.
+            await connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+                "WHERE datname = $1 AND usename = current_user",
+                name,
+            )
+            await connection.execute(f'DROP DATABASE "{name}"')
