@@ -11,17 +11,31 @@ const SUBJECTS_BY_TYPE = {
 
 describe.each(zNotificationType.options)('%s', (type) => {
   test('opens a registered screen with every parameter of its path', () => {
-    const { screen, params = {} } = NOTIFICATION_TYPES[type].getTarget({ refId: '1', channelId: '2' }, { id: '3' });
+    const { screen, params = {} } = NOTIFICATION_TYPES[type].getTarget(
+      { refId: '1', channelId: '2' },
+      { id: '3' }
+    );
 
-    const route = [...STACK_ROUTES, ...TAB_ROUTES].find(({ name }) => name === screen);
+    const route = [...STACK_ROUTES, ...TAB_ROUTES].find(
+      ({ name }) => name === screen
+    );
 
-    const requiredNames = [...route.path.matchAll(/:(\w+)(?![\w?])/g)].map((match) => match[1]);
+    const requiredNames = [...route.path.matchAll(/:(\w+)(?![\w?])/g)].map(
+      (match) => match[1]
+    );
     expect(Object.keys(params)).toEqual(expect.arrayContaining(requiredNames));
   });
 
-  test.each(SUBJECTS_BY_TYPE[type] ?? ['Debate night'])('has a title for %s', (subject) => {
-    const { title } = describeNotification({ type, actorName: 'Maya', subject });
+  test.each(SUBJECTS_BY_TYPE[type] ?? ['Debate night'])(
+    'has a title for %s',
+    (subject) => {
+      const { title } = describeNotification({
+        type,
+        actorName: 'Maya',
+        subject,
+      });
 
-    expect(title).toEqual(expect.not.stringContaining('[missing'));
-  });
+      expect(title).toEqual(expect.not.stringContaining('[missing'));
+    }
+  );
 });

@@ -50,7 +50,7 @@ export function useMarkNotificationsRead() {
   });
 }
 
-export function useNotificationPreferences() {
+export function useDisabledCategories() {
   return useResourceQuery({
     resource: 'notificationPreferences',
     path: PREFERENCES_PATH,

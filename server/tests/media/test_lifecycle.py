@@ -127,3 +127,20 @@ def test_every_foreign_key_to_media_is_indexed():
     ]
 
     assert unindexed == []
+
+
+async def test_report_copy_keeps_a_deleted_image_without_serving_it(
+    runtime, settings, member, president
+):
+    upload = await upload_file(member)
+    post = await member.post_json(
+        "/posts", {"scope": "profile", "text": "Hi", "imageId": upload["id"]}
+    )
+    report = {"targetType": "post", "targetId": post["id"], "reason": "spam"}
+    (await president.post("/reports", json=report)).raise_for_status()
+
+    await member.delete(f"/posts/{post['id']}")
+    await run_cleanup(runtime)
+
+    assert count_files(settings, upload) == 2
+    assert (await member.get(upload["url"])).status_code == 404

@@ -1,4 +1,4 @@
-import { useNotificationPreferences } from '../../api/notifications';
+import { useDisabledCategories } from '../../api/notifications';
 import ThemedText from '../../components/Display/ThemedText';
 import RowGroup from '../../components/Lists/RowGroup';
 import PermissionBanner from '../../components/Notifications/PermissionBanner';
@@ -24,7 +24,7 @@ const ICONS_BY_CATEGORY = {
 
 function NotificationSettingsScreen() {
   const viewer = useViewer();
-  const query = useNotificationPreferences();
+  const query = useDisabledCategories();
   const categories = Object.keys(ICONS_BY_CATEGORY).filter(
     (category) => category !== 'leadership' || isLeader(viewer)
   );
