@@ -44,7 +44,7 @@ function getActionKey(convention, viewer) {
 /** Opens the current convention. Renders nothing while none is announced. */
 function ConventionBanner({ style }) {
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const viewer = useViewer();
   const { data: convention } = useConvention();
   if (!convention || convention.cancelled) {
@@ -59,7 +59,11 @@ function ConventionBanner({ style }) {
         <ThemedText variant="labelSmall" color="gold" numberOfLines={1}>
           {formatDateRange(convention)}
         </ThemedText>
-        <ThemedText variant="headlineSmall" color="onBrand" numberOfLines={2}>
+        <ThemedText
+          variant={isNarrow ? 'titleLarge' : 'headlineSmall'}
+          color="onBrand"
+          numberOfLines={2}
+        >
           {convention.title}
         </ThemedText>
         <View style={[styles.action, { backgroundColor: colors.gold }]}>
@@ -68,7 +72,7 @@ function ConventionBanner({ style }) {
           </ThemedText>
         </View>
       </View>
-      <HemicycleArt width={width < NARROW_WIDTH ? 88 : 116} hasMark={false} />
+      <HemicycleArt width={isNarrow ? 88 : 116} hasMark={false} />
     </PressableSurface>
   );
 }

@@ -117,7 +117,7 @@ function ConventionFooter({ convention, selectedType, closedReason }) {
           {detail}
         </ThemedText>
       </View>
-      <PillButton {...button} style={styles.button} />
+      <PillButton {...button} style={!button.disabled && styles.button} />
     </ScreenFooter>
   );
 }

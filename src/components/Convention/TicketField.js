@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
-  field: { flex: 1, gap: 3 },
+  field: { flex: 1, minWidth: 0, gap: 3 },
   value: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });
 
 /** A labelled value on the ticket, optionally followed by a `tag`. */
