@@ -18,6 +18,7 @@ from rostrum.convention.schemas import (
     RegistrationRead,
 )
 
+open_router = APIRouter(tags=["convention"])
 router = APIRouter(tags=["convention"])
 router.include_router(management_router.router)
 router.include_router(check_in_router.router)
