@@ -37,7 +37,12 @@ TICKET_READERS = OWNER | STATE_OFFICERS
 def build_report_rule(allowed, target_type, value_name):
     body = {"targetType": target_type, "targetId": "{target_id}", "reason": "spam"}
     return Rule(
-        "POST /reports", allowed, body, ids={"target_id": value_name}, accepted_error="own_content"
+        "POST /reports",
+        allowed,
+        body,
+        ids={"target_id": value_name},
+        accepted_error="own_content",
+        has_shared_effect=True,
     )
 
 

@@ -20,6 +20,8 @@ class Rule:
     accepted_error: str | None = None
     # An error that counts as a refusal, beside 401, 403 and 404.
     refusal_error: str | None = None
+    # A route that every member may use is called concurrently, unless the calls interact.
+    has_shared_effect: bool = False
 
     @property
     def name(self):

@@ -95,7 +95,8 @@ def describe_outcome(rule, caller_name, reply):
 
 def group_callers(rule):
     """Group the callers who cannot affect each other's result, to be sent concurrently."""
-    if rule.route.startswith("GET") or rule.allowed >= ACTIVE or not rule.allowed:
+    is_independent = rule.allowed >= ACTIVE and not rule.has_shared_effect
+    if is_independent or rule.route.startswith("GET") or not rule.allowed:
         return [sorted(EVERYONE)]
     return [sorted(EVERYONE - rule.allowed), *([name] for name in sorted(rule.allowed))]
 
