@@ -182,3 +182,28 @@ async def test_three_simultaneous_reports_hide_the_target(factory, president, po
     await asyncio.gather(*(create_report(reporter, post) for reporter in reporters))
 
     assert (await get_only_case(president))["hidden"]
+
+
+async def test_hidden_profile_leaves_the_directory(factory, author, member):
+    await report_three_times(factory, await create_target("profile", author, member))
+
+    assert await member.list_items("/profiles", query="cyrus") == []
+
+
+async def test_hidden_message_leaves_the_shared_images(factory, author, member):
+    participant = await connect_participant(author)
+    message = await participant.send_message(MARKER, imageId=await upload_image(author))
+
+    await report_three_times(factory, {"targetType": "message", "targetId": message["id"]})
+
+    assert await member.list_items(f"/channels/{message['channelId']}/images") == []
+
+
+async def test_hidden_message_loses_its_link_preview(factory, author, member):
+    participant = await connect_participant(author)
+    message = await participant.send_message("https://campusvotes.example/checklist")
+    await participant.socket.take_event(lambda event: event.get("message", {}).get("linkPreview"))
+
+    await report_three_times(factory, {"targetType": "message", "targetId": message["id"]})
+
+    assert "campusvotes" not in (await member.get(f"/messages/{message['id']}")).text
