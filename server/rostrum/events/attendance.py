@@ -1,5 +1,6 @@
 """RSVPs and shift sign-ups. Each locks first and counts in a second statement."""
 
+from collections import Counter
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -20,9 +21,11 @@ async def count_rsvps(context: Context, event: Event) -> int:
     return result.scalar_one()
 
 
-async def count_volunteers(context: Context, slot: TablingSlot) -> int:
-    result = await context.session.execute(select(func.count()).where(Volunteer.slot_id == slot.id))
-    return result.scalar_one()
+async def count_volunteers_by_slot(context: Context, event: Event) -> Counter[UUID]:
+    slot_ids = await context.session.scalars(
+        select(Volunteer.slot_id).join(TablingSlot).where(TablingSlot.event_id == event.id)
+    )
+    return Counter(slot_ids)
 
 
 async def add_rsvp(context: Context, member: Profile, event_id: UUID) -> EventRead:
@@ -70,7 +73,8 @@ async def add_volunteer(
     event = await get_readable_event(context, member, event_id, lock=True)
     slot = await get_upcoming_slot(context, event, slot_id)
     if not await context.session.get(Volunteer, (slot.id, member.id)):
-        if await count_volunteers(context, slot) >= slot.max_volunteers:
+        volunteer_counts = await count_volunteers_by_slot(context, event)
+        if volunteer_counts[slot.id] >= slot.max_volunteers:
             raise ConflictError("shift_full", f"Slot {slot.id} has {slot.max_volunteers} members")
         if overlap := find_overlap(slot, await list_shifts_during(context, member, event)):
             raise ConflictError("shift_overlap", f"Slot {slot.id} overlaps slot {overlap.id}")

@@ -9,7 +9,7 @@ from rostrum.context import Context
 from rostrum.errors import ConflictError, NotFoundError
 from rostrum.events import announcements
 from rostrum.events.access import lock_editable_events, require_chapter_leader
-from rostrum.events.attendance import count_rsvps, count_volunteers
+from rostrum.events.attendance import count_rsvps, count_volunteers_by_slot
 from rostrum.events.detail import list_slots, load_event
 from rostrum.events.models import Event, EventKind, TablingSlot
 from rostrum.events.schedule import add_weeks, validate_schedule
@@ -76,6 +76,7 @@ async def update_slots(
     slot_values: list[SlotFields],
 ) -> list[TablingSlot]:
     """Make the event's slots equal `slot_values`, and return those whose times changed."""
+    volunteer_counts = await count_volunteers_by_slot(context, event)
     unmatched_slots = dict(slots_by_id)
     moved_slots = []
     for values in slot_values:
@@ -83,8 +84,7 @@ async def update_slots(
         if slot is None:
             context.session.add(build_slot(event, values))
             continue
-        is_smaller = values.max_volunteers < slot.max_volunteers
-        if is_smaller and values.max_volunteers < await count_volunteers(context, slot):
+        if values.max_volunteers < volunteer_counts[slot.id]:
             raise ConflictError(
                 "shift_below_volunteers", f"Slot {slot.id} has more volunteers than maxVolunteers"
             )
@@ -93,7 +93,8 @@ async def update_slots(
         slot.starts_at, slot.ends_at = values.starts_at, values.ends_at
         slot.max_volunteers = values.max_volunteers
     for slot in unmatched_slots.values():
-        await announcements.announce_cancelled_shift(context, leader, event, slot)
+        if volunteer_counts[slot.id]:
+            await announcements.announce_cancelled_shift(context, leader, event, slot)
         await context.session.delete(slot)
     return moved_slots
 

@@ -223,7 +223,7 @@ async def test_chapter_move_frees_only_the_old_chapters_seats(factory, officer, 
     assert await list_titles(member, filter="mine") == ["Statehouse"]
 
 
-async def test_account_deletion_frees_the_members_shift(runtime, president, member):
+async def test_account_deletion_frees_the_members_shift(president, member):
     event = await create_tabling(president, build_slot(10, 12))
     await sign_up(member, event)
 

@@ -1,10 +1,8 @@
-from uuid import UUID
-
 import pytest
 
-from rostrum.events.models import Event, EventKind
 from rostrum.notifications.models import Notification, NotificationType
 from tests.support.clients import get_error
+from tests.support.conventions import create_convention
 from tests.support.events import (
     add_rsvp,
     build_slot,
@@ -188,9 +186,8 @@ async def test_cancelled_event_cannot_be_edited(president):
     assert get_error(await update_event(president, event)) == (409, "event_cancelled")
 
 
-async def test_convention_cannot_be_edited_as_an_event(officer, runtime):
-    event = await create_event(officer, kind="state")
-    async with runtime.open_context() as context:
-        (await context.session.get_one(Event, UUID(event["id"]))).kind = EventKind.CONVENTION
+async def test_convention_cannot_be_edited_as_an_event(officer):
+    convention = await create_convention(officer)
+    event = await officer.get_json(f"/events/{convention.id}")
 
     assert get_error(await update_event(officer, event)) == (403, "forbidden")

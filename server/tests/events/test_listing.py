@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from tests.support.clients import get_error
+from tests.support.conventions import create_convention
 from tests.support.events import (
     add_rsvp,
     build_slot,
@@ -139,3 +140,17 @@ async def test_join_link_opens_sign_up_for_the_chapter(member, chapter):
     link = await member.get_json(f"/chapters/{chapter.id}/join-link")
 
     assert link["url"] == f"https://rostrum.example/app/join?chapterId={chapter.id}"
+
+
+async def test_draft_convention_is_not_listed(officer, member):
+    await create_convention(officer, published=False)
+
+    assert await list_titles(member) == []
+
+
+async def test_paid_ticket_is_a_commitment(officer, member):
+    convention = await create_convention(officer)
+
+    await convention.buy_ticket(member)
+
+    assert [item["id"] for item in await member.list_items("/me/commitments")] == [convention.id]

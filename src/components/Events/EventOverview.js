@@ -7,6 +7,7 @@ import { RADII, SCREEN_MARGIN } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
 import { isOpenToJoin } from '../../utils/events';
 import { translate } from '../../utils/translation';
+import { useWideLayout } from '../../utils/useWideLayout';
 import IconTile from '../Display/IconTile';
 import NoticeBanner from '../Display/NoticeBanner';
 import StatusTag from '../Display/StatusTag';
@@ -67,6 +68,7 @@ function EventOverview({ event, onRefresh }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
+  const isWide = useWideLayout();
   const isFocused = useIsFocused();
   const { palette } = getEventArtwork(event);
   const coverFill = { backgroundColor: COVER_PALETTES[palette].background };
@@ -75,7 +77,7 @@ function EventOverview({ event, onRefresh }) {
   return (
     <ScreenFrame
       hasArtworkTop
-      background="surface"
+      background={isWide ? 'background' : 'surface'}
       footer={<RsvpFooter event={event} />}
     >
       {isFocused && palette === 'amber' && (
