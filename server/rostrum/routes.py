@@ -36,6 +36,7 @@ CHAT_ROUTERS = [message_router.router, channel_router.router]
 OPEN_ROUTERS = [
     accounts.open_router,
     chapters.open_router,
+    convention.open_router,
     federation.open_router,
     health.open_router,
     media.open_router,
