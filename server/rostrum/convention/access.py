@@ -3,7 +3,6 @@
 Every change to a convention's seats first locks its event row, and counts in a later statement.
 """
 
-import asyncio
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, select, true
@@ -16,10 +15,6 @@ from rostrum.events.models import Event, EventKind
 from rostrum.members.models import Profile
 
 IS_CONVENTION = Event.kind == EventKind.CONVENTION
-
-# Without this limit, a rush for tickets would fill the connection pool and stall other routes.
-MAX_LOCK_WAITER_COUNT = 3
-lock_waiter_semaphore = asyncio.Semaphore(MAX_LOCK_WAITER_COUNT)
 
 
 def match_readable_conventions(viewer: Profile) -> ColumnElement[bool]:
@@ -36,15 +31,12 @@ async def get_convention(context: Context, viewer: Profile, convention_id: UUID)
 
 
 async def lock_convention(context: Context, viewer: Profile, convention_id: UUID) -> Event:
-    """Commits first, to queue without a database connection. Call it before any write."""
-    await context.release_connection()
-    async with lock_waiter_semaphore:
-        convention = await context.session.scalar(
-            select(Event)
-            .where(Event.id == convention_id, match_readable_conventions(viewer))
-            .with_for_update(key_share=True)
-            .execution_options(populate_existing=True)
-        )
+    convention = await context.session.scalar(
+        select(Event)
+        .where(Event.id == convention_id, match_readable_conventions(viewer))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
     if convention is None:
         raise NotFoundError("Convention", convention_id)
     return convention
@@ -65,15 +57,18 @@ def select_registrations_for_update(*conditions: ColumnElement[bool]) -> Select[
     )
 
 
+def match_registration(registration_id: UUID, owner: Profile | None) -> ColumnElement[bool]:
+    """`owner` restricts the match to that member's registrations."""
+    return and_(
+        Registration.id == registration_id, Registration.profile_id == owner.id if owner else true()
+    )
+
+
 async def get_registration_convention_id(
     context: Context, registration_id: UUID, owner: Profile | None
 ) -> UUID:
-    """`owner` restricts the lookup to that member's registrations."""
     convention_id = await context.session.scalar(
-        select(Registration.event_id).where(
-            Registration.id == registration_id,
-            Registration.profile_id == owner.id if owner else true(),
-        )
+        select(Registration.event_id).where(match_registration(registration_id, owner))
     )
     if convention_id is None:
         raise NotFoundError("Registration", registration_id)
@@ -81,14 +76,23 @@ async def get_registration_convention_id(
 
 
 async def lock_registration(
-    context: Context, viewer: Profile, registration_id: UUID, *, owner: Profile | None
+    context: Context, registration_id: UUID, owner: Profile | None = None
+) -> Registration:
+    """Lock only the registration, which does not permit taking a seat."""
+    registration = await context.session.scalar(
+        select_registrations_for_update(match_registration(registration_id, owner))
+    )
+    if registration is None:
+        raise NotFoundError("Registration", registration_id)
+    return registration
+
+
+async def lock_convention_and_registration(
+    context: Context, viewer: Profile, registration_id: UUID, owner: Profile | None = None
 ) -> tuple[Event, Registration]:
     convention_id = await get_registration_convention_id(context, registration_id, owner)
     convention = await lock_convention(context, viewer, convention_id)
-    registrations = await context.session.scalars(
-        select_registrations_for_update(Registration.id == registration_id)
-    )
-    return convention, registrations.one()
+    return convention, await lock_registration(context, registration_id)
 
 
 async def can_check_in(context: Context, viewer: Profile, convention_id: UUID) -> bool:

@@ -14,7 +14,11 @@ from sqlalchemy import not_, select, update
 from rostrum.audit.recording import record_action
 from rostrum.clock import get_current_time
 from rostrum.context import Context
-from rostrum.convention.access import lock_registration
+from rostrum.convention.access import (
+    lock_convention,
+    lock_convention_and_registration,
+    lock_registration,
+)
 from rostrum.convention.expiry import mark_expired
 from rostrum.convention.filters import match_reserved
 from rostrum.convention.models import PaymentMethod, Registration, RegistrationStatus
@@ -70,7 +74,7 @@ async def confirm_payment(
     context: Context, member: Profile, registration_id: UUID, payment_token: str
 ) -> RegistrationRead:
     """Charge the card behind `payment_token`. Confirming a paid registration changes nothing."""
-    _, registration = await lock_registration(context, member, registration_id, owner=member)
+    registration = await lock_registration(context, registration_id, owner=member)
     if registration.status == RegistrationStatus.PAID:
         return build_registration(registration, None)
     require_unpaid(registration)
@@ -90,7 +94,8 @@ async def confirm_payment(
             payment_token, registration.price_cents, idempotency_key=str(registration.id)
         )
 
-    convention, registration = await lock_registration(context, member, registration_id, owner=None)
+    convention = await lock_convention(context, member, registration.event_id)
+    registration = await lock_registration(context, registration_id)
     if registration.is_unpaid and await has_seat(context, registration):
         await mark_paid(context, convention, registration, PaymentMethod.CARD, reference)
         registration.charge_started_at = None
@@ -133,8 +138,8 @@ async def record_payment(
     context: Context, officer: Profile, registration_id: UUID, payment: RecordedPayment
 ) -> None:
     """Record money received outside the app. An expired registration needs an available seat."""
-    convention, registration = await lock_registration(
-        context, officer, registration_id, owner=None
+    convention, registration = await lock_convention_and_registration(
+        context, officer, registration_id
     )
     require_unpaid(registration)
     if registration.profile:
@@ -150,14 +155,14 @@ async def record_payment(
 
 async def refund_registration(context: Context, officer: Profile, registration_id: UUID) -> None:
     """Void the ticket and free its seat. A card payment is also refunded through the gateway."""
-    _, registration = await lock_registration(context, officer, registration_id, owner=None)
+    registration = await context.session.get(Registration, registration_id)
     gateway = context.runtime.services.payment_gateway
-    if gateway and registration.payment_method == PaymentMethod.CARD:
+    if gateway and registration and registration.payment_method == PaymentMethod.CARD:
         async with call_gateway(context):
             await gateway.refund_charge(str(registration.id))
 
-    convention, registration = await lock_registration(
-        context, officer, registration_id, owner=None
+    convention, registration = await lock_convention_and_registration(
+        context, officer, registration_id
     )
     if registration.status == RegistrationStatus.REFUNDED:
         return

@@ -12,7 +12,8 @@ from rostrum.members.models import Profile
 from rostrum.notifications.delivery import notify_profiles
 from rostrum.notifications.models import NotificationType
 from rostrum.realtime import topics
-from rostrum.realtime.publishing import publish_invalidation
+from rostrum.realtime.protocol import InvalidateEvent
+from rostrum.realtime.publishing import publish_events, publish_invalidation
 
 
 async def publish_convention_change(context: Context, convention: Event) -> None:
@@ -27,8 +28,13 @@ async def publish_availability_change(context: Context) -> None:
 
 async def publish_registration_change(context: Context, *profile_ids: UUID | None) -> None:
     owner_topics = [topics.get_profile_topic(value) for value in profile_ids if value]
-    await publish_invalidation(context, owner_topics, "conventions", "events")
-    await publish_invalidation(context, [topics.STATE_OFFICERS], "registrations")
+    await publish_events(
+        context,
+        [
+            (owner_topics, InvalidateEvent(resources=["conventions", "events"])),
+            ([topics.STATE_OFFICERS], InvalidateEvent(resources=["registrations"])),
+        ],
+    )
 
 
 async def publish_check_in_change(context: Context, registration: Registration) -> None:

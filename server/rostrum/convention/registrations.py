@@ -9,7 +9,7 @@ from rostrum.clock import get_current_time
 from rostrum.context import Context
 from rostrum.convention.access import (
     lock_convention,
-    lock_registration,
+    lock_convention_and_registration,
     require_not_cancelled,
     select_registrations_for_update,
 )
@@ -150,7 +150,9 @@ async def create_registration(
 
 async def cancel_registration(context: Context, member: Profile, registration_id: UUID) -> None:
     """Withdraw an unpaid registration, or a free ticket that has not been used."""
-    _, registration = await lock_registration(context, member, registration_id, owner=member)
+    _, registration = await lock_convention_and_registration(
+        context, member, registration_id, owner=member
+    )
     if registration.status == RegistrationStatus.REFUNDED:
         raise ConflictError("registration_closed", "status is refunded")
     if registration.status == RegistrationStatus.PAID and registration.price_cents > 0:

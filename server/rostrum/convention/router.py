@@ -1,6 +1,8 @@
+import asyncio
+from collections.abc import AsyncIterator
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from rostrum.accounts.authentication import ActiveMember
 from rostrum.context import RequestContext
@@ -17,6 +19,9 @@ from rostrum.convention.schemas import (
     RegistrationCreate,
     RegistrationRead,
 )
+
+MAX_CONCURRENT_REGISTRATION_COUNT = 3
+registration_semaphore = asyncio.Semaphore(MAX_CONCURRENT_REGISTRATION_COUNT)
 
 open_router = APIRouter(tags=["convention"])
 router = APIRouter(tags=["convention"])
@@ -38,7 +43,15 @@ async def get_convention(
     return await conventions.read_convention(context, viewer, convention_id)
 
 
-@router.post("/registrations")
+async def limit_concurrent_registrations() -> AsyncIterator[None]:
+    """Queue buyers before authentication, so that a rush does not fill the connection pool."""
+    async with registration_semaphore:
+        yield
+
+
+@open_router.post(
+    "/registrations", dependencies=[Depends(limit_concurrent_registrations, scope="function")]
+)
 async def create_registration(
     context: RequestContext, member: ActiveMember, body: RegistrationCreate
 ) -> RegistrationRead:

@@ -6,7 +6,7 @@ import pytest
 from rostrum.convention.expiry import expire_registrations
 from rostrum.convention.models import Registration
 from rostrum.jobs import INTERVAL_SECONDS_BY_JOB, run_job
-from rostrum.members.models import Standing
+from rostrum.members.models import Standing, Status
 from tests.support.clients import get_error
 from tests.support.conventions import advance_clock, confirm_payment, create_convention
 
@@ -69,6 +69,13 @@ async def test_lapsed_member_cannot_register(factory, convention):
     member = await factory.create_member(standing=Standing.LAPSED)
 
     assert get_error(await convention.register(member)) == (403, "standing_lapsed")
+
+
+@pytest.mark.parametrize("status", [Status.PENDING, Status.SUSPENDED])
+async def test_inactive_account_cannot_register(factory, convention, status):
+    account = await factory.create_member(status=status)
+
+    assert get_error(await convention.register(account)) == (403, "inactive_account")
 
 
 async def test_member_on_probation_can_register(factory, convention):
