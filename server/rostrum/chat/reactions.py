@@ -74,7 +74,7 @@ async def list_reactors(
         context.session,
         select(Reaction.emoji, Profile).join(Profile).where(Reaction.message_id == message.id),
         page_request,
-        sort_columns=[Reaction.emoji, Reaction.profile_id],
+        sort_columns=[Reaction.emoji, Reaction.created_at, Reaction.profile_id],
         build_item=lambda emoji, profile: ReactorRead(
             emoji=emoji, profile=build_profile_summary(context, profile)
         ),

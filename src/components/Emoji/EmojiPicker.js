@@ -1,5 +1,11 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '../../constants/layout';
@@ -50,13 +56,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  tabs: {
-    flexDirection: 'row',
-    paddingHorizontal: 12,
-    paddingTop: 4,
-    borderTopWidth: 1,
-  },
-  tab: { flex: 1, width: 'auto' },
+  tabBar: { flexGrow: 0, flexShrink: 0, borderTopWidth: 1 },
+  tabs: { paddingHorizontal: 10, paddingTop: 4 },
 });
 
 function listSections(
@@ -122,12 +123,11 @@ function EmojiPicker({ onSelect, onClose }) {
         label={translate(`emojiPicker.categories.${candidate.name}`)}
         color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
         fill={isSelected ? 'primaryContainer' : undefined}
-        size={36}
+        size={isWide ? 40 : 44}
         onPress={() => {
           setTab(candidate);
           setQuery('');
         }}
-        style={styles.tab}
       />
     );
   }
@@ -161,18 +161,19 @@ function EmojiPicker({ onSelect, onClose }) {
         width={isWide ? DIALOG_WIDTH : width}
         onSelect={selectEmoji}
       />
-      <View
+      <ScrollView
+        horizontal
         role="tablist"
-        style={[
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.tabBar, { borderColor: colors.outlineVariant }]}
+        contentContainerStyle={[
           styles.tabs,
-          {
-            borderColor: colors.outlineVariant,
-            paddingBottom: 8 + (isWide ? 0 : insets.bottom),
-          },
+          { paddingBottom: 8 + (isWide ? 0 : insets.bottom) },
         ]}
       >
         {TABS.map(renderTab)}
-      </View>
+      </ScrollView>
     </DialogFrame>
   );
 }

@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   bar: { width: 3, alignSelf: 'stretch', marginVertical: 1, borderRadius: 2 },
-  name: { maxWidth: '45%', flexShrink: 0 },
+  name: { maxWidth: 120, flexShrink: 0 },
   text: { flexShrink: 1 },
 });
 
