@@ -189,6 +189,17 @@ test('the unread button leads to the first unread message', async ({
   await expect(findMessage(page, 'New')).toBeInViewport();
 });
 
+test('there is no unread button when the first unread message is in view', async ({
+  page,
+}) => {
+  await sendMessages(other, channelId, listNumberedTexts(10));
+
+  await openApp(page, { actor: viewer, path });
+
+  await expect(findMessage(page, 'New')).toBeInViewport();
+  expect(await findControl(page, '10 new messages').count()).toBe(0);
+});
+
 test('a reaction from the picker reaches another member', async ({
   page,
   openDevice,

@@ -53,7 +53,8 @@ function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
     )
   );
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const [seenDividerSequence, setSeenDividerSequence] = useState(null);
+  // Null until the list has reported the rows in view.
+  const [oldestSeenSequence, setOldestSeenSequence] = useState(null);
   const { messages, isLoaded, isSynchronized, newer } = timeline;
 
   const isAtLatest = !newer.hasPage && !isScrolledUp;
@@ -86,6 +87,10 @@ function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
     ]
   );
 
+  const firstUnreadSequence =
+    rows.find((row) => row.startsUnread)?.message.sequence ??
+    lastReadSequence + 1;
+
   if (!isLoaded && outboxItems.length === 0 && timeline.error) {
     return (
       <ScrollContent>
@@ -117,17 +122,21 @@ function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
         rows={rows}
         timeline={timeline}
         onScrolledUpChange={setIsScrolledUp}
-        onDividerSeen={() => setSeenDividerSequence(lastReadSequence)}
+        onSequenceSeen={(sequence) =>
+          setOldestSeenSequence((oldest) =>
+            Math.min(oldest ?? Infinity, sequence)
+          )
+        }
       />
       {isAtLatest &&
         unreadCount >= MIN_UNREAD_JUMP_COUNT &&
-        seenDividerSequence !== lastReadSequence && (
+        oldestSeenSequence > firstUnreadSequence && (
           <PillButton
             isSmall
             tone="gold"
             icon="arrow-up"
             label={describeUnreadCount(unreadCount)}
-            onPress={() => timeline.jumpToSequence(lastReadSequence + 1)}
+            onPress={() => timeline.jumpToSequence(firstUnreadSequence)}
             style={styles.unreadButton}
           />
         )}

@@ -40,7 +40,7 @@ function MessageList({
   rows,
   timeline,
   onScrolledUpChange,
-  onDividerSeen,
+  onSequenceSeen,
 }) {
   const { target, older, newer } = timeline;
   const listRef = useRef(null);
@@ -111,9 +111,10 @@ function MessageList({
   );
 
   function handleViewableRows({ viewableItems }) {
-    if (viewableItems.some(({ item }) => item?.startsUnread)) {
-      onDividerSeen();
-    }
+    const sequences = viewableItems
+      .map(({ item }) => item?.message?.sequence)
+      .filter(Boolean);
+    onSequenceSeen(Math.min(...sequences));
   }
 
   return (
