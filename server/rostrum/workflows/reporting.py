@@ -48,6 +48,15 @@ async def publish_case_change(context: Context, case: ReportCase, reporter_ids: 
     await publish_invalidation(context, leader_topics + reporter_topics, "reports")
 
 
+async def lock_reporter(context: Context, reporter: Profile) -> None:
+    """Serialize one member's reports, so that a repeat finds the first instead of a hidden target.
+
+    The lock is advisory, because a suspension locks profile rows while it holds a case.
+    """
+    key = func.hashtextextended(f"report:{reporter.id}", 0)
+    await context.session.execute(select(func.pg_advisory_xact_lock(key)))
+
+
 async def find_unresolved_report(
     context: Context, reporter: Profile, target_id: UUID
 ) -> OwnReportRead | None:
@@ -85,6 +94,7 @@ async def lock_or_open_case(context: Context, values: ReportCreate, copy: Target
 async def create_report(context: Context, reporter: Profile, values: ReportCreate) -> OwnReportRead:
     """File a report. Repeating it before the case is resolved returns the first one."""
     await count_attempt(context, REPORT_LIMIT, reporter.id)
+    await lock_reporter(context, reporter)
     if existing_report := await find_unresolved_report(context, reporter, values.target_id):
         return existing_report
     copy = await TARGET_HANDLERS[values.target_type].copy_target(
@@ -94,9 +104,6 @@ async def create_report(context: Context, reporter: Profile, values: ReportCreat
         raise ForbiddenError("own_content", "The caller is the author of the target")
 
     case = await lock_or_open_case(context, values, copy)
-    # Another of the reporter's devices may have held the lock first.
-    if existing_report := await find_unresolved_report(context, reporter, values.target_id):
-        return existing_report
     report = Report(
         case_id=case.id,
         reporter_id=reporter.id,
