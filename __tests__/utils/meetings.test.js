@@ -14,6 +14,7 @@ test.each([
   [6, 'phone', 2, 3],
   [8, 'phone', 2, 4],
   [2, 'laptop', 2, 1],
+  [3, 'laptop', 2, 2],
   [8, 'laptop', 4, 2],
 ])('%i tiles on a %s form %i x %i', (count, device, columnCount, rowCount) => {
   const size = {

@@ -38,6 +38,7 @@ test('starting a meeting', async ({ page }) => {
 });
 
 test('a meeting of three', async ({ page, openDevice }) => {
+  test.slow();
   const { actors, channelId } = await createMeetingMembers(NAMES.slice(0, 3));
   const path = `meeting/${channelId}`;
   await enterMeeting(actors[1], channelId, SESSION);

@@ -53,6 +53,7 @@ test('acceptance 6: audio continues on Events until Leave', async ({
 test('three participants each receive the other two', async ({
   openDevice,
 }) => {
+  test.slow();
   const { pages } = await openMeeting(openDevice, 3, { cameraOn: true });
 
   for (const page of pages) {

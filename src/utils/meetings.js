@@ -20,15 +20,17 @@ export function formatDuration(totalSeconds) {
   return [first, ...padded].join(':');
 }
 
-/** Returns the `{columnCount, rowCount}` that gives the largest square inside each tile. */
+/** Returns the `{columnCount, rowCount}` that fits the largest picture in each tile. */
 export function chooseGridSize(tileCount, { width, height }) {
   const candidates = Array.from({ length: tileCount }, (_, index) => ({
     columnCount: index + 1,
     rowCount: Math.ceil(tileCount / (index + 1)),
   }));
-  const getSide = ({ columnCount, rowCount }) =>
-    Math.min(width / columnCount, height / rowCount);
+  // A landscape screen has a landscape camera, which tall tiles would crop.
+  const aspectRatio = width > height ? 4 / 3 : 1;
+  const getPictureHeight = ({ columnCount, rowCount }) =>
+    Math.min(width / columnCount / aspectRatio, height / rowCount);
   return candidates.reduce((best, candidate) =>
-    getSide(candidate) > getSide(best) ? candidate : best
+    getPictureHeight(candidate) > getPictureHeight(best) ? candidate : best
   );
 }

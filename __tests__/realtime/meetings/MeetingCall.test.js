@@ -11,6 +11,7 @@ import { createFakeMeetingServices } from '../../support/fakes/meetingServices';
 
 const MEETING_ID = randomUUID();
 const CHANNEL_ID = randomUUID();
+const RTC_CONFIGURATION = { iceServers: [], iceTransportPolicy: 'all' };
 const OWN = createParticipant();
 const OTHER = createParticipant();
 
@@ -50,7 +51,7 @@ async function answerRequest(type, fields) {
   server.onRequest?.(type);
   const { meeting } = server;
   return type === 'meeting.join'
-    ? { participantId: OWN.id, meeting, rtcConfiguration: { iceServers: [] } }
+    ? { participantId: OWN.id, meeting, rtcConfiguration: RTC_CONFIGURATION }
     : meeting;
 }
 

@@ -1,4 +1,4 @@
-import { zMeetingRead } from '../../api/schemas.gen';
+import { zMeetingAdmission, zMeetingRead } from '../../api/schemas.gen';
 import { NO_MEETING, useMeetingStore } from '../../stores/meeting';
 import LocalMedia from './LocalMedia';
 import PeerMesh from './PeerMesh';
@@ -47,10 +47,7 @@ export default class MeetingCall {
             sessionName,
             ...mediaState,
           }));
-      this.acceptAdmission({
-        ...result,
-        meeting: zMeetingRead.parse(result.meeting),
-      });
+      this.acceptAdmission(zMeetingAdmission.parse(result));
     } catch (error) {
       this.fail(error.code);
     }
