@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -64,4 +65,7 @@ def create_production_services(settings: Settings) -> Services:
 def create_production_app() -> FastAPI:
     configure_json_logs()
     settings = Settings()
-    return create_app(settings, create_production_services(settings))
+    app = create_app(settings, create_production_services(settings))
+    # These objects live as long as the process. Scanning them would pause every full collection.
+    gc.freeze()
+    return app

@@ -5,13 +5,13 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, select, true
 
 from rostrum.chapters.models import Chapter
 from rostrum.chat.access import can_leave, can_post
 from rostrum.chat.channel_presentation import MEMBER_COUNT, build_channel_summary
 from rostrum.chat.channel_schemas import ChannelPage, ChannelRead, PostingRestriction
-from rostrum.chat.message_presentation import list_profile_ids, load_last_messages
+from rostrum.chat.message_presentation import VIEWER_ID, list_profile_ids, load_last_messages
 from rostrum.chat.message_schemas import MessageRead
 from rostrum.chat.models import Channel, ChannelKind, ChannelMember
 from rostrum.chat.read_positions import UNREAD_COUNT
@@ -27,6 +27,39 @@ from rostrum.pagination import Page, PageRequest, fetch_page
 # The app needs every channel for the unread badge, so most members should need one request.
 CHANNEL_PAGE_SIZE = 200
 MAX_PARTICIPANT_COUNT = 3
+
+SELECT_JOINED_CHANNELS = (
+    select(
+        Channel,
+        ChannelMember.muted,
+        ChannelMember.last_read_sequence,
+        Chapter.name,
+        MEMBER_COUNT,
+        UNREAD_COUNT,
+    )
+    .select_from(ChannelMember)
+    .join(Channel)
+    .outerjoin(Chapter, Chapter.id == Channel.chapter_id)
+)
+
+NAME_RANK = func.row_number().over(
+    partition_by=ChannelMember.channel_id, order_by=(Profile.search_name, Profile.id)
+)
+RANKED_MEMBERS = (
+    select(ChannelMember.channel_id, ChannelMember.profile_id, NAME_RANK.label("rank"))
+    .join(Profile)
+    .where(
+        ChannelMember.channel_id == any_(bindparam("channel_ids", type_=ARRAY(Uuid))),
+        Profile.id != VIEWER_ID,
+    )
+    .subquery()
+)
+SELECT_PARTICIPANTS = (
+    select(RANKED_MEMBERS.c.channel_id, Profile, IS_ACTIVE & ~match_profiles_blocked_by(VIEWER_ID))
+    .join_from(RANKED_MEMBERS, Profile, Profile.id == RANKED_MEMBERS.c.profile_id)
+    .where(RANKED_MEMBERS.c.rank <= MAX_PARTICIPANT_COUNT)
+    .order_by(RANKED_MEMBERS.c.rank)
+)
 
 
 class JoinedChannel(NamedTuple):
@@ -48,20 +81,8 @@ async def load_participants(
     context: Context, viewer: Profile, channel_ids: Sequence[UUID]
 ) -> defaultdict[UUID, list[Participant]]:
     """Return the first few members of each channel other than `viewer`, by name."""
-    rank = func.row_number().over(
-        partition_by=ChannelMember.channel_id, order_by=(Profile.search_name, Profile.id)
-    )
-    ranked = (
-        select(ChannelMember.channel_id, ChannelMember.profile_id, rank.label("rank"))
-        .join(Profile)
-        .where(ChannelMember.channel_id.in_(channel_ids), Profile.id != viewer.id)
-        .subquery()
-    )
     rows = await context.session.execute(
-        select(ranked.c.channel_id, Profile, IS_ACTIVE & ~match_profiles_blocked_by(viewer.id))
-        .join_from(ranked, Profile, Profile.id == ranked.c.profile_id)
-        .where(ranked.c.rank <= MAX_PARTICIPANT_COUNT)
-        .order_by(ranked.c.rank)
+        SELECT_PARTICIPANTS, {"channel_ids": channel_ids, "viewer_id": viewer.id}
     )
     participants = defaultdict(list)
     for channel_id, profile, is_reachable in rows:
@@ -114,18 +135,7 @@ async def load_joined_channels(
 ) -> Page[ChannelRead]:
     page = await fetch_page(
         context.session,
-        select(
-            Channel,
-            ChannelMember.muted,
-            ChannelMember.last_read_sequence,
-            Chapter.name,
-            MEMBER_COUNT,
-            UNREAD_COUNT,
-        )
-        .select_from(ChannelMember)
-        .join(Channel)
-        .outerjoin(Chapter, Chapter.id == Channel.chapter_id)
-        .where(ChannelMember.profile_id == viewer.id, condition),
+        SELECT_JOINED_CHANNELS.where(ChannelMember.profile_id == viewer.id, condition),
         PageRequest(cursor, CHANNEL_PAGE_SIZE),
         sort_columns=[Channel.created_at, Channel.id],
         build_item=JoinedChannel,

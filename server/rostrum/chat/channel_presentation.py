@@ -1,11 +1,12 @@
 """What the channel list and the channel catalog both show of a channel."""
 
-from sqlalchemy import func, select
+from sqlalchemy import case, func, select
 from sqlalchemy.orm import aliased
 
 from rostrum.chat.access import can_moderate
 from rostrum.chat.channel_schemas import ChannelSummary
-from rostrum.chat.models import Channel, ChannelMember
+from rostrum.chat.models import Channel, ChannelKind, ChannelMember
+from rostrum.members.filters import IS_ACTIVE
 from rostrum.members.models import Profile, Status
 
 counted_member = aliased(ChannelMember)
@@ -13,10 +14,18 @@ count_members = select(func.count()).where(counted_member.channel_id == Channel.
 count_suspended_members = count_members.where(
     counted_member.profile_id.in_(select(Profile.id).where(Profile.status == Status.SUSPENDED))
 )
+count_active_profiles = select(func.count()).where(IS_ACTIVE).correlate(None)
 
-# The active members of the `Channel` row in the enclosing query. Subtracting the few suspended
-# ones avoids reading a profile for each member of a statewide channel.
-MEMBER_COUNT = count_members.scalar_subquery() - count_suspended_members.scalar_subquery()
+# The active members of the `Channel` row in the enclosing query. Every member is in the statewide
+# channels, so those share one count. Elsewhere, subtracting the few suspended members avoids
+# reading a profile for each member.
+MEMBER_COUNT = case(
+    (
+        Channel.kind.in_([ChannelKind.STATE_BOARD, ChannelKind.STATEWIDE]),
+        count_active_profiles.scalar_subquery(),
+    ),
+    else_=count_members.scalar_subquery() - count_suspended_members.scalar_subquery(),
+)
 
 
 def build_channel_summary(

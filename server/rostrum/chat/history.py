@@ -3,12 +3,12 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 
 from rostrum.chat.access import get_readable_channel
 from rostrum.chat.message_access import get_readable_message
 from rostrum.chat.message_models import Message
-from rostrum.chat.message_presentation import load_message_list
+from rostrum.chat.message_presentation import SELECT_MESSAGES, build_message_list, load_message_list
 from rostrum.chat.message_schemas import MessageList, MessagePage
 from rostrum.context import Context
 from rostrum.errors import InvalidInputError
@@ -17,6 +17,10 @@ from rostrum.moderation.visibility import match_visible_to
 from rostrum.pagination import PageRequest, fetch_page
 
 PAGE_SIZE = 50
+SELECT_PAGE = SELECT_MESSAGES.where(
+    Message.channel_id == bindparam("channel_id"),
+    Message.sequence.between(bindparam("start"), bindparam("end")),
+)
 
 
 def get_sequence_range(
@@ -47,9 +51,9 @@ async def list_messages(
     """Return the newest page, or the page before, after or around a sequence."""
     channel = await get_readable_channel(context, viewer, channel_id)
     start, end = get_sequence_range(channel.last_sequence, before, after, around)
-    messages = await load_message_list(
-        context, viewer, (Message.channel_id == channel.id) & Message.sequence.between(start, end)
-    )
+    parameters = {"channel_id": channel.id, "start": start, "end": end, "viewer_id": viewer.id}
+    rows = (await context.session.execute(SELECT_PAGE, parameters)).all()
+    messages = await build_message_list(context, viewer, rows)
     messages.next_cursor = str(start) if start > 1 else None
     return MessagePage(
         **dict(messages), revision=channel.revision, last_sequence=channel.last_sequence

@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, Row, Uuid, bindparam, func, select, tuple_
+from sqlalchemy import JSON, BigInteger, ColumnElement, Row, Uuid, bindparam, func, select, tuple_
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 
@@ -19,6 +19,7 @@ from rostrum.members.models import Profile
 from rostrum.moderation.visibility import match_hidden_from_everyone, match_reported_by
 from rostrum.previews.models import LinkPreview
 from rostrum.previews.service import build_link_preview
+from rostrum.row_sets import RowSet
 
 MessageRow = Row[*tuple[Any, ...]]
 
@@ -62,6 +63,12 @@ SELECT_MESSAGES = (
     .outerjoin(LinkPreview, LinkPreview.id == Message.link_preview_id)
     .outerjoin(PreviewImage, PreviewImage.id == LinkPreview.image_id)
     .order_by(Message.sequence)
+)
+POSITIONS = RowSet("target", channel_id=Uuid(), sequence=BigInteger())
+SELECT_AT_POSITIONS = SELECT_MESSAGES.where(
+    tuple_(Message.channel_id, Message.sequence).in_(
+        select(POSITIONS.c.channel_id, POSITIONS.c.sequence)
+    )
 )
 
 
@@ -119,6 +126,12 @@ async def load_message_list(
 ) -> MessageList:
     """Return the messages that match `condition`, oldest first. The caller authorizes them."""
     rows = await list_message_rows(context, condition, viewer.id)
+    return await build_message_list(context, viewer, rows)
+
+
+async def build_message_list(
+    context: Context, viewer: Profile, rows: Sequence[MessageRow]
+) -> MessageList:
     items = [build_message(context, row) for row in rows]
     quoted_ids = {item.reply_to_id for item in items} - {None, *(item.id for item in items)}
     quoted_rows: Sequence[MessageRow] = []
@@ -142,9 +155,13 @@ async def load_last_messages(
     context: Context, viewer: Profile, sequence_by_channel_id: Mapping[UUID, int]
 ) -> dict[UUID, MessageRead]:
     """Return one message per channel id. Those that `viewer` reported are marked `hidden`."""
-    condition = tuple_(Message.channel_id, Message.sequence).in_(sequence_by_channel_id.items())
+    parameters = POSITIONS.bind_rows(
+        [{"channel_id": key, "sequence": value} for key, value in sequence_by_channel_id.items()]
+    )
     messages = {}
-    for row in await list_message_rows(context, condition, viewer.id):
+    for row in await context.session.execute(
+        SELECT_AT_POSITIONS, {**parameters, "viewer_id": viewer.id}
+    ):
         message = build_message(context, row)
         messages[message.channel_id] = withhold_content(message) if row.reported else message
     return messages

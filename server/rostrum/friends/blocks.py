@@ -18,7 +18,7 @@ def match_unblocked_profiles(profile_id: UUID | SQLColumnExpression[UUID]) -> Co
     )
 
 
-def match_profiles_blocked_by(blocker_id: UUID) -> ColumnElement[bool]:
+def match_profiles_blocked_by(blocker_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     return Profile.id.in_(select(Block.blocked_id).where(Block.blocker_id == blocker_id))
 
 

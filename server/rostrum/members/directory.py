@@ -3,7 +3,7 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, and_, any_, bindparam, func, select
 from sqlalchemy.orm import joinedload
 
 from rostrum.context import Context
@@ -20,6 +20,9 @@ from rostrum.moderation.visibility import match_visible_to
 from rostrum.pagination import Page, PageRequest, fetch_page
 
 IS_APPROVED = Profile.status.in_([Status.ACTIVE, Status.SUSPENDED])
+SELECT_SUMMARY_COLUMNS = select(Profile.id, Profile.name, Profile.role, Profile.avatar_id).where(
+    Profile.id == any_(bindparam("ids", type_=ARRAY(Uuid))), IS_APPROVED
+)
 
 
 def match_listed_profiles(viewer: Profile) -> ColumnElement[bool]:
@@ -104,7 +107,5 @@ async def list_profile_summaries(
     context: Context, profile_ids: Collection[UUID | None]
 ) -> list[ProfileSummary]:
     """Return the summaries of approved members. Deleted accounts are omitted."""
-    profiles = await context.session.scalars(
-        select(Profile).where(Profile.id.in_(profile_ids), IS_APPROVED)
-    )
+    profiles = await context.session.execute(SELECT_SUMMARY_COLUMNS, {"ids": list(profile_ids)})
     return [build_profile_summary(context, profile) for profile in profiles]

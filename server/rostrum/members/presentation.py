@@ -1,9 +1,13 @@
 """Builds the API views of a profile."""
 
+from uuid import UUID
+
+from sqlalchemy import Row
+
 from rostrum.chapters.schemas import ChapterRead
 from rostrum.context import Context
 from rostrum.media.urls import sign_media_url, sign_thumbnail_url
-from rostrum.members.models import Profile, Status
+from rostrum.members.models import Profile, Role, Status
 from rostrum.members.schemas import (
     PrivateProfileRead,
     ProfileRead,
@@ -14,7 +18,9 @@ from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_event, publish_invalidation
 
 
-def build_profile_summary(context: Context, profile: Profile) -> ProfileSummary:
+def build_profile_summary(
+    context: Context, profile: Profile | Row[UUID, str, Role, UUID | None]
+) -> ProfileSummary:
     avatar_id = profile.avatar_id
     return ProfileSummary(
         id=profile.id,

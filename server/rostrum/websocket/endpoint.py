@@ -1,10 +1,10 @@
 """The `/ws` endpoint: authentication, then one reader and one writer per socket."""
 
 import asyncio
+import json
 from contextlib import suppress
 from typing import Any
 
-import orjson
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
 from rostrum.accounts.authentication import Caller, load_caller
@@ -35,7 +35,8 @@ async def receive_frame(websocket: WebSocket) -> Any:
     message = await websocket.receive()
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect(message["code"])
-    return orjson.loads(message.get("text") or "")
+    # Unlike orjson, this accepts a lone surrogate, so that validation can refuse the one event.
+    return json.loads(message.get("text") or "")
 
 
 async def authenticate_socket(
@@ -74,7 +75,7 @@ async def read_events(websocket: WebSocket, subscriber: Subscriber) -> None:
             subscriber.queue_event(reply.model_dump_json())
     except UnauthorizedError:
         subscriber.request_close(CloseCode.UNAUTHORIZED)
-    except (ValueError, TimeoutError):
+    except (ValueError, RecursionError, TimeoutError):
         subscriber.request_close(CloseCode.PROTOCOL_ERROR)
     except (WebSocketDisconnect, RateLimitError):
         pass
