@@ -1,6 +1,6 @@
-const { execFileSync } = require('node:child_process');
 const { defineConfig } = require('@playwright/test');
 const { findFreePort } = require('../__tests__/support/findFreePort');
+const { findChromium } = require('./support/findChromium');
 
 // Workers load this file again and inherit the variable, so they all use one port.
 process.env.TEST_API_URL ??= `http://127.0.0.1:${findFreePort()}`;
@@ -8,15 +8,6 @@ const { port } = new URL(process.env.TEST_API_URL);
 
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 const LAPTOP = { viewport: { width: 1440, height: 900 } };
-
-function findChromium() {
-  const command =
-    'command -v chromium || command -v chromium-browser || command -v google-chrome';
-  return (
-    process.env.CHROMIUM_PATH ??
-    execFileSync('sh', ['-c', command], { encoding: 'utf8' }).trim()
-  );
-}
 
 function createScreenshotProjects(deviceName, device) {
   return ['light', 'dark'].map((colorScheme) => ({
