@@ -1,3 +1,4 @@
+import re
 from dataclasses import dataclass, field
 from typing import Any
 
@@ -26,3 +27,18 @@ class Rule:
     @property
     def name(self):
         return " ".join([self.route, *self.ids.values(), *map(str, self.query.values())])
+
+    def get_values(self, scenario, caller_name):
+        substitutions = {name: scenario.values[other] for name, other in self.ids.items()}
+        return scenario.values | substitutions | {"caller_name": caller_name}
+
+
+def fill_template(template, values):
+    if isinstance(template, dict):
+        return {key: fill_template(item, values) for key, item in template.items()}
+    if isinstance(template, list):
+        return [fill_template(item, values) for item in template]
+    if isinstance(template, str):
+        placeholder = re.fullmatch(r"\{(\w+)\}", template)
+        return values[placeholder[1]] if placeholder else template.format(**values)
+    return template

@@ -2,21 +2,17 @@
 
 import asyncio
 import json
-import re
-from contextlib import AsyncExitStack
 from dataclasses import dataclass
 
 import pytest
 
 from rostrum.app import create_app
 from rostrum.websocket.dispatch import HANDLERS
-from tests.access import account_rules, chat_rules, content_rules
+from tests.access.all_rules import RULES
 from tests.access.callers import ACTIVE, EVERYONE, READERS_BY_TEXT
-from tests.access.scenario import create_scenario
-from tests.access.snapshot import delete_snapshot_and_rows, restore_snapshot, save_snapshot
-from tests.support.factory import Factory
+from tests.access.rule import fill_template
+from tests.access.snapshot import restore_snapshot
 
-RULES = [*account_rules.RULES, *chat_rules.RULES, *content_rules.RULES]
 REFUSAL_STATUSES = {401, 403, 404}
 SOCKET_REFUSAL_CODES = {"unauthorized", "inactive_account", "forbidden", "not_found"}
 
@@ -26,29 +22,6 @@ class Reply:
     text: str
     error_code: str | None = None
     is_refusal: bool = False
-
-
-@pytest.fixture(scope="module")
-async def scenario(server):
-    async with AsyncExitStack() as exit_stack:
-        exit_stack.callback(server.runtime.services.mailer.messages.clear)
-        exit_stack.push_async_callback(delete_snapshot_and_rows, server.runtime)
-        factory = Factory(server, exit_stack)
-        await factory.bootstrap_federation()
-        scenario = await create_scenario(factory)
-        await save_snapshot(server.runtime)
-        yield scenario
-
-
-def fill_template(template, values):
-    if isinstance(template, dict):
-        return {key: fill_template(item, values) for key, item in template.items()}
-    if isinstance(template, list):
-        return [fill_template(item, values) for item in template]
-    if isinstance(template, str):
-        placeholder = re.fullmatch(r"\{(\w+)\}", template)
-        return values[placeholder[1]] if placeholder else template.format(**values)
-    return template
 
 
 async def send_socket_event(client, event_type, fields):
@@ -63,8 +36,7 @@ async def send_socket_event(client, event_type, fields):
 
 
 async def send_request(scenario, rule, caller_name):
-    values = scenario.values | {name: scenario.values[other] for name, other in rule.ids.items()}
-    values["caller_name"] = caller_name
+    values = rule.get_values(scenario, caller_name)
     client = scenario.clients[caller_name]
     method, path = fill_template(rule.route, values).split()
     body = fill_template(rule.body, values)
