@@ -5,6 +5,8 @@ from collections.abc import Awaitable, Callable, Sequence
 from typing import Generic, TypeVar
 
 from rostrum.context import Context, Runtime
+from rostrum.database import is_unavailability_error
+from rostrum.logs import log_error
 
 MAX_BATCH_SIZE = 100
 
@@ -53,7 +55,8 @@ class Batcher(Generic[Request, Result]):
             async with self.runtime.open_context() as context:
                 return await self.process_batch(context, requests)
         except Exception as error:
-            if len(requests) == 1:
-                return [error]
+            if len(requests) == 1 or is_unavailability_error(error):
+                return [error] * len(requests)
+            log_error(error)
         # One request may have failed the transaction, so each is retried alone.
         return [(await self.commit_batch([request]))[0] for request in requests]

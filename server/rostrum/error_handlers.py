@@ -7,15 +7,13 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from rostrum.database import CONNECTION_ERRORS
+from rostrum.database import UNAVAILABILITY_ERRORS, is_unavailability_error
 from rostrum.errors import ApiError
 from rostrum.logs import log_error
 from rostrum.schemas import ErrorResponse
 
-UNAVAILABILITY_ERRORS = (PoolTimeoutError, *CONNECTION_ERRORS)
 DATA_EXCEPTION_CLASS = "22"
 FOREIGN_KEY_VIOLATION = "23503"
 
@@ -40,8 +38,7 @@ def describe_error(error: Exception) -> tuple[int, ErrorResponse]:
         if sql_state == FOREIGN_KEY_VIOLATION:
             return 404, ErrorResponse(code="not_found", message="A referenced row was deleted")
     log_error(error)
-    is_disconnect = isinstance(error, DBAPIError) and error.connection_invalidated
-    if is_disconnect or isinstance(error, UNAVAILABILITY_ERRORS):
+    if is_unavailability_error(error):
         return 503, ErrorResponse(
             code="server_error", message="The database or disk is unavailable"
         )

@@ -119,13 +119,14 @@ async def require_reply_target(context: Context, channel: Channel, reply_to_id: 
 async def draft_message(
     context: Context, request: SendRequest, channel: Channel, offset: int
 ) -> MessageRead:
-    """Validate `request`, and return it as the message `offset` places after the channel's last."""
+    """Validate `request`. Its message gets the sequence `channel.last_sequence + offset`."""
     sender, event = request
     if not event.text and not event.image_id:
         raise InvalidInputError("message_empty", "text or imageId is required")
-    image = await get_own_image(context, sender, event.image_id) if event.image_id else None
     if event.reply_to_id:
         await require_reply_target(context, channel, event.reply_to_id)
+    # Last, because it marks the upload as attached, and a refusal does not roll back its batch.
+    image = await get_own_image(context, sender, event.image_id) if event.image_id else None
     return MessageRead(
         id=uuid4(),
         channel_id=channel.id,
@@ -173,12 +174,12 @@ async def send_messages(
     sent_counts: Counter[UUID] = Counter()
 
     async def resolve_request(request: SendRequest, state: Row[*tuple[Any, ...]]) -> MessageRead:
-        if not state.is_member:
-            raise NotFoundError("Channel", request.event.channel_id)
         # A retry succeeds even if the message would now be refused, for example after a block.
         if state.original_id:
             [original] = await list_message_rows(context, Message.id == state.original_id)
             return build_message(context, original)
+        if not state.is_member:
+            raise NotFoundError("Channel", request.event.channel_id)
         channel = channels[request.event.channel_id]
         check_posting_access(request.sender, channel)
         check_recipient(channel, state.has_recipient)

@@ -63,3 +63,14 @@ async def test_two_direct_messages_in_a_batch_share_one_inbox_row(submit_togethe
     inbox = await officer.list_items("/notifications")
     [row] = [row for row in inbox if row["type"] == "direct_message"]
     assert (row["itemCount"], row["subject"]) == (2, "Second")
+
+
+async def test_retry_after_removal_from_a_group_returns_the_original(
+    submit_together, member, president, officer
+):
+    group = await president.post_json("/groups", {"profileIds": [member.id, officer.id]})
+    request = (member, group["id"], {"client_id": "retry"})
+    originals = await submit_together(request)
+    await president.delete(f"/groups/{group['id']}/members/{member.id}")
+
+    assert await submit_together(request) == originals
