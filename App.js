@@ -6,8 +6,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { configureClient } from './src/api/client';
 import { queryClient } from './src/api/queryClient';
+import { startRevocationRetries } from './src/api/revocations';
 import { ServicesContext } from './src/context/servicesContext';
 import RootNavigator from './src/navigation/RootNavigator';
+import { watchAccessibility } from './src/stores/accessibility';
 import { watchNetwork } from './src/stores/connection';
 import { restoreSession, useSessionStore } from './src/stores/session';
 
@@ -20,7 +22,12 @@ function App({ services }) {
   useEffect(() => {
     configureClient(services);
     restoreSession();
-    return watchNetwork(services.apiUrl);
+    const stopFunctions = [
+      watchNetwork(services.apiUrl),
+      watchAccessibility(),
+      startRevocationRetries(),
+    ];
+    return () => stopFunctions.forEach((stop) => stop());
   }, [services]);
 
   return (

@@ -2,11 +2,16 @@
 import './configureZod';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
+import { followStoredSession } from '../src/stores/session';
 import { installEscapeKeyHandler } from './escapeKey';
+import { installFocusTrap } from './focusTrap';
 import './page.css';
 
 export function mountApp(services) {
   installEscapeKeyHandler();
+  installFocusTrap();
+  // Tabs share one storage, so they must also share one session.
+  window.addEventListener('storage', followStoredSession);
   // Fonts otherwise load on first use, which fails once the laptop is offline.
   document.fonts.forEach((font) => font.load().catch(() => {}));
   createRoot(document.getElementById('root')).render(

@@ -134,3 +134,30 @@ test('signing out in one tab signs out the others', async ({
 
   await expect(findText(page, 'Welcome back')).toBeVisible();
 });
+
+test('signing in in one tab signs in the others', async ({ page, context }) => {
+  const { profile } = await createAccount(await createChapter());
+  await openApp(page);
+  await expect(findText(page, 'Welcome back')).toBeVisible();
+  const otherTab = await context.newPage();
+  await openApp(otherTab);
+  await findField(otherTab, 'Email').fill(profile.email);
+  await findField(otherTab, 'Password').fill(PASSWORD);
+
+  await findControl(otherTab, 'Sign in').click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('the Tab key moves into an open dialog', async ({ page }) => {
+  await openApp(page, {
+    actor: await createAccount(await createChapter()),
+    path: 'settings',
+  });
+  await findControl(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.keyboard.press('Tab');
+
+  await expect(findControl(page, 'Cancel')).toBeFocused();
+});

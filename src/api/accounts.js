@@ -7,6 +7,7 @@ import {
 } from '../stores/session';
 import { clearQueues } from '../utils/accountStorage';
 import { sendRequest } from './client';
+import { queueRevocation } from './revocations';
 import {
   zMagicLoginRead,
   zPrivateProfileRead,
@@ -25,10 +26,10 @@ async function requestProfileChange(method, path, body) {
   );
 }
 
-/** Runs `request`, then removes everything of the account from this device. */
+/** Runs `request(token)`, then removes everything of the account from this device. */
 async function leaveAccount(request) {
   const { token, profile } = useSessionStore.getState();
-  await request();
+  await request(token);
   await endSession(token);
   await clearQueues(profile.id);
 }
@@ -64,9 +65,7 @@ export async function logInWithMagicLink(body) {
 
 /** Signs out on this device at once, whether or not the server can be reached. */
 export function logOut() {
-  return leaveAccount(() => {
-    sendRequest('POST', '/auth/logout').catch(() => {});
-  });
+  return leaveAccount(queueRevocation);
 }
 
 export function cancelApplication() {

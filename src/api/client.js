@@ -75,13 +75,18 @@ async function fetchText(url, options, timeoutMs) {
   }
 }
 
-/** Sends one JSON request as the signed-in member. */
+/** Sends one JSON request. `token` defaults to that of the signed-in member. */
 export async function sendRequest(
   method,
   path,
-  { query, body, schema, timeoutMs = DEFAULT_TIMEOUT_MS } = {}
+  {
+    query,
+    body,
+    schema,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+    token = useSessionStore.getState().token,
+  } = {}
 ) {
-  const { token } = useSessionStore.getState();
   const headers = {
     ...buildHeaders(token),
     ...(body && { 'Content-Type': 'application/json' }),

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import ChannelListPane from '../components/Channels/ChannelListPane';
 import NavigationRail from '../components/Tabbar/NavigationRail';
+import { useAreScreensHidden } from '../stores/accessibility';
 import { STACK_ROUTES } from './routeTable';
 
 const styles = StyleSheet.create({
@@ -23,6 +24,7 @@ function getSelectedTabName(stackState) {
 /** In the wide layout, puts the rail beside the stack, and the channel list beside chat screens. */
 function NavigationShell({ state, hasRail, children }) {
   const { colors } = useTheme();
+  const areScreensHidden = useAreScreensHidden();
   const topRoute = state.routes[state.index];
   const tabName = getSelectedTabName(state);
   const isChat =
@@ -33,7 +35,14 @@ function NavigationShell({ state, hasRail, children }) {
         );
 
   return (
-    <View style={[styles.shell, { backgroundColor: colors.background }]}>
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={areScreensHidden}
+      importantForAccessibility={
+        areScreensHidden ? 'no-hide-descendants' : 'auto'
+      }
+      style={[styles.shell, { backgroundColor: colors.background }]}
+    >
       {hasRail && (
         <NavigationRail selectedTabName={isChat ? 'Chat' : tabName} />
       )}

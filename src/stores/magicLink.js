@@ -1,14 +1,20 @@
 /** The state of a passwordless sign-in. It is not in route params, which would put it in the URL. */
-import { create } from 'zustand';
+import { useEffect } from 'react';
 import { logInWithMagicLink } from '../api/accounts';
 import { openScreen } from '../navigation/navigationRef';
+import { createAccountStore } from './accountStore';
 
 const INITIAL_STATE = { email: '', proof: null, canReplaceApplication: false };
 
-export const useMagicLinkStore = create(() => INITIAL_STATE);
+export const useMagicLinkStore = createAccountStore(INITIAL_STATE);
 
 export function resetMagicLink(email = '') {
   useMagicLinkStore.setState({ ...INITIAL_STATE, email });
+}
+
+/** Discards the proof when the calling screen closes, so that a later sign-up cannot use it. */
+export function useProofCleanup() {
+  useEffect(() => () => resetMagicLink(useMagicLinkStore.getState().email), []);
 }
 
 /** Signs in with a link or code, or opens the screen that asks for what is still missing. */

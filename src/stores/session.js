@@ -29,8 +29,15 @@ export function getViewer() {
 }
 
 function storeSession() {
-  const { token, profile } = useSessionStore.getState();
-  return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ token, profile }));
+  const { token, profile, needsNewPassword } = useSessionStore.getState();
+  return AsyncStorage.setItem(
+    STORAGE_KEY,
+    JSON.stringify({ token, profile, needsNewPassword })
+  );
+}
+
+async function readStoredSession() {
+  return JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
 }
 
 function clearAccountData() {
@@ -40,7 +47,7 @@ function clearAccountData() {
   resetAccountStores();
 }
 
-async function activateSession({ token, profile }, needsNewPassword) {
+async function activateSession({ token, profile, needsNewPassword = false }) {
   await clearCaches(profile.id);
   stopQueryPersistence = await startQueryPersistence(profile.id);
   useSessionStore.setState({
@@ -54,16 +61,30 @@ async function activateSession({ token, profile }, needsNewPassword) {
 export async function restoreSession() {
   useSessionStore.setState({ ...SIGNED_OUT_STATE, isRestored: false });
   clearAccountData();
-  const session = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
+  const session = await readStoredSession();
   if (session) {
-    await activateSession(session, false);
+    await activateSession(session);
   } else {
     useSessionStore.setState({ isRestored: true });
   }
 }
 
-export async function startSession(session, { needsNewPassword = false } = {}) {
-  await activateSession(session, needsNewPassword);
+/** Switches to the stored session, or signs out, if another browser tab has replaced this one's. */
+export async function followStoredSession() {
+  const session = await readStoredSession();
+  const { token, needsNewPassword, isRestored } = useSessionStore.getState();
+  if (!isRestored) {
+    return;
+  }
+  if ((session?.token ?? null) !== token) {
+    await restoreSession();
+  } else if (needsNewPassword && !session.needsNewPassword) {
+    useSessionStore.setState({ needsNewPassword: false });
+  }
+}
+
+export async function startSession(session, { needsNewPassword } = {}) {
+  await activateSession({ ...session, needsNewPassword });
   await storeSession();
 }
 
@@ -74,8 +95,9 @@ export async function updateViewer(profile) {
   }
 }
 
-export function finishPasswordReset() {
+export async function finishPasswordReset() {
   useSessionStore.setState({ needsNewPassword: false });
+  await storeSession();
 }
 
 /** Returns to Sign in and keeps the account's queues. Does nothing if `token` was replaced. */

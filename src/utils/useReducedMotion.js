@@ -1,18 +1,6 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAccessibilityStore } from '../stores/accessibility';
 
 /** True when the system asks for reduced motion. */
 export function useReducedMotion() {
-  const [isReduced, setIsReduced] = useState(false);
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(
-      (isEnabled) => isEnabled && setIsReduced(true)
-    );
-    const subscription = AccessibilityInfo.addEventListener(
-      'reduceMotionChanged',
-      setIsReduced
-    );
-    return () => subscription.remove();
-  }, []);
-  return isReduced;
+  return useAccessibilityStore((state) => state.isMotionReduced);
 }

@@ -1,4 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  navigationRef,
+  openScreen,
+} from '../../../src/navigation/navigationRef';
 import { fillField, pressControl, renderApp } from '../../support/renderApp';
 import {
   callApi,
@@ -86,6 +90,19 @@ test('a magic link to an unknown address leads to the rest of the sign-up form',
   ).toBeOnTheScreen();
 });
 
+test('an abandoned magic link does not carry over to the next sign-up', async () => {
+  await openMagicLink(createUniqueEmail());
+  await screen.findByText(/is confirmed/);
+  act(() => navigationRef.resetRoot({ routes: [{ name: 'SignIn' }] }));
+  await screen.findByText('Welcome back');
+
+  act(() => openScreen('SignUp'));
+
+  expect(
+    await screen.findByText('Sign up without a password')
+  ).toBeOnTheScreen();
+});
+
 test('a magic link to an unconfirmed account opens it with its password', async () => {
   const { profile } = await createMember({ emailConfirmed: false });
   await openMagicLink(profile.email);
@@ -110,6 +127,19 @@ test('Forgot password sets a new password', async () => {
     body: { email: profile.email, password: 'a new password' },
   });
   expect(session.profile.id).toBe(profile.id);
+});
+
+test('Forgot password still asks for the new password after a restart', async () => {
+  const { profile } = await createMember();
+  await renderApp();
+  await pressControl('Forgot password?');
+  await submitEmailedCode(profile.email);
+  await screen.findByLabelText('New password');
+  screen.unmount();
+
+  await renderApp();
+
+  expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
 });
 
 test('a revoked session returns to Sign in', async () => {

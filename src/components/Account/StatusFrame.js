@@ -5,6 +5,7 @@ import { FORM_MAX_WIDTH, RADII, SCREEN_MARGIN } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
 import { useViewer } from '../../stores/session';
 import { translate } from '../../utils/translation';
+import { useWideLayout } from '../../utils/useWideLayout';
 import CoverArt from '../Brand/CoverArt';
 import LogoMark from '../Brand/LogoMark';
 import IconAction from '../Controls/IconAction';
@@ -42,13 +43,15 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   details: { padding: 16 },
-  actions: { marginTop: 'auto', paddingTop: 16, gap: 4 },
+  actions: { paddingTop: 16, gap: 4 },
+  atBottom: { marginTop: 'auto' },
 });
 
 /** The start screen of an account that is not active: its chapter card with `tag` and `children`, then `actions`. */
 function StatusFrame({ title, message, tag, actions, children }) {
   const { colors } = useTheme();
   const { chapter, status } = useViewer();
+  const isWide = useWideLayout();
   const isSuspended = status === 'suspended';
 
   const header = (
@@ -107,7 +110,9 @@ function StatusFrame({ title, message, tag, actions, children }) {
           </View>
           <View style={styles.details}>{children}</View>
         </SurfaceCard>
-        <View style={styles.actions}>{actions}</View>
+        <View style={[styles.actions, !isWide && styles.atBottom]}>
+          {actions}
+        </View>
       </ScrollContent>
     </ScreenFrame>
   );

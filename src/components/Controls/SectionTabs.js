@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from '../../utils/useReducedMotion';
 import CountBadge, { addCountToLabel } from '../Display/CountBadge';
 import ThemedText from '../Display/ThemedText';
 import PressableSurface from './PressableSurface';
@@ -27,15 +28,23 @@ const styles = StyleSheet.create({
 /** Underlined tabs within a screen. `tabs` holds `{key, label, count}`. */
 function SectionTabs({ tabs, selectedKey, onSelect }) {
   const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
-  const [offsetsByKey, setOffsetsByKey] = useState({});
-  const selectedOffset = offsetsByKey[selectedKey] ?? 0;
+  // Widths, because a browser reports no layout for a tab that moves without resizing.
+  const [widthsByKey, setWidthsByKey] = useState({});
+  const selectedIndex = tabs.findIndex(({ key }) => key === selectedKey);
+  const selectedOffset = tabs
+    .filter((tab, index) => index < selectedIndex)
+    .reduce((offset, { key }) => offset + (widthsByKey[key] ?? 0), 0);
 
-  useEffect(() => {
-    scrollRef.current.scrollTo({
+  const scrollToSelectedTab = useCallback(() => {
+    scrollRef.current?.scrollTo({
       x: Math.max(0, selectedOffset - SCROLL_MARGIN),
+      animated: !isMotionReduced,
     });
-  }, [selectedOffset]);
+  }, [selectedOffset, isMotionReduced]);
+
+  useEffect(scrollToSelectedTab, [scrollToSelectedTab]);
 
   return (
     <ScrollView
@@ -43,6 +52,7 @@ function SectionTabs({ tabs, selectedKey, onSelect }) {
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
+      onContentSizeChange={scrollToSelectedTab}
       style={styles.row}
       contentContainerStyle={styles.content}
     >
@@ -57,7 +67,7 @@ function SectionTabs({ tabs, selectedKey, onSelect }) {
             aria-selected={isSelected}
             onPress={() => onSelect(key)}
             onLayout={({ nativeEvent: { layout } }) =>
-              setOffsetsByKey((offsets) => ({ ...offsets, [key]: layout.x }))
+              setWidthsByKey((widths) => ({ ...widths, [key]: layout.width }))
             }
             style={styles.tab}
           >

@@ -3,6 +3,7 @@ import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal, useTheme } from 'react-native-paper';
 import { RADII } from '../../constants/layout';
+import { useModalRegistration } from '../../stores/accessibility';
 import { translate } from '../../utils/translation';
 
 const styles = StyleSheet.create({
@@ -12,6 +13,7 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     maxHeight: '85%',
     borderRadius: RADII.sheet,
+    borderWidth: 1,
     overflow: 'hidden',
   },
 });
@@ -20,6 +22,7 @@ const styles = StyleSheet.create({
 function DialogFrame({ label, onDismiss, style, children }) {
   const { colors } = useTheme();
   const dismissDialog = useEffectEvent(() => onDismiss?.());
+  useModalRegistration();
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
@@ -49,7 +52,15 @@ function DialogFrame({ label, onDismiss, style, children }) {
           role="dialog"
           aria-modal
           aria-label={label ?? translate('common.options')}
-          style={[styles.dialog, { backgroundColor: colors.surface }, style]}
+          onAccessibilityEscape={onDismiss}
+          style={[
+            styles.dialog,
+            {
+              backgroundColor: colors.surface,
+              borderColor: colors.outlineVariant,
+            },
+            style,
+          ]}
         >
           {children}
         </View>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
@@ -8,6 +9,7 @@ const styles = StyleSheet.create({
 
 /** The line below a field: its `error` or else its `hint`, and an optional `counter` element. */
 function FieldMessage({ error, hint, counter }) {
+  useAnnouncement(error?.message);
   if (!error && !hint && !counter) {
     return null;
   }

@@ -6,6 +6,7 @@ import ThemedText from '../Display/ThemedText';
 import ScreenFrame from '../Screens/ScreenFrame';
 import ScreenHeader from '../Screens/ScreenHeader';
 import FormError from './FormError';
+import { useBackLock } from './useBackLock';
 import { useDiscardGuard } from './useDiscardGuard';
 
 // Keeps the focused field's message, and what follows it, above the keyboard.
@@ -31,7 +32,10 @@ function FormScreen({
   confirmsDiscard = true,
   children,
 }) {
+  const { isSubmitting } = form.formState;
   useDiscardGuard(form, confirmsDiscard);
+  // Leaving now would hide a failure, and a success would close the previous screen instead.
+  useBackLock(isSubmitting);
   return (
     <ScreenFrame
       background="surface"
@@ -42,6 +46,7 @@ function FormScreen({
           title={title}
           subtitle={subtitle}
           hasBackButton={hasBackButton}
+          onBack={isSubmitting ? () => {} : undefined}
         />
       }
     >
@@ -58,7 +63,7 @@ function FormScreen({
           <FormError form={form} />
           <PillButton
             label={submitLabel}
-            isBusy={form.formState.isSubmitting}
+            isBusy={isSubmitting}
             onPress={form.submit}
           />
           {secondaryActions}

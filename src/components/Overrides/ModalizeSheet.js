@@ -4,14 +4,19 @@ import { Modalize } from 'react-native-modalize';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '../../constants/layout';
+import { useModalRegistration } from '../../stores/accessibility';
+import { useReducedMotion } from '../../utils/useReducedMotion';
 
 const OPEN_ANIMATION = { timing: { duration: 260 } };
 const CLOSE_ANIMATION = { timing: { duration: 200 } };
+const NO_ANIMATION = { timing: { duration: 0 } };
 
 const styles = StyleSheet.create({
   sheet: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     overflow: 'hidden',
   },
   handle: { width: 36, height: 4 },
@@ -23,6 +28,8 @@ function ModalizeSheet({ isVisible, header, onClosed, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const modalizeRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+  useModalRegistration();
 
   useEffect(() => {
     if (isVisible) {
@@ -37,11 +44,19 @@ function ModalizeSheet({ isVisible, header, onClosed, children }) {
     <Modalize
       ref={modalizeRef}
       adjustToContentHeight
+      // On Android, Modalize omits the header from its measurement and locks content that overflows.
+      disableScrollIfPossible={false}
+      panGestureComponentEnabled
+      // An edge-to-edge Android window is not resized for the keyboard.
+      avoidKeyboardLikeIOS
       handlePosition="inside"
       modalTopOffset={insets.top + 48}
-      openAnimationConfig={OPEN_ANIMATION}
-      closeAnimationConfig={CLOSE_ANIMATION}
-      modalStyle={[styles.sheet, { backgroundColor: colors.surface }]}
+      openAnimationConfig={isMotionReduced ? NO_ANIMATION : OPEN_ANIMATION}
+      closeAnimationConfig={isMotionReduced ? NO_ANIMATION : CLOSE_ANIMATION}
+      modalStyle={[
+        styles.sheet,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
       handleStyle={[styles.handle, { backgroundColor: colors.outline }]}
       overlayStyle={{ backgroundColor: colors.backdrop }}
       scrollViewProps={{ keyboardShouldPersistTaps: 'handled' }}

@@ -1,14 +1,17 @@
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
 import { FLOATING_SHADOW, RADII } from '../../constants/layout';
+import { useAnnouncement } from '../../utils/useAnnouncement';
 import GlyphIcon from '../Display/GlyphIcon';
 import ThemedText from '../Display/ThemedText';
 
 const DURATION_MS = 4000;
+// Clears the tab bar, a composer or a footer.
+const BOTTOM_OFFSET = 76;
 
 const styles = StyleSheet.create({
-  // Clears the tab bar, a composer or a footer.
-  wrapper: { bottom: 76, alignItems: 'center', paddingHorizontal: 16 },
+  wrapper: { alignItems: 'center', paddingHorizontal: 16 },
   snackbar: {
     width: '100%',
     maxWidth: 480,
@@ -21,6 +24,10 @@ const styles = StyleSheet.create({
 
 /** The snackbar that `showSnackbar` opens. */
 function ThemedSnackbar({ message, action, isError, onClose }) {
+  const keyboardHeight = useKeyboardState((state) =>
+    state.isVisible ? state.height : 0
+  );
+  useAnnouncement(message);
   return (
     <Portal>
       <Snackbar
@@ -29,7 +36,10 @@ function ThemedSnackbar({ message, action, isError, onClose }) {
         action={action}
         onDismiss={onClose}
         elevation={0}
-        wrapperStyle={styles.wrapper}
+        wrapperStyle={[
+          styles.wrapper,
+          { bottom: BOTTOM_OFFSET + keyboardHeight },
+        ]}
         style={styles.snackbar}
       >
         <View style={styles.content}>

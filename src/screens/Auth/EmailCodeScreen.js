@@ -5,7 +5,11 @@ import ResendButton from '../../components/Auth/ResendButton';
 import FormScreen from '../../components/Forms/FormScreen';
 import TextField from '../../components/Forms/TextField';
 import { useApiForm } from '../../components/Forms/useApiForm';
-import { continueWithProof, useMagicLinkStore } from '../../stores/magicLink';
+import {
+  continueWithProof,
+  useProofCleanup,
+  useMagicLinkStore,
+} from '../../stores/magicLink';
 import { translate } from '../../utils/translation';
 
 function EmailCodeScreen({ navigation, route }) {
@@ -17,6 +21,8 @@ function EmailCodeScreen({ navigation, route }) {
     fieldsByErrorCode: { invalid_code: 'code' },
     onSubmit: ({ code }) => continueWithProof({ email, code }),
   });
+
+  useProofCleanup();
 
   // A reloaded page has lost the address.
   useEffect(() => {

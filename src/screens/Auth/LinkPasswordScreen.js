@@ -15,7 +15,7 @@ function LinkPasswordScreen({ navigation }) {
   const form = useApiForm({
     schema: zLoginRequest.pick({ password: true }),
     defaultValues: { password: '' },
-    fieldsByErrorCode: { invalid_credentials: 'password' },
+    fieldsByErrorCode: { incorrect_password: 'password' },
     async onSubmit({ password }) {
       await logInWithMagicLink({ proof, password });
       resetMagicLink();

@@ -4,7 +4,7 @@ import OpenInAppButton from '../../components/Auth/OpenInAppButton';
 import PillButton from '../../components/Controls/PillButton';
 import NoticeBanner from '../../components/Display/NoticeBanner';
 import ThemedText from '../../components/Display/ThemedText';
-import { continueWithProof } from '../../stores/magicLink';
+import { continueWithProof, useProofCleanup } from '../../stores/magicLink';
 import { describeError, translate } from '../../utils/translation';
 
 /** Opening this screen spends nothing, because mail scanners open links too. Continue spends the link. */
@@ -12,6 +12,8 @@ function MagicLinkScreen({ navigation, route }) {
   const { mutate, isPending, error } = useMutation({
     mutationFn: (proof) => continueWithProof(proof),
   });
+  useProofCleanup();
+
   return (
     <BrandFrame>
       <ThemedText variant="headlineSmall" role="heading">

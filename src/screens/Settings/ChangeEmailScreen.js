@@ -25,7 +25,7 @@ function ChangeEmailScreen() {
   const addressForm = useApiForm({
     schema: hasPassword ? SCHEMA_WITH_PASSWORD : zEmailChangeRequest,
     defaultValues: { email: '', currentPassword: null },
-    fieldsByErrorCode: { invalid_credentials: 'currentPassword' },
+    fieldsByErrorCode: { incorrect_password: 'currentPassword' },
     async onSubmit(values) {
       await requestEmailChange(values);
       setSentRequest(values);

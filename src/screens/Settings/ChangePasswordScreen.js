@@ -18,7 +18,7 @@ function ChangePasswordScreen() {
   const form = useApiForm({
     schema: hasPassword ? SCHEMA_WITH_PASSWORD : zPasswordUpdate,
     defaultValues: { currentPassword: null, newPassword: '' },
-    fieldsByErrorCode: { invalid_credentials: 'currentPassword' },
+    fieldsByErrorCode: { incorrect_password: 'currentPassword' },
     async onSubmit(values) {
       await changePassword(values);
       showSnackbar(translate('newPassword.saved'));
