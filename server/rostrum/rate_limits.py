@@ -4,7 +4,7 @@ import hashlib
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -27,9 +27,14 @@ class RateLimit:
     name: str
     max_attempts: int
     window: timedelta
+    error_code: str = "rate_limited"
 
     def hash_key(self, subject: object) -> str:
         return hashlib.sha256(f"{self.name}:{subject}".encode()).hexdigest()
+
+    def build_error(self) -> RateLimitError:
+        message = f"{self.name} allows {self.max_attempts} attempts per {self.window}"
+        return RateLimitError(self.error_code, message)
 
 
 async def count_attempt(context: Context, limit: RateLimit, subject: object) -> None:
@@ -56,9 +61,19 @@ async def count_attempt(context: Context, limit: RateLimit, subject: object) -> 
     )
     await context.session.commit()
     if result.scalar_one() > limit.max_attempts:
-        raise RateLimitError(
-            "rate_limited", f"{limit.name} allows {limit.max_attempts} attempts per {limit.window}"
+        raise limit.build_error()
+
+
+async def require_remaining_attempt(context: Context, limit: RateLimit, subject: object) -> None:
+    """Raise `RateLimitError` if `subject` has reached the limit, without counting an attempt."""
+    attempt_count = await context.session.scalar(
+        select(AttemptCounter.attempt_count).where(
+            AttemptCounter.key_hash == limit.hash_key(subject),
+            AttemptCounter.expires_at > get_current_time(),
         )
+    )
+    if (attempt_count or 0) >= limit.max_attempts:
+        raise limit.build_error()
 
 
 async def reset_attempts(context: Context, limit: RateLimit, subject: object) -> None:

@@ -19,6 +19,10 @@ CHALLENGE_LIFETIME = timedelta(minutes=15)
 EMAIL_REQUESTS = RateLimit("email request", max_attempts=5, window=CHALLENGE_LIFETIME)
 # Counted per address, so requesting a new code gives no further attempts.
 CODE_ATTEMPTS = RateLimit("email code", max_attempts=5, window=CHALLENGE_LIFETIME)
+# Without it, 480 guesses a day would find a 6-digit code within months. Links stay usable.
+DAILY_CODE_ATTEMPTS = RateLimit(
+    "daily email code", max_attempts=15, window=timedelta(days=1), error_code="too_many_codes"
+)
 
 
 @dataclass(frozen=True)
@@ -67,15 +71,17 @@ async def get_challenge(
         return challenge
 
     await count_attempt(context, CODE_ATTEMPTS, proof.email)
+    await count_attempt(context, DAILY_CODE_ATTEMPTS, proof.email)
+    # Only the newest code is accepted, so that requesting more does not improve a guess.
     challenge = await context.session.scalar(
-        statement.where(
-            EmailChallenge.email == proof.email,
-            EmailChallenge.code_hash == hash_secret(context, proof.code),
-        )
+        statement.where(EmailChallenge.email == proof.email)
+        .order_by(EmailChallenge.expires_at.desc())
+        .limit(1)
     )
-    if challenge is None:
+    if challenge is None or challenge.code_hash != hash_secret(context, proof.code):
         raise ForbiddenError("invalid_code", "The code is incorrect, used or expired")
     await reset_attempts(context, CODE_ATTEMPTS, proof.email)
+    await reset_attempts(context, DAILY_CODE_ATTEMPTS, proof.email)
     return challenge
 
 

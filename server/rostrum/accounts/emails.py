@@ -1,4 +1,4 @@
-"""The emails that carry a sign-in link or a confirmation code."""
+"""The emails about an account's address: sign-in links, confirmation codes and notices."""
 
 from uuid import UUID
 
@@ -41,3 +41,11 @@ def send_confirmation_code(context: Context, profile_id: UUID, email: str) -> No
 async def resend_confirmation_code(context: Context, profile: Profile) -> None:
     await count_attempt(context, EMAIL_REQUESTS, profile.email)
     send_confirmation_code(context, profile.id, profile.email)
+
+
+def send_email_change_notice(context: Context, previous_email: str) -> None:
+    body = (
+        "Your Rostrum account now uses a different email address, so this one no longer signs "
+        "in.\n\nIf you didn’t change it, tell your chapter’s leaders right away.\n"
+    )
+    queue_email(context, previous_email, "Your Rostrum email was changed", body)

@@ -3,8 +3,8 @@
 from sqlalchemy.exc import IntegrityError
 
 from rostrum.accounts.challenges import EMAIL_REQUESTS, get_challenge, spend_challenge
-from rostrum.accounts.emails import send_confirmation_code
-from rostrum.accounts.passwords import verify_password
+from rostrum.accounts.emails import send_confirmation_code, send_email_change_notice
+from rostrum.accounts.passwords import require_own_password
 from rostrum.accounts.schemas import CodeProof, EmailChangeRequest
 from rostrum.context import Context
 from rostrum.errors import ConflictError
@@ -18,8 +18,7 @@ from rostrum.workflows.email_confirmation import mark_email_confirmed
 async def request_change(context: Context, profile: Profile, request: EmailChangeRequest) -> None:
     """Does not reveal whether the new address has an account."""
     if profile.password_hash:
-        password = request.current_password or ""
-        await verify_password(context, profile.email, password, profile.password_hash)
+        await require_own_password(context, profile, request.current_password)
     await count_attempt(context, EMAIL_REQUESTS, profile.id)
     await count_attempt(context, EMAIL_REQUESTS, request.email)
     send_confirmation_code(context, profile.id, request.email)
@@ -27,6 +26,8 @@ async def request_change(context: Context, profile: Profile, request: EmailChang
 
 async def apply_change(context: Context, profile: Profile, proof: CodeProof) -> PrivateProfileRead:
     await spend_challenge(context, await get_challenge(context, proof, profile.id))
+    if profile.email_confirmed and profile.email != proof.email:
+        send_email_change_notice(context, profile.email)
     profile.email = proof.email
     try:
         await context.session.flush()

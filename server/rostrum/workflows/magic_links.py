@@ -2,7 +2,7 @@
 
 from rostrum.accounts.challenges import CHALLENGE_LIFETIME, get_challenge, spend_challenge
 from rostrum.accounts.models import ChallengePurpose
-from rostrum.accounts.passwords import verify_password
+from rostrum.accounts.passwords import require_own_password
 from rostrum.accounts.schemas import (
     MagicLoginRead,
     MagicLoginRequest,
@@ -40,7 +40,7 @@ async def log_in(context: Context, request: MagicLoginRequest, device_name: str)
                 email=email,
                 can_replace_application=is_replaceable(profile),
             )
-        await verify_password(context, email, request.password, profile.password_hash)
+        await require_own_password(context, profile, request.password)
         await mark_email_confirmed(context, profile)
 
     await spend_challenge(context, challenge)

@@ -91,6 +91,23 @@ async def test_five_wrong_codes_also_block_a_reissued_code(visitor, request_proo
     assert get_error(await log_in(visitor, code)) == (429, "rate_limited")
 
 
+async def test_only_the_newest_code_is_accepted(visitor, request_proofs):
+    _, first_code = await request_proofs()
+    await request_proofs()
+
+    assert get_error(await log_in(visitor, first_code)) == (403, "invalid_code")
+
+
+async def test_fifteen_wrong_codes_block_codes_for_the_day(visitor, request_proofs):
+    with time_machine.travel(get_current_time()) as clock:
+        for _ in range(15):
+            await log_in(visitor, {"email": EMAIL, "code": "000000"})
+            clock.shift(timedelta(minutes=15))
+        _, code = await request_proofs()
+
+        assert get_error(await log_in(visitor, code)) == (429, "too_many_codes")
+
+
 async def test_unknown_address_continues_to_sign_up(visitor, chapter, request_proofs):
     link, _ = await request_proofs()
     assert (await log_in(visitor, link)).json()["outcome"] == "sign_up_required"
@@ -145,6 +162,17 @@ async def test_reset_link_allows_a_new_password(factory, visitor, request_proofs
 
     credentials = {"email": EMAIL, "password": "a new password"}
     assert (await visitor.post("/auth/login", json=credentials)).status_code == 200
+
+
+async def test_password_reset_expires_after_fifteen_minutes(factory, visitor, request_proofs):
+    await factory.create_member(email=EMAIL)
+    link, _ = await request_proofs(resetPassword=True)
+    client = factory.create_client((await log_in(visitor, link)).json()["session"])
+
+    with time_machine.travel(get_current_time() + timedelta(minutes=15)):
+        response = await client.put("/me/password", json={"newPassword": "a new password"})
+
+    assert get_error(response) == (403, "reset_expired")
 
 
 async def request_confirmation_code(factory, client):

@@ -6,6 +6,7 @@ import pytest
 import time_machine
 
 from dev.factories import PASSWORD
+from rostrum.accounts import passwords
 from rostrum.clock import get_current_time
 from rostrum.realtime.protocol import CloseCode
 from tests.support.clients import get_error
@@ -139,4 +140,65 @@ async def test_password_change_signs_out_only_other_devices(factory, member):
 async def test_password_change_requires_the_current_password(member):
     response = await member.put("/me/password", json={"newPassword": "a new password"})
 
-    assert get_error(response) == (403, "invalid_credentials")
+    assert get_error(response) == (403, "incorrect_password")
+
+
+async def test_twenty_concurrent_correct_logins_succeed(visitor, member):
+    responses = await asyncio.gather(*(log_in(visitor, member.profile["email"]) for _ in range(20)))
+
+    assert {response.status_code for response in responses} == {200}
+
+
+async def test_only_ten_of_twenty_concurrent_wrong_passwords_are_answered(visitor, member):
+    responses = await asyncio.gather(
+        *(log_in(visitor, member.profile["email"], "wrong password") for _ in range(20))
+    )
+
+    assert sorted(response.status_code for response in responses) == [403] * 10 + [429] * 10
+
+
+@pytest.fixture
+def interrupt_comparison(monkeypatch):
+    """Return a function that makes the next password comparison await `action()` before it ends."""
+    compare_password = passwords.compare_password
+
+    def set_action(action):
+        async def compare_and_run_action(*arguments):
+            monkeypatch.setattr(passwords, "compare_password", compare_password)
+            is_match = await compare_password(*arguments)
+            await action()
+            return is_match
+
+        monkeypatch.setattr(passwords, "compare_password", compare_and_run_action)
+
+    return set_action
+
+
+def change_password(client, new_password="a new password"):
+    body = {"currentPassword": PASSWORD, "newPassword": new_password}
+    return client.put("/me/password", json=body)
+
+
+async def test_correct_password_is_refused_once_concurrent_guesses_reach_the_limit(
+    visitor, member, interrupt_comparison
+):
+    interrupt_comparison(lambda: exhaust_password_attempts(visitor, member.profile["email"]))
+
+    assert get_error(await log_in(visitor, member.profile["email"])) == (429, "rate_limited")
+
+
+async def test_login_fails_if_the_password_changes_during_it(visitor, member, interrupt_comparison):
+    interrupt_comparison(lambda: change_password(member))
+
+    assert get_error(await log_in(visitor, member.profile["email"])) == (403, "invalid_credentials")
+
+
+async def test_password_change_fails_if_another_revokes_its_session(
+    factory, member, interrupt_comparison
+):
+    other_device = await factory.log_in_again(member)
+    interrupt_comparison(lambda: change_password(member))
+
+    response = await change_password(other_device, "another password")
+
+    assert get_error(response) == (401, "unauthorized")

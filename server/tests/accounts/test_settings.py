@@ -24,10 +24,18 @@ async def test_email_changes_with_the_code_sent_to_the_new_address(factory, memb
     assert response.json()["email"] == NEW_EMAIL
 
 
+async def test_previous_address_is_told_of_the_change(factory, member):
+    code = await request_change_code(factory, member)
+
+    await member.put("/me/email", json={"email": NEW_EMAIL, "code": code})
+
+    assert "different email address" in (await factory.list_emails(member.profile["email"]))[-1]
+
+
 async def test_email_change_requires_the_password(member):
     response = await member.post("/me/email/change", json={"email": NEW_EMAIL})
 
-    assert get_error(response) == (403, "invalid_credentials")
+    assert get_error(response) == (403, "incorrect_password")
 
 
 async def test_code_confirms_only_the_address_it_was_sent_to(factory, member):
