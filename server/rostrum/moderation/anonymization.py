@@ -1,11 +1,9 @@
-import re
-
 from sqlalchemy import and_, or_, select
 from sqlalchemy.orm import contains_eager
 
 from rostrum.context import Context
+from rostrum.members.anonymization import anonymize_text
 from rostrum.members.models import Profile
-from rostrum.moderation.cases import FORMER_MEMBER
 from rostrum.moderation.models import Report, ReportCase, TargetType
 
 
@@ -16,7 +14,6 @@ async def anonymize_reports(context: Context, profile: Profile) -> None:
     member's name and email. Images go with the member's uploads.
     """
     identifiers = (profile.email, profile.name)
-    pattern = re.compile(rf"(?<!\w)(?:{'|'.join(map(re.escape, identifiers))})(?!\w)", re.I)
     is_own_profile = and_(
         ReportCase.target_type == TargetType.PROFILE, ReportCase.target_id == profile.id
     )
@@ -34,7 +31,7 @@ async def anonymize_reports(context: Context, profile: Profile) -> None:
     for report in reports:
         if report.case.target_id == profile.id:
             report.copy_title = report.copy_text = ""
-        report.note = pattern.sub(FORMER_MEMBER, report.note)
-        report.copy_title = pattern.sub(FORMER_MEMBER, report.copy_title)
-        report.copy_text = pattern.sub(FORMER_MEMBER, report.copy_text)
+        report.note = anonymize_text(report.note, profile)
+        report.copy_title = anonymize_text(report.copy_title, profile)
+        report.copy_text = anonymize_text(report.copy_text, profile)
     await context.session.flush()

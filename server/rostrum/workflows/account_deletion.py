@@ -4,6 +4,7 @@ from rostrum.accounts.models import AuthSession, EmailChallenge
 from rostrum.accounts.sessions import revoke_sessions
 from rostrum.chat.message_updates import expire_member_messages
 from rostrum.context import Context
+from rostrum.convention.anonymization import anonymize_payment_references
 from rostrum.convention.expiry import cancel_unpaid_registrations
 from rostrum.mail.models import QueuedEmail
 from rostrum.media.cleanup import delete_member_uploads
@@ -25,6 +26,7 @@ async def delete_account(context: Context, profile: Profile) -> None:
     await require_another_state_officer(context, profile)
     await revoke_sessions(context, AuthSession.profile_id == profile.id)
     await cancel_unpaid_registrations(context, profile)
+    await anonymize_payment_references(context, profile)
     await anonymize_reports(context, profile)
     await erase_roster_records(context, profile)
     await expire_member_messages(context, profile.id)
