@@ -99,13 +99,38 @@ async def update_slots(
     return moved_slots
 
 
+def pair_slots(references: list[SlotFields], slots: list[TablingSlot]) -> dict[UUID, TablingSlot]:
+    """Key `slots` by the id of the reference with the same times; pair the rest in time order.
+
+    A slot without a reference is keyed by its own id.
+    """
+    slots_by_id: dict[UUID, TablingSlot] = {}
+    unpaired_slots = list(slots)
+    for requires_same_times in (True, False):
+        for reference in references:
+            times = (reference.starts_at, reference.ends_at)
+            candidates = [
+                slot
+                for slot in unpaired_slots
+                if not requires_same_times or (slot.starts_at, slot.ends_at) == times
+            ]
+            if candidates and reference.id and reference.id not in slots_by_id:
+                slots_by_id[reference.id] = candidates[0]
+                unpaired_slots.remove(candidates[0])
+    return slots_by_id | {slot.id: slot for slot in unpaired_slots}
+
+
 async def update_occurrence(
-    context: Context, leader: Profile, event: Event, values: EventFields, slot_ids: list[UUID]
+    context: Context,
+    leader: Profile,
+    event: Event,
+    values: EventFields,
+    reference_slots: list[SlotFields],
 ) -> ColumnElement[bool]:
     """Apply `values` to `event`, and return a condition on the members whom the change affects.
 
-    `slot_ids` are the slots, in time order, of the occurrence that the leader opened. Each stands
-    for the slot at the same index in `event`.
+    `reference_slots` are the slots of the occurrence that the leader opened, as they were before
+    the edit, moved to the week of `event`.
     """
     if values.capacity is not None and values.capacity < await count_rsvps(context, event):
         raise ConflictError("capacity_below_rsvps", f"Event {event.id} has more RSVPs")
@@ -113,9 +138,7 @@ async def update_occurrence(
     assign_fields(event, values)
     event.revision += 1
 
-    slots = await list_slots(context, event)
-    slots_by_id = dict(zip(slot_ids, slots, strict=False))
-    slots_by_id |= {slot.id: slot for slot in slots[len(slot_ids) :]}
+    slots_by_id = pair_slots(reference_slots, await list_slots(context, event))
     moved_slots = await update_slots(context, leader, event, slots_by_id, values.slots)
     if is_announced:
         return announcements.match_participants([event])
@@ -134,11 +157,23 @@ async def update_event(
     validate_schedule(first_event.kind, values)
 
     zone = await announcements.get_federation_zone(context)
-    slot_ids = [slot.id for slot in await list_slots(context, first_event)]
+    previous_slots = [
+        SlotFields.model_validate(slot, from_attributes=True, by_name=True)
+        for slot in await list_slots(context, first_event)
+    ]
+    previous_values = values.model_copy(
+        update={"starts_at": first_event.starts_at, "slots": previous_slots}
+    )
     is_notified: ColumnElement[bool] = false()
     for event in events:
-        week_values = add_weeks(values, event.week_index - first_event.week_index, zone)
-        is_affected = await update_occurrence(context, leader, event, week_values, slot_ids)
+        week_count = event.week_index - first_event.week_index
+        is_affected = await update_occurrence(
+            context,
+            leader,
+            event,
+            add_weeks(values, week_count, zone),
+            add_weeks(previous_values, week_count, zone).slots,
+        )
         await announcements.notify_about_event(
             context, leader, event, and_(is_affected, ~is_notified), NotificationType.EVENT_CHANGED
         )

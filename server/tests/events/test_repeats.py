@@ -109,6 +109,32 @@ async def test_edit_of_later_weeks_keeps_their_volunteers(president, member):
     assert (slot["maxVolunteers"], slot["signedUp"]) == (5, True)
 
 
+async def test_edit_of_later_weeks_keeps_volunteers_of_a_week_with_fewer_shifts(president, member):
+    first_week = await create_tabling(
+        president, build_slot(10, 12), build_slot(12, 14), weekCount=2
+    )
+    second_week = (await list_weeks(president))[1]
+    await sign_up(member, second_week, 1)
+    await update_event(president, second_week, slots=second_week["slots"][1:])
+
+    await update_event(president, first_week, location="Library", includeLaterWeeks=True)
+
+    slots = (await list_weeks(member))[1]["slots"]
+    assert [slot["signedUp"] for slot in slots] == [False, True]
+
+
+async def test_edit_of_later_weeks_keeps_volunteers_of_a_moved_shift(president, member):
+    first_week = await create_tabling(president, build_slot(10, 12), weekCount=2)
+    second_week = (await list_weeks(president))[1]
+    await sign_up(member, second_week)
+    moved_slot = second_week["slots"][0] | {"endsAt": second_week["endsAt"]}
+    await update_event(president, second_week, slots=[moved_slot])
+
+    await update_event(president, first_week, location="Library", includeLaterWeeks=True)
+
+    assert [slot["signedUp"] for slot in (await list_weeks(member))[1]["slots"]] == [True]
+
+
 async def test_edit_of_later_weeks_notifies_a_member_once(factory, president, member):
     first_week = await create_event(president, weekCount=3)
     for week in (await list_weeks(member))[1:]:
