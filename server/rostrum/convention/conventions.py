@@ -1,5 +1,6 @@
 """Reading conventions, and their life cycle: draft, published, cancelled."""
 
+from datetime import UTC
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
@@ -15,11 +16,12 @@ from rostrum.convention.access import (
     require_not_cancelled,
 )
 from rostrum.convention.filters import IS_OPEN, IS_UNPAID
-from rostrum.convention.models import Registration, RegistrationStatus
+from rostrum.convention.models import AgendaItem, Registration, RegistrationStatus
 from rostrum.convention.presentation import load_convention
 from rostrum.convention.publishing import publish_convention_change
 from rostrum.convention.schemas import ConventionInput, ConventionRead, ConventionSummary
 from rostrum.errors import ConflictError
+from rostrum.events.announcements import get_federation_zone
 from rostrum.events.models import Event, EventKind
 from rostrum.mail.service import queue_email
 from rostrum.members.filters import IS_ACTIVE
@@ -83,11 +85,34 @@ async def create_convention(
     return await finish_edit(context, officer, convention)
 
 
+async def move_agenda(context: Context, convention: Event, values: ConventionInput) -> None:
+    """Move the agenda, at its local times, if both dates move by the same number of days."""
+    zone = await get_federation_zone(context)
+    start_offset, end_offset = (
+        new_time.astimezone(zone).date() - old_time.astimezone(zone).date()
+        for old_time, new_time in (
+            (convention.starts_at, values.starts_at),
+            (convention.ends_at, values.ends_at),
+        )
+    )
+    if not start_offset or start_offset != end_offset:
+        return
+    items = await context.session.scalars(
+        select(AgendaItem).where(AgendaItem.event_id == convention.id)
+    )
+    for item in items:
+        duration = item.ends_at - item.starts_at
+        item.day += start_offset
+        item.starts_at = (item.starts_at.astimezone(zone) + start_offset).astimezone(UTC)
+        item.ends_at = item.starts_at + duration
+
+
 async def update_convention(
     context: Context, officer: Profile, convention_id: UUID, values: ConventionInput
 ) -> ConventionRead:
     convention = await lock_convention(context, officer, convention_id)
     require_not_cancelled(convention)
+    await move_agenda(context, convention, values)
     changed_names = {name for name, value in values if getattr(convention, name) != value}
     for name, value in values:
         setattr(convention, name, value)

@@ -3,7 +3,6 @@
 from datetime import date
 from typing import TypeVar
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import exists, func, select
 
@@ -14,8 +13,8 @@ from rostrum.convention.models import AgendaItem, Registration, TicketType
 from rostrum.convention.schemas import AgendaItemInput, ConventionRead, TicketTypeInput
 from rostrum.convention.seats import count_taken_seats
 from rostrum.errors import ConflictError, InvalidInputError, NotFoundError
+from rostrum.events.announcements import get_federation_zone
 from rostrum.events.models import Event
-from rostrum.federation.service import get_federation
 from rostrum.members.models import Profile
 
 MAX_TICKET_TYPE_COUNT = 12
@@ -84,7 +83,7 @@ async def delete_ticket_type(
 
 async def resolve_agenda_day(context: Context, convention: Event, values: AgendaItemInput) -> date:
     """Return the item's date in the federation's time zone, which must be a convention day."""
-    time_zone = ZoneInfo((await get_federation(context)).time_zone)
+    time_zone = await get_federation_zone(context)
     first_day, day, last_day = (
         timestamp.astimezone(time_zone).date()
         for timestamp in (convention.starts_at, values.starts_at, convention.ends_at)

@@ -19,7 +19,7 @@ from rostrum.convention.schemas import (
     TicketTypeTotal,
 )
 from rostrum.csv_export import CsvFileRead, build_csv_file
-from rostrum.federation.service import get_federation
+from rostrum.events.announcements import get_federation_zone
 from rostrum.members.filters import match_name
 from rostrum.members.models import Profile
 from rostrum.members.presentation import build_author_summary
@@ -160,7 +160,7 @@ async def export_registrations(
     context: Context, officer: Profile, convention_id: UUID
 ) -> CsvFileRead:
     """Read in pages, so that a large export does not block the event loop."""
-    time_zone = ZoneInfo((await get_federation(context)).time_zone)
+    time_zone = await get_federation_zone(context)
     rows = []
     page_request = PageRequest(limit=500)
     while True:

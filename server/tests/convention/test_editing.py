@@ -172,3 +172,23 @@ async def test_moved_agenda_item_changes_day(officer):
     response = await officer.put(f"{convention.path}/agenda/{item['id']}", json=item | times)
 
     assert response.json()["agenda"][0]["day"] == "2027-04-11"
+
+
+async def edit_dates_with_agenda(officer, dates):
+    convention = await create_convention(officer, published=False, fields=APRIL_DATES)
+    await add_agenda_item(convention, "2027-04-10T09:00:00-04:00", "2027-04-10T10:00:00-04:00")
+    response = await officer.put(convention.path, json=build_convention_fields(**dates))
+    [item] = response.json()["agenda"]
+    return item["day"], item["startsAt"]
+
+
+async def test_postponed_convention_moves_its_agenda_at_the_same_local_time(officer):
+    dates = {"startsAt": "2027-11-12T16:00:00-05:00", "endsAt": "2027-11-14T13:00:00-05:00"}
+
+    assert await edit_dates_with_agenda(officer, dates) == ("2027-11-13", "2027-11-13T14:00:00Z")
+
+
+async def test_extended_convention_keeps_its_agenda(officer):
+    dates = APRIL_DATES | {"startsAt": "2027-04-08T16:00:00-04:00"}
+
+    assert await edit_dates_with_agenda(officer, dates) == ("2027-04-10", "2027-04-10T13:00:00Z")
