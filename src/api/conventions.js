@@ -16,6 +16,7 @@ export function addDeadline(registration) {
 const conventionSchema = zConventionRead.transform((convention) => ({
   ...convention,
   registration: addDeadline(convention.registration),
+  receivedAt: Date.now(),
 }));
 
 function getConventionPath({ conventionId, registrationId }) {
@@ -24,15 +25,23 @@ function getConventionPath({ conventionId, registrationId }) {
     : `/conventions/${encodeURIComponent(conventionId ?? 'current')}`;
 }
 
+/** One convention is cached under several paths, and only those on screen are refetched. */
 function findCachedConvention({ conventionId, registrationId }) {
   return queryClient
     .getQueriesData({ queryKey: ['conventions'] })
     .map(([, convention]) => convention)
-    .find(
+    .filter(
       (convention) =>
         (conventionId && convention?.id === conventionId) ||
         (registrationId && convention?.registration?.id === registrationId)
-    );
+    )
+    .sort((first, second) => second.receivedAt - first.receivedAt)[0];
+}
+
+function selectNewestCopy(convention) {
+  const newest =
+    convention && findCachedConvention({ conventionId: convention.id });
+  return newest?.receivedAt > convention?.receivedAt ? newest : convention;
 }
 
 /**
@@ -48,6 +57,7 @@ export function useConvention(params = {}, options = {}) {
     // A ticket that was fetched by another path must open offline too.
     initialData: () => findCachedConvention(params),
     initialDataUpdatedAt: 1,
+    select: selectNewestCopy,
     ...options,
   });
 }

@@ -172,6 +172,23 @@ test('the ticket opens offline after a restart', async () => {
   expect(await screen.findByLabelText('Ticket QR code')).toBeOnTheScreen();
 });
 
+test('the ticket opens offline although another path cached it unpaid', async () => {
+  const { member, query, reserveSeat, buyTicket } = await createConvention();
+  const registration = await reserveSeat();
+  await renderApp({ actor: member, path: `ticket${query}` });
+  await waitForStoredText(registration.id);
+  screen.unmount();
+  await buyTicket();
+  await renderApp({ path: `ticket?registrationId=${registration.id}` });
+  await waitForStoredText('"status":"paid"');
+  screen.unmount();
+  setAirplaneMode(true);
+
+  await renderApp({ path: `ticket${query}` });
+
+  expect(await screen.findByLabelText('Ticket QR code')).toBeOnTheScreen();
+});
+
 test('a refund removes the QR code from the open ticket', async () => {
   const { member, officer, query, buyTicket } = await createConvention();
   const ticket = await buyTicket();
