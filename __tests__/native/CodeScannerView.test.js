@@ -16,3 +16,14 @@ test('passes on the text of a scanned code', () => {
 
   expect(onScan).toHaveBeenCalledWith('ticket');
 });
+
+test('passes on empty text for a code that has none', () => {
+  const onScan = jest.fn();
+  render(<CodeScannerView onScan={onScan} />);
+
+  fireEvent(screen.root, 'readCode', {
+    nativeEvent: { codeStringValue: null, codeFormat: 'qr' },
+  });
+
+  expect(onScan).toHaveBeenCalledWith('');
+});

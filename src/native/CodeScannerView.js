@@ -14,7 +14,8 @@ function CodeScannerView({ isTorchOn, onScan }) {
       scanThrottleDelay={SCAN_INTERVAL_MS}
       torchMode={isTorchOn ? 'on' : 'off'}
       resizeMode="cover"
-      onReadCode={(event) => onScan(event.nativeEvent.codeStringValue)}
+      // Android reports null for a QR code that holds binary data.
+      onReadCode={(event) => onScan(event.nativeEvent.codeStringValue ?? '')}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -4,7 +4,6 @@ import { ApiError, isConnectionError } from '../api/ApiError';
 import { sendScan, sendUndo } from '../api/checkIn';
 import { refreshResources } from '../api/queryClient';
 import {
-  listAttendees,
   restoreAttendees,
   storeAttendee,
   useAttendeeStore,
@@ -19,7 +18,7 @@ import {
 import { getViewer } from '../stores/session';
 import { applyOperations, decideScanResult } from '../utils/attendees';
 
-const MAX_CODE_LENGTH = 200;
+const REGISTRATION_ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 // Sending the same operation again would get the same answer.
 const PERMANENT_ERROR_STATUSES = [404, 409, 422];
 
@@ -29,11 +28,9 @@ async function scanOffline(viewer, conventionId, code, scanId) {
     throw new ApiError({ code: 'attendees_not_downloaded' });
   }
   const { queue } = useScanQueueStore.getState();
-  const attendee = applyOperations(
-    listAttendees(list),
-    queue,
-    viewer.name
-  ).find(({ id }) => id === code);
+  const attendee = applyOperations(list.pages.flat(), queue, viewer.name).find(
+    ({ id }) => id === code
+  );
   const result = decideScanResult(attendee);
   if (result !== 'admitted') {
     return { result, attendee, isOffline: true };
@@ -53,9 +50,10 @@ async function scanOffline(viewer, conventionId, code, scanId) {
 /** Resolves to `{result, attendee, isOffline}`. */
 export async function scanTicket(conventionId, scannedText) {
   const viewer = getViewer();
-  const code = Array.from(scannedText.trim().toLowerCase())
-    .slice(0, MAX_CODE_LENGTH)
-    .join('');
+  const code = scannedText.trim().toLowerCase();
+  if (!REGISTRATION_ID_PATTERN.test(code)) {
+    return { result: 'unknown' };
+  }
   // The offline fallback reuses the id, in case the request arrived and its response was lost.
   const clientId = nanoid();
   const hasQueuedOperation = useScanQueueStore
@@ -115,7 +113,7 @@ export async function sendQueuedOperations(accountId) {
     try {
       await restoreAttendees(conventionId);
       const { result, attendee } = await sendOperation(operation);
-      storeAttendee(conventionId, attendee);
+      await storeAttendee(conventionId, attendee);
       if (operation.type === 'admit' && result !== 'admitted') {
         conflicts.push(operation);
       }

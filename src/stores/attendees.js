@@ -6,8 +6,9 @@ import { createAccountStore } from './accountStore';
 import { getViewer } from './session';
 
 /**
- * Holds `{pages, downloadedAt, updatesById}` by convention id. An update is `{attendee, receivedAt}`,
- * from the response to a scan, and overrides the downloaded row.
+ * Holds `{pages, downloadedAt, isSaved, updates}` by convention id. `isSaved` is false when device
+ * storage refused a page. An update is `{attendee, receivedAt}`, from the response to a scan; it is
+ * already in `pages`, and stays in memory so that a download in progress does not revert it.
  */
 export const useAttendeeStore = createAccountStore({});
 
@@ -20,33 +21,42 @@ function getPageName(conventionId, pageIndex) {
   return `attendees:${conventionId}:${pageIndex}`;
 }
 
-function storeList(conventionId, list) {
-  const { pages, ...index } = list;
-  useAttendeeStore.setState({ [conventionId]: list });
-  return writeCache(getViewer().id, getIndexName(conventionId), {
-    ...index,
-    pageCount: pages.length,
-  });
+function updateList(conventionId, changes) {
+  useAttendeeStore.setState((lists) => ({
+    [conventionId]: lists[conventionId] && {
+      ...lists[conventionId],
+      ...changes,
+    },
+  }));
 }
 
-export function listAttendees(list) {
-  const attendeesById = new Map(
-    list.pages.flat().map((attendee) => [attendee.id, attendee])
+/** Returns `pages` with the row of `attendee` replaced, or else added to the last page. */
+function mergeAttendee(pages, attendee) {
+  const foundIndex = pages.findIndex((page) =>
+    page.some(({ id }) => id === attendee.id)
   );
-  for (const [id, { attendee }] of Object.entries(list.updatesById)) {
-    attendeesById.set(id, attendee);
-  }
-  return [...attendeesById.values()];
+  const pageIndex = foundIndex === -1 ? pages.length - 1 : foundIndex;
+  return pages.map((page, index) =>
+    index === pageIndex
+      ? [...page.filter(({ id }) => id !== attendee.id), attendee]
+      : page
+  );
 }
 
-export function storeAttendee(conventionId, attendee) {
+export async function storeAttendee(conventionId, attendee) {
   const list = useAttendeeStore.getState()[conventionId];
-  if (list && attendee) {
-    const update = { attendee, receivedAt: Date.now() };
-    storeList(conventionId, {
-      ...list,
-      updatesById: { ...list.updatesById, [attendee.id]: update },
-    });
+  if (!list || !attendee) {
+    return;
+  }
+  const pages = mergeAttendee(list.pages, attendee);
+  const updates = [...list.updates, { attendee, receivedAt: Date.now() }];
+  updateList(conventionId, { pages, updates });
+  const pageIndex = pages.findIndex(
+    (page, index) => page !== list.pages[index]
+  );
+  const pageName = getPageName(conventionId, pageIndex);
+  if (!(await writeCache(getViewer().id, pageName, pages[pageIndex]))) {
+    updateList(conventionId, { isSaved: false });
   }
 }
 
@@ -62,9 +72,9 @@ export async function restoreAttendees(conventionId) {
     )
   );
   if (index && pages.every(Boolean) && getViewer()?.id === accountId) {
-    const { downloadedAt, updatesById } = index;
+    const { downloadedAt } = index;
     useAttendeeStore.setState((lists) => ({
-      [conventionId]: { pages, downloadedAt, updatesById },
+      [conventionId]: { pages, downloadedAt, isSaved: true, updates: [] },
       ...lists,
     }));
   }
@@ -86,25 +96,41 @@ export async function downloadAttendees(conventionId) {
   const accountId = getViewer().id;
   const downloadedAt = Date.now();
   await restoreAttendees(conventionId);
-  const pages = await fetchAttendeePages(conventionId).catch(async (error) => {
-    if (isUnavailableError(error)) {
-      await removeAttendees(accountId, conventionId);
+  const fetchedPages = await fetchAttendeePages(conventionId).catch(
+    async (error) => {
+      if (isUnavailableError(error)) {
+        await removeAttendees(accountId, conventionId);
+      }
+      throw error;
     }
-    throw error;
-  });
+  );
   if (getViewer()?.id !== accountId) {
     return;
   }
-  const updates = Object.entries(
-    useAttendeeStore.getState()[conventionId]?.updatesById ?? {}
+  const previous = useAttendeeStore.getState()[conventionId];
+  const updates = (previous?.updates ?? []).filter(
+    ({ receivedAt }) => receivedAt >= downloadedAt
   );
-  const updatesById = Object.fromEntries(
-    updates.filter(([, update]) => update.receivedAt >= downloadedAt)
-  );
-  await Promise.all([
+  const pages = updates
+    .map(({ attendee }) => attendee)
+    .reduce(mergeAttendee, fetchedPages);
+  useAttendeeStore.setState({
+    [conventionId]: {
+      isSaved: true,
+      ...previous,
+      pages,
+      downloadedAt,
+      updates,
+    },
+  });
+  const writeResults = await Promise.all([
     ...pages.map((page, index) =>
       writeCache(accountId, getPageName(conventionId, index), page)
     ),
-    storeList(conventionId, { pages, downloadedAt, updatesById }),
+    writeCache(accountId, getIndexName(conventionId), {
+      downloadedAt,
+      pageCount: pages.length,
+    }),
   ]);
+  updateList(conventionId, { isSaved: writeResults.every(Boolean) });
 }

@@ -67,17 +67,19 @@ export function removeCache(accountId, name) {
   );
 }
 
-/** A value that cannot be stored also removes the previous one, which is now out of date. */
+/** Resolves to whether `value` was stored. If not, the previous value is removed as out of date. */
 export async function writeCache(accountId, name, value) {
   const json = JSON.stringify(value);
-  if (json.length > MAX_CACHE_VALUE_LENGTH) {
-    return removeCache(accountId, name);
-  }
-  try {
-    await AsyncStorage.setItem(getCachePrefix(accountId) + name, json);
-  } catch {
+  const isStored =
+    json.length <= MAX_CACHE_VALUE_LENGTH &&
+    (await ignoreFailure(async () => {
+      await AsyncStorage.setItem(getCachePrefix(accountId) + name, json);
+      return true;
+    }, false));
+  if (!isStored) {
     await removeCache(accountId, name);
   }
+  return isStored;
 }
 
 /** Removes every cache entry, except the current version's entries of `keptAccountId`. */

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createConvention } from '../../support/conventionApi';
 import { setAirplaneMode } from '../../support/network';
@@ -31,6 +32,18 @@ function waitForCounts({ fetchCheckInCounts }, expectedCounts) {
   );
 }
 
+/** Returns the function that restores `setItem`. */
+function rejectStorageWrites(keyPart) {
+  const { setItem } = AsyncStorage;
+  AsyncStorage.setItem = (key, value) =>
+    key.includes(keyPart)
+      ? Promise.reject(new Error('Storage quota exceeded'))
+      : setItem.call(AsyncStorage, key, value);
+  return () => {
+    AsyncStorage.setItem = setItem;
+  };
+}
+
 afterEach(() => {
   globalThis.fetch.mockRestore?.();
 });
@@ -54,6 +67,41 @@ test('a ticket that stays in view is scanned once', async () => {
 
   await screen.findByText('Unknown code');
   expect(services.scanner.signalResult.mock.calls).toEqual([[true], [false]]);
+});
+
+test('two codes that stay in view are scanned once each', async () => {
+  const { ticket, services } = await openCheckIn();
+  const scanner = await screen.findByTestId('scanner');
+
+  for (const code of [ticket.id, 'first poster', ticket.id, 'second poster']) {
+    fireEvent(scanner, 'scan', code);
+  }
+
+  await waitFor(() =>
+    expect(services.scanner.signalResult.mock.calls).toEqual([
+      [true],
+      [false],
+      [false],
+    ])
+  );
+  expect(screen.getByText('Unknown code')).toBeOnTheScreen();
+});
+
+test('a code with control characters is unknown', async () => {
+  await openCheckIn();
+
+  await scanCode('ticket\u0000');
+
+  expect(await screen.findByText('Unknown code')).toBeOnTheScreen();
+});
+
+test('a list that device storage refuses is not announced as saved', async () => {
+  const restoreStorage = rejectStorageWrites('attendees:');
+
+  await openCheckIn().finally(restoreStorage);
+
+  expect(await screen.findByText(/no room to save the list/)).toBeOnTheScreen();
+  expect(screen.queryByText('Works offline')).toBeNull();
 });
 
 test('a name search finds and admits a member', async () => {

@@ -21,6 +21,7 @@ function CheckInSummary({
   conventionId,
   attendees,
   downloadedAt,
+  isSaved,
   queuedCount,
 }) {
   const isOffline = useIsOffline();
@@ -36,13 +37,14 @@ function CheckInSummary({
           <ThemedText variant="headlineMedium">{admittedCount}</ThemedText>
           {` ${translate('checkIn.ofSold', { sold })}`}
         </ThemedText>
-        {queuedCount > 0 ? (
+        {queuedCount > 0 && (
           <StatusTag
             tone="warning"
             icon="cloud-sync-outline"
             label={translate('checkIn.queuedCount', { count: queuedCount })}
           />
-        ) : (
+        )}
+        {queuedCount === 0 && isSaved && (
           <StatusTag
             tone="neutral"
             icon="cloud-check-outline"
@@ -56,6 +58,11 @@ function CheckInSummary({
           {translate('checkIn.listAge', {
             time: formatDayAndTime(downloadedAt),
           })}
+        </ThemedText>
+      )}
+      {!isSaved && (
+        <ThemedText variant="bodySmall" color="warning">
+          {translate('checkIn.listNotSaved')}
         </ThemedText>
       )}
       {serverCounts?.conflictCount > 0 && (

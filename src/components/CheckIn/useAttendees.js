@@ -1,10 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import {
-  downloadAttendees,
-  listAttendees,
-  useAttendeeStore,
-} from '../../stores/attendees';
+import { downloadAttendees, useAttendeeStore } from '../../stores/attendees';
 import { useScanQueueStore } from '../../stores/scanQueue';
 import { useViewer } from '../../stores/session';
 import { applyOperations, indexAttendees } from '../../utils/attendees';
@@ -14,7 +10,8 @@ const DOWNLOAD_INTERVAL_MS = 30_000;
 /** The downloaded list with this device's queued scans applied. `query.data` is set once it exists. */
 export function useAttendees(conventionId) {
   const { name } = useViewer();
-  const list = useAttendeeStore((lists) => lists[conventionId]);
+  const { pages, downloadedAt, isSaved } =
+    useAttendeeStore((lists) => lists[conventionId]) ?? {};
   const queue = useScanQueueStore((state) => state.queue);
   const download = useQuery({
     queryKey: ['attendeeDownload', conventionId],
@@ -23,9 +20,8 @@ export function useAttendees(conventionId) {
     refetchInterval: DOWNLOAD_INTERVAL_MS,
   });
   const attendees = useMemo(
-    () =>
-      list && indexAttendees(applyOperations(listAttendees(list), queue, name)),
-    [list, queue, name]
+    () => pages && indexAttendees(applyOperations(pages.flat(), queue, name)),
+    [pages, queue, name]
   );
   return {
     query: {
@@ -34,7 +30,8 @@ export function useAttendees(conventionId) {
       refetch: download.refetch,
     },
     attendees: attendees ?? [],
-    downloadedAt: list?.downloadedAt,
+    downloadedAt,
+    isSaved,
     queuedCount: queue.filter((item) => item.conventionId === conventionId)
       .length,
   };

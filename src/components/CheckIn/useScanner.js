@@ -12,7 +12,7 @@ const REPEAT_GAP_MS = 3000;
 export function useScanner(conventionId) {
   const { scanner } = useServices();
   const [scan, setScan] = useState(null);
-  const lastSightingRef = useRef(null);
+  const readTimesByCodeRef = useRef(new Map());
   const lastScanRef = useRef(Promise.resolve());
 
   function showResult(newScan) {
@@ -37,9 +37,9 @@ export function useScanner(conventionId) {
   }
 
   function submitCameraCode(code) {
-    const last = lastSightingRef.current;
-    lastSightingRef.current = { code, seenAt: Date.now() };
-    if (last?.code !== code || Date.now() - last.seenAt > REPEAT_GAP_MS) {
+    const lastReadTime = readTimesByCodeRef.current.get(code) ?? 0;
+    readTimesByCodeRef.current.set(code, Date.now());
+    if (Date.now() - lastReadTime > REPEAT_GAP_MS) {
       submitCode(code);
     }
   }
