@@ -24,6 +24,8 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    // The JSX plugin adds this import after the dependency scan.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       moduleTypes: JSX_MODULE_TYPES,
       resolve: { extensions: EXTENSIONS },

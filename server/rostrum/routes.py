@@ -28,7 +28,7 @@ from rostrum.posts import router as posts
 from rostrum.previews import router as previews
 from rostrum.roster import router as roster
 from rostrum.support import router as support
-from rostrum.websocket import endpoint as websocket
+from rostrum.websocket.endpoint import serve_socket
 
 # Routes are tried in order, and trying them all takes about a millisecond, so chat comes first.
 CHAT_ROUTERS = [message_router.router, channel_router.router]
@@ -43,7 +43,6 @@ OPEN_ROUTERS = [
     notifications.open_router,
     own_profile_router.open_router,
     support.open_router,
-    websocket.open_router,
 ]
 
 MEMBER_ROUTERS = [
@@ -65,6 +64,8 @@ MEMBER_ROUTERS = [
 
 
 def add_routes(app: FastAPI) -> None:
+    # A Starlette route, because FastAPI's would hold its dependency state for each open socket.
+    app.router.add_websocket_route("/ws", serve_socket)
     member_dependencies = [Depends(get_active_member)]
     for router in CHAT_ROUTERS:
         app.include_router(router, dependencies=member_dependencies)

@@ -5,7 +5,7 @@ import json
 from contextlib import suppress
 from typing import Any
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import WebSocket, WebSocketDisconnect
 
 from rostrum.accounts.authentication import Caller, load_caller
 from rostrum.accounts.tokens import decode_token
@@ -26,8 +26,6 @@ from rostrum.websocket.subscriptions import list_member_topics
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_TIMEOUT_SECONDS = 2
-
-open_router = APIRouter()
 
 
 async def receive_frame(websocket: WebSocket) -> Any:
@@ -93,19 +91,19 @@ async def write_events(websocket: WebSocket, subscriber: Subscriber) -> None:
         await websocket.close(subscriber.close_code or CloseCode.RESYNCHRONIZE)
 
 
-@open_router.websocket("/ws")
 async def serve_socket(websocket: WebSocket) -> None:
     await websocket.accept()
-    subscriber = Subscriber()
-    tasks = [
-        asyncio.create_task(read_events(websocket, subscriber)),
-        asyncio.create_task(write_events(websocket, subscriber)),
-    ]
-    try:
-        await subscriber.closed.wait()
-        # Sending blocks forever on a client that has stopped reading.
-        await asyncio.wait(tasks, timeout=CLOSE_TIMEOUT_SECONDS)
-    finally:
-        for task in tasks:
-            task.cancel()
-        websocket.app.state.hub.unsubscribe(subscriber, subscriber.topics)
+    # Sending blocks forever on a client that has stopped reading, so closing has a deadline.
+    with suppress(TimeoutError):
+        async with asyncio.timeout(None) as deadline:
+            loop = asyncio.get_running_loop()
+            subscriber = Subscriber(
+                lambda: deadline.reschedule(loop.time() + CLOSE_TIMEOUT_SECONDS)
+            )
+            writer = asyncio.create_task(write_events(websocket, subscriber))
+            try:
+                await read_events(websocket, subscriber)
+                await writer
+            finally:
+                writer.cancel()
+                websocket.app.state.hub.unsubscribe(subscriber, subscriber.topics)

@@ -68,7 +68,7 @@ async def test_lost_listen_connection_closes_sockets(server, runtime, member):
 
 
 def test_queue_overflow_requests_resynchronization():
-    subscriber = Subscriber()
+    subscriber = Subscriber(on_close=lambda: None)
 
     for _ in range(MAX_QUEUED_EVENTS + 1):
         subscriber.queue_event("{}")
@@ -77,7 +77,7 @@ def test_queue_overflow_requests_resynchronization():
 
 
 async def test_queued_events_share_one_frame():
-    subscriber = Subscriber()
+    subscriber = Subscriber(on_close=lambda: None)
 
     subscriber.queue_event("1")
     subscriber.queue_event("2")
