@@ -153,8 +153,14 @@ async def notify_opener(context: Context, ticket: SupportTicket, text: str) -> N
         subject=ticket.subject,
     )
     link = context.settings.build_app_url(f"support/{ticket.id}")
-    body = f"A state officer answered your request:\n\n{text}\n\nReply in Rostrum: {link}\n"
-    queue_email(context, ticket.opener.email, f"Re: {ticket.subject}", body)
+    if ticket.opener.email_confirmed:
+        subject = f"Re: {ticket.subject}"
+        body = f"A state officer answered your request:\n\n{text}\n\nReply in Rostrum: {link}\n"
+    else:
+        # An unconfirmed address may belong to someone else.
+        subject = "Your support request has an answer"
+        body = f"A state officer answered your request. Read it in Rostrum: {link}\n"
+    queue_email(context, ticket.opener.email, subject, body)
 
 
 async def create_ticket(

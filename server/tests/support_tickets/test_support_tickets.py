@@ -52,6 +52,16 @@ async def test_officers_reply_is_emailed(factory, officer, member, ticket_path):
     assert "You start on Monday." in (await factory.list_emails(member.profile["email"]))[-1]
 
 
+async def test_email_to_an_unconfirmed_address_omits_the_reply(factory, officer):
+    opener = await factory.create_member(email_confirmed=False)
+
+    await send_reply(officer, await open_ticket(opener), "You start on Monday.")
+
+    body = (await factory.list_emails(opener.profile["email"]))[-1]
+    assert "answered your request" in body
+    assert "You start on Monday." not in body
+
+
 async def test_openers_reply_reopens_a_closed_ticket(officer, member, ticket_path):
     await officer.post_json(f"{ticket_path}/close")
 
