@@ -24,3 +24,8 @@ async def get_active_chapter(context: Context, chapter_id: UUID) -> Chapter:
     if chapter is None or not chapter.active:
         raise InvalidInputError("chapter_unavailable", f"Chapter {chapter_id} is not active")
     return chapter
+
+
+def build_join_url(context: Context, chapter_id: UUID) -> str:
+    """Return the address of the sign-up form with `chapter_id` selected."""
+    return context.settings.build_app_url(f"join?chapterId={chapter_id}")

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from rostrum.chapters.models import Chapter
+from rostrum.chapters.service import build_join_url
 from rostrum.context import Context
 from rostrum.errors import ConflictError, NotFoundError
 from rostrum.events.schemas import JoinLinkRead
@@ -13,5 +14,5 @@ async def get_join_link(context: Context, chapter_id: UUID) -> JoinLinkRead:
         raise NotFoundError("Chapter", chapter_id)
     if not chapter.active:
         raise ConflictError("chapter_inactive", f"Chapter {chapter_id} takes no applications")
-    url = context.settings.build_app_url(f"join?chapterId={chapter.id}")
+    url = build_join_url(context, chapter.id)
     return JoinLinkRead(chapter_name=chapter.name, campus=chapter.campus, url=url)

@@ -20,6 +20,7 @@ from rostrum.notifications.delivery import notify_profiles
 from rostrum.notifications.models import NotificationType
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_access_change, publish_invalidation
+from rostrum.roster.models import Invitation
 
 
 async def lock_profiles(
@@ -75,12 +76,23 @@ async def activate_applicant(context: Context, applicant: Profile) -> None:
     queue_email(context, applicant.email, f"Welcome to {chapter.name}", body)
 
 
+async def record_approval(context: Context, leader: Profile, applicant: Profile) -> None:
+    """An invitee whom `leader` approves before they confirm keeps the imported standing."""
+    imported_standing = await context.session.scalar(
+        select(Invitation.standing).where(
+            Invitation.email == applicant.email, Invitation.chapter_id == applicant.chapter_id
+        )
+    )
+    applicant.standing = imported_standing or applicant.standing
+    record_action(context, leader, "application_approved", applicant.id)
+    await activate_applicant(context, applicant)
+
+
 async def approve_applicant(
     context: Context, leader: Profile, profile_id: UUID
 ) -> PrivateProfileRead:
     applicant = await lock_applicant(context, leader, profile_id)
-    record_action(context, leader, "application_approved", applicant.id)
-    await activate_applicant(context, applicant)
+    await record_approval(context, leader, applicant)
     return await load_private_profile(context, applicant)
 
 
@@ -91,8 +103,7 @@ async def approve_applicants(
     profiles = await lock_profiles(context, leader, profile_ids)
     applicants = [profile for profile in profiles if profile.status == Status.PENDING]
     for applicant in applicants:
-        record_action(context, leader, "application_approved", applicant.id)
-        await activate_applicant(context, applicant)
+        await record_approval(context, leader, applicant)
     return BulkApprovalRead(approved_ids=[applicant.id for applicant in applicants])
 
 

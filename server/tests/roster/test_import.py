@@ -73,6 +73,12 @@ async def test_invitee_gets_an_email(factory, invitation):
     assert "Alder State has added you to its roster" in body
 
 
+async def test_invitation_links_to_the_sign_up_form_of_its_chapter(factory, chapter, invitation):
+    [body] = await factory.list_emails(DANA_EMAIL)
+
+    assert f"/app/join?chapterId={chapter.id}" in body
+
+
 async def test_invitation_emails_can_be_turned_off(factory, president):
     await import_lines(president, HEADER, DANA_ROW, sendEmails=False)
 
@@ -197,6 +203,16 @@ async def test_invitee_is_approved_with_the_imported_standing(factory, chapter, 
     profile = await confirm_address(factory, await sign_up_as_dana(factory, chapter))
 
     assert (profile["status"], profile["standing"]) == ("active", "probation")
+
+
+async def test_invitee_approved_by_a_leader_keeps_the_imported_standing(
+    factory, chapter, president, invitation
+):
+    client = await sign_up_as_dana(factory, chapter)
+
+    await president.post_json(f"/profiles/{client.id}/approve")
+
+    assert (await client.get_json("/me"))["standing"] == "probation"
 
 
 async def test_accepted_invitation_is_deleted(factory, chapter, invitation):

@@ -4,6 +4,7 @@ from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 
 from rostrum.audit.recording import record_action
+from rostrum.chapters.service import build_join_url
 from rostrum.context import Context
 from rostrum.errors import InvalidInputError
 from rostrum.federation.service import get_federation
@@ -46,11 +47,12 @@ async def create_invitations(
 async def send_invitations(context: Context, rows: list[ImportRowRead]) -> None:
     federation = await get_federation(context)
     for row in rows:
+        assert row.chapter_id is not None
         body = (
             f"{row.chapter_name} has added you to its roster on Rostrum, the member app of "
             f"{federation.name}.\n\n"
-            f"Sign up with this email address and choose {row.chapter_name}. Once you confirm the "
-            f"address, you’re in:\n\n{context.settings.build_app_url('')}\n"
+            "Sign up with this email address. Once you confirm it, you’re in:\n\n"
+            f"{build_join_url(context, row.chapter_id)}\n"
         )
         queue_email(context, row.email, f"Join {row.chapter_name} on Rostrum", body)
 
