@@ -1,6 +1,9 @@
 import asyncio
 
+import pytest
+
 from rostrum.chat.models import Channel
+from rostrum.workflows.chapter_creation import build_channel_name
 from tests.support.clients import get_error
 
 SETTINGS = {
@@ -57,6 +60,18 @@ async def test_new_chapter_has_a_channel(factory, officer):
 
     [channel] = await factory.list_rows(Channel, Channel.chapter_id == chapter_id)
     assert channel.name == "birch-general"
+
+
+@pytest.mark.parametrize(
+    ("chapter_name", "expected_name"),
+    [
+        ("The University of Texas", "texas-general"),
+        ("UC Davis", "davis-general"),
+        ("UW", "uw-general"),
+    ],
+)
+def test_channel_is_named_after_a_distinctive_word(chapter_name, expected_name):
+    assert build_channel_name(chapter_name) == expected_name
 
 
 async def test_chapter_name_is_unique_regardless_of_case(officer):
