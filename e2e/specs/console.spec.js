@@ -111,3 +111,20 @@ test('a state officer who steps down loses the console', async ({ page }) => {
   await expect(findText(page, 'Roster entry')).toBeHidden();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
+
+test('a reply to a long support request scrolls into view', async ({
+  page,
+}) => {
+  const actor = await createAccount(await createChapter());
+  const { id } = await actor.call('POST', '/support/tickets', {
+    subject: 'Moving chapters',
+    body: 'Can you move me?\n'.repeat(60),
+  });
+  await openApp(page, { actor, path: `support/${id}` });
+  await findField(page, 'Reply').fill('Any news?');
+
+  await findControl(page, 'Send reply').click();
+
+  await expect(findField(page, 'Reply')).toHaveValue('');
+  await expect(findText(page, 'Any news?')).toBeInViewport();
+});

@@ -11,6 +11,7 @@ import {
   zListSupportQueueResponse,
   zListSupportRepliesResponse,
   zSupportCountRead,
+  zSupportReplyRead,
   zSupportTicketRead,
 } from './schemas.gen';
 
@@ -74,7 +75,10 @@ export function useCreateSupportReply(ticketId) {
   return useResourceMutation({
     resources: ['support'],
     mutationFn: (body) =>
-      sendRequest('POST', `/support/tickets/${ticketId}/replies`, { body }),
+      sendRequest('POST', `/support/tickets/${ticketId}/replies`, {
+        body,
+        schema: zSupportReplyRead,
+      }),
   });
 }
 

@@ -18,13 +18,13 @@ const styles = StyleSheet.create({
   button: { marginTop: 10 },
 });
 
-/** The footer in which the opener or a state officer replies. */
-function SupportReplyForm({ ticketId }) {
+/** The footer in which the opener or a state officer replies. `onSent` receives the new reply. */
+function SupportReplyForm({ ticketId, onSent }) {
   const creation = useCreateSupportReply(ticketId);
   const form = useApiForm({
     schema: zSupportReplyCreate,
     defaultValues: { text: '' },
-    onSubmit: creation.mutateAsync,
+    onSubmit: (values) => creation.mutateAsync(values).then(onSent),
   });
   const { reset, formState } = form;
   useDiscardGuard(form, true);

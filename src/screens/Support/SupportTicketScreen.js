@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import {
   useCloseSupportTicket,
   useSupportReplies,
@@ -24,6 +25,17 @@ function SupportTicketScreen({ route }) {
   const replies = useSupportReplies(ticketId);
   const closing = useCloseSupportTicket(ticketId);
   const hasTicket = hasUsableData(ticketQuery);
+  const listRef = useRef(null);
+  const [sentReply, setSentReply] = useState(null);
+  const listedReplyId = replies.items.find(
+    ({ id }) => id === sentReply?.id
+  )?.id;
+
+  useEffect(() => {
+    if (listedReplyId) {
+      listRef.current?.scrollToEnd();
+    }
+  }, [listedReplyId]);
 
   async function closeTicket() {
     await closing.mutateAsync();
@@ -45,11 +57,16 @@ function SupportTicketScreen({ route }) {
           )}
         </ScreenHeader>
       }
-      footer={hasTicket && <SupportReplyForm ticketId={ticketId} />}
+      footer={
+        hasTicket && (
+          <SupportReplyForm ticketId={ticketId} onSent={setSentReply} />
+        )
+      }
     >
       <RequestState query={ticketQuery}>
         {(ticket) => (
           <PagedList
+            ref={listRef}
             isCards
             query={replies}
             onRefresh={() =>
