@@ -21,7 +21,8 @@ FOREIGN_KEY_VIOLATION = "23503"
 def describe_error(error: Exception) -> tuple[int, ErrorResponse]:
     """Return the HTTP status and body for `error`. Socket events use the same body."""
     if isinstance(error, ApiError):
-        return error.status_code, ErrorResponse(code=error.code, message=error.message)
+        body = ErrorResponse(code=error.code, message=error.message, fields=error.fields)
+        return error.status_code, body
     if isinstance(error, RequestValidationError | ValidationError):
         fields = {
             ".".join(str(part) for part in issue["loc"] if part != "body"): issue["msg"]

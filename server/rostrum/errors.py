@@ -6,10 +6,11 @@ class ApiError(Exception):
 
     status_code = 400
 
-    def __init__(self, code: str, message: str) -> None:
+    def __init__(self, code: str, message: str, fields: dict[str, str] | None = None) -> None:
         super().__init__(message)
         self.code = code
         self.message = message
+        self.fields = fields
 
 
 class UnauthorizedError(ApiError):

@@ -67,6 +67,14 @@ test('a file that is not a spreadsheet is explained', async () => {
   expect(await screen.findByText(/isn’t a CSV or Excel/)).toBeOnTheScreen();
 });
 
+test('a misplaced quotation mark is reported with its line', async () => {
+  await chooseFile(
+    Buffer.from('Name,Email\n"Tess,tess@alder.example\nLee,lee@alder.example')
+  );
+
+  expect(await screen.findByText(/quotation mark on line 2/)).toBeOnTheScreen();
+});
+
 test('a file over 5 MB is refused', async () => {
   await chooseFile(Buffer.alloc(5 * 1024 * 1024 + 1));
 

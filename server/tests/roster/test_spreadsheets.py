@@ -162,8 +162,25 @@ def test_duplicate_address_names_the_earlier_row():
     assert (row.problem, row.problem_value) == ("duplicate_email", "2")
 
 
-def test_unclosed_quote_is_refused():
-    assert get_error_code(CLEAN_TEXT.replace("José", '"José').encode()) == "malformed_csv"
+@pytest.mark.parametrize("name", ['"José', '"Pepe" José'])
+def test_misplaced_quote_is_refused_with_its_line(name):
+    with pytest.raises(ApiError) as error:
+        parse_rows(CLEAN_TEXT.replace("José", name).encode())
+
+    assert (error.value.code, error.value.fields) == ("malformed_csv", {"line": "2"})
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Name,First name,Last name,Email\nAna Ruiz,Ana,Ruiz,ana@alder.example",
+        "Full name,Surname,Email\nAna Ruiz,Ruiz,ana@alder.example",
+    ],
+)
+def test_last_name_is_not_appended_to_a_full_name(text):
+    [row] = parse_rows(text.encode())
+
+    assert row.name == "Ana Ruiz"
 
 
 def test_more_than_ten_thousand_rows_are_refused():

@@ -22,6 +22,12 @@ const styles = StyleSheet.create({
   switchRow: { minHeight: 44, paddingVertical: 0 },
 });
 
+function describeFailure(error) {
+  return error.code === 'malformed_csv'
+    ? translate('errors.malformed_csv', { line: error.fields.line })
+    : describeError(error);
+}
+
 /** The preview of `file`. Nothing is saved until the leader presses Import. */
 function ImportReview({ header, file, chapterId, onChooseFile, onImported }) {
   const [options, setOptions] = useState({ chapterId });
@@ -70,7 +76,7 @@ function ImportReview({ header, file, chapterId, onChooseFile, onImported }) {
           <EmptyState
             icon="file-alert-outline"
             title={translate('rosterImport.failedTitle')}
-            message={describeError(query.error)}
+            message={describeFailure(query.error)}
             action={action}
           />
         </ScrollContent>

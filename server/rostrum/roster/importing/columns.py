@@ -47,12 +47,26 @@ def split_header(rows: list[SheetRow]) -> tuple[SheetRow, list[SheetRow]]:
     return SheetRow(0, []), rows
 
 
+def repeats_last_name(rows: list[SheetRow], fields: list[ImportField]) -> bool:
+    """Return whether the name column already holds the values of the last-name column."""
+    if ImportField.NAME not in fields or ImportField.LAST_NAME not in fields:
+        return False
+    name_index = fields.index(ImportField.NAME)
+    last_name_index = fields.index(ImportField.LAST_NAME)
+    named_rows = [row for row in rows[:MAX_LEADING_ROWS] if row.get_cell(last_name_index)]
+    return bool(named_rows) and all(
+        row.get_cell(name_index).endswith(f" {row.get_cell(last_name_index)}") for row in named_rows
+    )
+
+
 def match_columns(header: SheetRow, rows: list[SheetRow], column_count: int) -> list[ImportField]:
     """Give each field to the first column whose header, or else whose content, matches it."""
     fields: list[ImportField] = []
     for index in range(column_count):
         import_field = match_header(header.get_cell(index))
         fields.append(ImportField.IGNORED if import_field in fields else import_field)
+    if repeats_last_name(rows, fields):
+        fields[fields.index(ImportField.LAST_NAME)] = ImportField.IGNORED
     if ImportField.EMAIL not in fields:
         for index in range(column_count):
             if any(is_email(row.get_cell(index)) for row in rows[:MAX_LEADING_ROWS]):

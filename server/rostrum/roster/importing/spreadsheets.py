@@ -5,7 +5,7 @@ import io
 import re
 import unicodedata
 import zipfile
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
@@ -88,6 +88,23 @@ def count_email_cells(text: str, delimiter: str) -> int:
     return sum(is_email(cell) for record in records for cell in record)
 
 
+def iterate_records(text: str, delimiter: str) -> Iterator[list[str]]:
+    """Yield the CSV records. A malformed one is refused with its first line as `fields.line`."""
+    reader = csv.reader(
+        io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
+    # After an unclosed quote, `reader.line_num` is the last line of the file.
+    start_line = 1
+    try:
+        for record in reader:
+            yield record
+            start_line = reader.line_num + 1
+    except csv.Error as error:
+        raise InvalidInputError(
+            "malformed_csv", f"Line {start_line}: {error}", {"line": str(start_line)}
+        ) from error
+
+
 def read_csv(content: bytes) -> Sheet:
     decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=0.5).best()
     if decoded is None or "\x00" in str(decoded):
@@ -96,13 +113,7 @@ def read_csv(content: bytes) -> Sheet:
     # Every roster has an email column, so the right delimiter is the one that isolates addresses.
     sample = text[: csv.field_size_limit() // 2]
     delimiter = max(DELIMITERS, key=lambda candidate: count_email_cells(sample, candidate))
-    records = csv.reader(
-        io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
-    )
-    try:
-        return Sheet(collect_rows(records))
-    except csv.Error as error:
-        raise InvalidInputError("malformed_csv", f"Line {records.line_num}: {error}") from error
+    return Sheet(collect_rows(iterate_records(text, delimiter)))
 
 
 def has_email_cell(worksheet: Any) -> bool:
