@@ -42,6 +42,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'phone', testDir: 'specs', use: PHONE },
     { name: 'laptop', testDir: 'specs', use: LAPTOP },
+    { name: 'production', testDir: 'production', use: PHONE },
     ...createScreenshotProjects('phone', PHONE),
     ...createScreenshotProjects('laptop', LAPTOP),
   ],
