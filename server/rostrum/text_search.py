@@ -2,9 +2,12 @@
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select, true
 
-from rostrum.members.filters import escape_like_pattern
-
 EXCERPT_LENGTH = 140
+
+
+def escape_like_pattern(word: str) -> ColumnElement[str]:
+    # Normalization can produce wildcards (U+FF05 becomes "%"), so escaping follows it.
+    return func.regexp_replace(func.normalize_search_text(word), "[/%_]", r"/\&", "g")
 
 
 def match_words(search_text: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:

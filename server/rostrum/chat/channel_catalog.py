@@ -13,9 +13,9 @@ from rostrum.chat.membership import add_members
 from rostrum.chat.models import PRIVATE_KINDS, Channel, ChannelKind, ChannelMember
 from rostrum.context import Context
 from rostrum.errors import NotFoundError
-from rostrum.members.filters import escape_like_pattern
 from rostrum.members.models import Profile
 from rostrum.pagination import Page, PageRequest, fetch_page
+from rostrum.text_search import match_words
 
 
 def match_catalog_channels(viewer: Profile) -> ColumnElement[bool]:
@@ -60,13 +60,9 @@ async def list_catalog_channels(
     search_text = func.normalize_search_text(
         func.concat_ws(" ", Channel.name, Channel.description, Chapter.name)
     )
-    word_conditions = [
-        search_text.like(func.concat("%", escape_like_pattern(word), "%"), escape="/")
-        for word in query.replace("#", " ").split()
-    ]
     return await fetch_page(
         context.session,
-        select_catalog_channels(viewer).where(*word_conditions),
+        select_catalog_channels(viewer).where(match_words(search_text, query.replace("#", " "))),
         page_request,
         sort_columns=[section_index, Channel.name, Channel.id],
         build_item=partial(build_catalog_channel, viewer),

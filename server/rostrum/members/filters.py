@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, true
+from sqlalchemy import ColumnElement, and_
 
 from rostrum.members.models import Profile, Role, Status
+from rostrum.text_search import match_words
 
 IS_ACTIVE = Profile.status == Status.ACTIVE
 IS_STATE_OFFICER = and_(IS_ACTIVE, Profile.role == Role.STATE_OFFICER)
@@ -20,13 +21,4 @@ def match_chapter_leaders(chapter_id: UUID) -> ColumnElement[bool]:
 
 def match_name(query: str) -> ColumnElement[bool]:
     """Match names that contain every word of `query`, ignoring case and accents."""
-    conditions = [
-        Profile.search_name.like(func.concat("%", escape_like_pattern(word), "%"), escape="/")
-        for word in query.split()
-    ]
-    return and_(true(), *conditions)
-
-
-def escape_like_pattern(word: str) -> ColumnElement[str]:
-    # Normalization can produce wildcards (U+FF05 becomes "%"), so escaping follows it.
-    return func.regexp_replace(func.normalize_search_text(word), "[/%_]", r"/\&", "g")
+    return match_words(Profile.search_name, query)
