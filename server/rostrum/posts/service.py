@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from rostrum.clock import get_current_time
@@ -11,8 +11,13 @@ from rostrum.errors import ForbiddenError
 from rostrum.media.references import get_own_image
 from rostrum.members.filters import IS_ACTIVE, match_chapter_members
 from rostrum.members.models import Profile
-from rostrum.notifications.delivery import delete_notifications, notify_profiles, replace_excerpt
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.delivery import (
+    delete_matching_notifications,
+    delete_notifications,
+    notify_profiles,
+    replace_excerpt,
+)
+from rostrum.notifications.models import Notification, NotificationType
 from rostrum.posts.access import can_delete_post, can_edit_post, get_readable_post
 from rostrum.posts.feeds import load_post
 from rostrum.posts.models import Post, PostLike, PostScope
@@ -50,6 +55,16 @@ async def announce_post(context: Context, author: Profile, post: Post) -> None:
         subject=build_excerpt(post.text),
     )
     await publish_post_change(context, post)
+
+
+async def delete_unreadable_news_notifications(context: Context, member: Profile) -> None:
+    """Delete the member's notifications of other chapters' news, which later edits would update."""
+    if not member.is_state_officer:
+        await delete_matching_notifications(
+            context,
+            Notification.profile_id == member.id,
+            Notification.ref_id.in_(select(Post.id).where(Post.chapter_id != member.chapter_id)),
+        )
 
 
 async def create_post(context: Context, author: Profile, values: PostCreate) -> PostRead:

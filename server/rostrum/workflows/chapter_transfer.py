@@ -6,6 +6,7 @@ from rostrum.chat.membership import update_chapter_channels
 from rostrum.context import Context
 from rostrum.events.attendance import release_commitments
 from rostrum.members.models import Profile, Role
+from rostrum.posts.service import delete_unreadable_news_notifications
 from rostrum.roster.access import lock_member_for_access_change
 from rostrum.roster.presidency import release_presidency
 from rostrum.roster.publishing import publish_membership_change, publish_roster_change
@@ -29,6 +30,7 @@ async def move_member(
         member.role = Role.MEMBER
     await update_chapter_channels(context, member)
     await release_commitments(context, member)
+    await delete_unreadable_news_notifications(context, member)
     record_action(context, officer, "member_moved", member.id, chapter.name)
     await publish_membership_change(context, member)
     await publish_roster_change(context, [previous_chapter_id])

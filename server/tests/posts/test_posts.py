@@ -142,6 +142,18 @@ async def test_edit_replaces_the_text_in_notifications(president, member):
     assert await list_notification_subjects(member, "chapter_news") == ["Moved to Friday"]
 
 
+async def test_edit_does_not_reach_a_member_who_moved_to_another_chapter(
+    president, member, officer
+):
+    post = await create_post(president)
+    transfer = {"chapterId": officer.profile["chapterId"]}
+    await officer.put(f"/roster/members/{member.id}/chapter", json=transfer)
+
+    await president.put(f"/posts/{post['id']}", json={"text": "Moved to Friday"})
+
+    assert await list_notification_subjects(member, "chapter_news") == []
+
+
 async def test_deletion_removes_the_notifications(president, member):
     post = await create_post(president)
 
