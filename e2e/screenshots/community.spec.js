@@ -73,7 +73,6 @@ test('post', async ({ page }) => {
 test('post with an image', async ({ page }) => {
   const path = `posts/${await findItemId('/posts?scope=chapter', (post) => post.image)}`;
   await captureAt(page, 'post-empty', president, path);
-  await captureAt(page, 'post-edit', president, `${path}/edit`);
   await captureAt(page, 'post-new', officer, 'posts/new?scope=state');
 });
 
@@ -85,7 +84,42 @@ test('note', async ({ page }) => {
     requests: /^\/notes/,
     emptyBody: null,
   });
-  await captureAt(page, 'note-edit', president, `${path}/edit`);
+});
+
+for (const [name, resource, getListPath] of [
+  ['post-edit', 'posts', () => '/posts?scope=chapter'],
+  ['note-edit', 'notes', (chapterId) => `/chapters/${chapterId}/notes`],
+  [
+    'resource-edit',
+    'resources',
+    (chapterId) => `/chapters/${chapterId}/resources`,
+  ],
+]) {
+  test(name, async ({ page }) => {
+    const id = await findItemId(
+      getListPath(president.profile.chapterId),
+      Boolean
+    );
+    await captureStates(page, name, {
+      actor: president,
+      path: `${resource}/${id}/edit`,
+      requests: new RegExp(`^/${resource}`),
+      emptyBody: null,
+    });
+  });
+}
+
+test('thread-edit', async ({ page }) => {
+  const id = await findItemId(
+    '/forum/threads',
+    (thread) => thread.author?.id === officer.id
+  );
+  await captureStates(page, 'thread-edit', {
+    actor: officer,
+    path: `threads/${id}/edit`,
+    requests: /^\/forum\/threads/,
+    emptyBody: null,
+  });
 });
 
 test('resource form', async ({ page }) => {

@@ -75,6 +75,43 @@ describe('editor', () => {
 
     expect(await screen.findByText('Pizza on Friday')).toBeOnTheScreen();
   });
+
+  test('the editor opens with an edit made since the post was last open', async () => {
+    const post = await openPost(president);
+    await pressControl('Back');
+    await screen.findByRole('button', { name: 'New post' });
+    await president.call('PUT', `/posts/${post.id}`, { text: 'Tacos' });
+    await screen.findByText('Tacos');
+
+    await pressControl('Post options');
+    await pressControl('Edit');
+
+    expect(
+      await screen.findByLabelText('What’s happening?')
+    ).toHaveDisplayValue('Tacos');
+  });
+
+  test('the editor keeps its text when the post is deleted', async () => {
+    const post = await createPost(president, 'Pizza on Thursday');
+    await renderApp({ actor: president, path: `posts/${post.id}/edit` });
+    await fillField('What’s happening?', 'Pizza on Friday');
+    await president.call('DELETE', `/posts/${post.id}`);
+
+    await pressControl('Save');
+
+    await screen.findByText('That’s no longer available.');
+    expect(screen.getByLabelText('What’s happening?')).toHaveDisplayValue(
+      'Pizza on Friday'
+    );
+  });
+
+  test('the editor of another member’s post is unavailable by link', async () => {
+    const post = await createPost(president, 'Pizza on Thursday');
+
+    await renderApp({ actor: member, path: `posts/${post.id}/edit` });
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  });
 });
 
 describe('likes', () => {
@@ -120,6 +157,19 @@ describe('comments', () => {
 
     await screen.findByText('Count me in');
     expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+  });
+
+  test('a third member’s comment raises the count of a profile post', async () => {
+    const post = await createPost(president, 'Back on campus', 'profile');
+    await renderApp({ actor: member, path: `posts/${post.id}` });
+    await screen.findByText('No comments yet');
+    const commenter = await createAccount(await createChapter());
+
+    await commenter.call('POST', `/posts/${post.id}/comments`, {
+      text: 'Welcome back',
+    });
+
+    expect(await screen.findByLabelText('1 comment')).toBeOnTheScreen();
   });
 
   test('a failed comment keeps its text', async () => {

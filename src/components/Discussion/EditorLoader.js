@@ -1,12 +1,24 @@
+import { Fragment, useState } from 'react';
 import LoadedScreen from '../Screens/LoadedScreen';
 
-/** A LoadedScreen whose form stays mounted if its item is deleted, so that typed text is not lost. */
+/**
+ * Renders the form `children(item)` once `query` has a current item that the viewer can edit. A form
+ * filled from a stale cache entry would revert newer edits. The form then stays mounted, even if its
+ * item is deleted, so that typed text is not lost.
+ */
 function EditorLoader({ query, title, children }) {
-  return query.data === undefined ? (
-    <LoadedScreen query={query} title={title} />
-  ) : (
-    children(query.data)
-  );
+  const [editedId, setEditedId] = useState(null);
+  const item = query.data;
+  const isCurrent = query.isSuccess && !query.isStale;
+
+  if (item?.id === editedId) {
+    return <Fragment key={editedId}>{children(item)}</Fragment>;
+  }
+  if (isCurrent && item.canEdit) {
+    setEditedId(item.id);
+  }
+  const data = item?.canEdit === false ? null : undefined;
+  return <LoadedScreen query={{ ...query, data }} title={title} />;
 }
 
 export default EditorLoader;

@@ -17,6 +17,14 @@ function PostScreen({ route }) {
   const creation = useCreateComment(postId);
   const chapterName = useChapterName(postQuery.data?.chapterId);
 
+  // Another member's comment on a statewide post refetches the comments, but not the post.
+  function renderPost(post) {
+    const { isSuccess, hasNextPage, items } = commentQuery;
+    const commentCount =
+      isSuccess && !hasNextPage ? items.length : post.commentCount;
+    return <PostCard isDetail post={{ ...post, commentCount }} />;
+  }
+
   return (
     <DiscussionFrame
       key={postId}
@@ -29,7 +37,7 @@ function PostScreen({ route }) {
         />
       }
       subjectQuery={postQuery}
-      renderSubject={(post) => <PostCard isDetail post={post} />}
+      renderSubject={renderPost}
       responseQuery={commentQuery}
       responseHeading={translate('comments.title')}
       renderResponse={(comment) => <CommentCard comment={comment} />}
