@@ -119,8 +119,13 @@ test('profile', async ({ page }) => {
 });
 
 test('own profile', async ({ page }) => {
-  await openApp(page, { actor: maya, path: `members/${maya.id}` });
-  await captureScreen(page, 'own-profile');
+  const path = `members/${maya.id}`;
+  await captureStates(page, 'own-profile', {
+    actor: maya,
+    path,
+    requests: /^\/posts$/,
+  });
+  await openApp(page, { actor: maya, path });
   await findControl(page, 'Edit profile').click();
   await captureScreen(page, 'edit-profile');
   const cyrus = await logInAs('cyrus.malhotra@alder.example');

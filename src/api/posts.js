@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { createAccountStore } from '../stores/accountStore';
 import { showErrorSnackbar } from '../stores/overlays';
 import { sendRequest } from './client';
-import { queryClient, refreshResources } from './queryClient';
+import { findListItem, queryClient, refreshResources } from './queryClient';
 import {
   usePagedQuery,
   useResourceMutation,
@@ -37,17 +37,9 @@ export function usePost(postId) {
     resource: 'posts',
     path: `/posts/${postId}`,
     schema: zPostRead,
-    initialData: () => findFeedPost(postId),
+    initialData: () => findListItem(['posts', '/posts'], postId),
     initialDataUpdatedAt: 0,
   });
-}
-
-function findFeedPost(postId) {
-  return queryClient
-    .getQueriesData({ queryKey: ['posts', '/posts'] })
-    .flatMap(([, feed]) => feed?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((post) => post.id === postId);
 }
 
 /** Creates a post, or with `postId` replaces that post's content. */

@@ -21,3 +21,12 @@ export function refreshResources(resources) {
     predicate: (query) => resources.includes(query.queryKey[0]),
   });
 }
+
+/** Returns the item `id` from the cached paged lists whose key starts with `queryKey`. */
+export function findListItem(queryKey, id) {
+  return queryClient
+    .getQueriesData({ queryKey })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => item.id === id);
+}

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { setAirplaneMode } from '../../support/network';
 import {
   fillField,
   pressControl,
@@ -65,6 +66,31 @@ test('blocking from the profile menu offers Unblock', async () => {
   await pressControl('Block member');
 
   expect(await screen.findByText('You blocked this member.')).toBeOnTheScreen();
+});
+
+test('reporting a profile offers to block its member', async () => {
+  await renderApp({ actor: member, path: `members/${other.id}` });
+  await pressControl('Profile options');
+  await pressControl('Report');
+  await pressControl(/^Harassment/);
+  await pressControl('Send report');
+
+  await pressControl('Block member');
+
+  await screen.findByText(`${other.profile.name} is blocked`);
+  expect(await member.call('GET', '/blocked-profile-ids')).toEqual({
+    ids: [other.id],
+  });
+});
+
+test('a profile opens from the directory while offline', async () => {
+  await renderApp({ actor: member, path: `directory?chapterId=${chapter.id}` });
+  await screen.findByText(other.profile.name);
+  setAirplaneMode(true);
+
+  await pressControl(new RegExp(other.profile.name));
+
+  expect(await screen.findByText('Add friend')).toBeOnTheScreen();
 });
 
 test('unblocking empties the blocked list', async () => {

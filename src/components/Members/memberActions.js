@@ -58,7 +58,7 @@ export function confirmFriendRemoval({ id, name }) {
   });
 }
 
-function confirmBlock({ id, name }) {
+export function confirmBlock({ id, name }) {
   confirmAction({
     title: translate('blocks.blockTitle', { name }),
     message: translate('blocks.blockMessage'),

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
 import { useDirectory } from '../../api/directory';
 import { useFriendCounts } from '../../api/friends';
 import IconAction from '../../components/Controls/IconAction';
@@ -29,6 +30,8 @@ function DirectoryScreen({ navigation, route }) {
   const query = useDirectory({ query: searchQuery, chapterId, role });
   const requestCount = useFriendCounts().incoming;
   const isFiltered = Boolean(chapterId || role);
+  const list = useRef(null);
+  useScrollToTop(list);
 
   const header = (
     <ScreenHeader isTab title={translate('tabs.Directory')}>
@@ -71,6 +74,7 @@ function DirectoryScreen({ navigation, route }) {
       {/* The key returns the list to its top for each search. */}
       <PagedList
         key={[searchQuery, chapterId, role].join()}
+        ref={list}
         query={query}
         keyboardDismissMode="on-drag"
         renderItem={(member, index) => (

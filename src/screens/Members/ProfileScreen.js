@@ -4,6 +4,7 @@ import { useProfile } from '../../api/directory';
 import SectionHeader from '../../components/Display/SectionHeader';
 import { useShareActions } from '../../components/Media/useShareActions';
 import {
+  confirmBlock,
   confirmFriendRemoval,
   getBlockAction,
 } from '../../components/Members/memberActions';
@@ -38,6 +39,14 @@ function listOwnActions() {
   ];
 }
 
+/** The report hides the profile and its Block action from the viewer, so blocking is offered now. */
+function closeReportedProfile(member) {
+  closeScreen();
+  if (!member.blocked) {
+    confirmBlock(member);
+  }
+}
+
 function listMemberActions(member) {
   return [
     member.friendship === 'friends' && {
@@ -52,7 +61,7 @@ function listMemberActions(member) {
         openReportSheet({
           targetType: 'profile',
           targetId: member.id,
-          onReported: closeScreen,
+          onReported: () => closeReportedProfile(member),
         }),
     },
     getBlockAction(member, member.blocked),
