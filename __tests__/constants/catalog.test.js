@@ -16,7 +16,7 @@ test.each(['member', 'chapter_officer', 'state_officer'])(
     const profile = { role, status: 'active' };
 
     const screenNames = Object.values(CATALOG_ENTRIES)
-      .filter(({ isAvailable = () => true }) => isAvailable(profile))
+      .filter(({ isAvailable = () => true }) => isAvailable(profile, {}))
       .map(({ screenName }) => screenName);
 
     expect(listAccessibleRouteNames(profile)).toEqual(

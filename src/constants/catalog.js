@@ -1,6 +1,7 @@
 /**
  * Everything that Home and More open. An entry's label is `catalog.entries.<key>`, and `isAvailable`
- * is a predicate of the viewer and the current convention.
+ * is a predicate of the viewer and the current convention. `getParams(convention, badgeCount)`
+ * replaces `params` where they depend on those.
  */
 import { isLeader, isStateOfficer } from '../utils/members';
 
@@ -10,6 +11,15 @@ function linkHubSection(section) {
 
 function linkConsoleTab(tab) {
   return { screenName: 'Console', params: { tab } };
+}
+
+function linkConventionManagement(screenName) {
+  return {
+    screenName,
+    getParams: (convention) => ({ conventionId: convention.id }),
+    isAvailable: (viewer, convention) =>
+      isStateOfficer(viewer) && Boolean(convention),
+  };
 }
 
 export const CATALOG_ENTRIES = {
@@ -29,7 +39,13 @@ export const CATALOG_ENTRIES = {
   convention: { icon: 'bank-outline', screenName: 'Convention' },
   ticket: { icon: 'ticket-confirmation-outline', screenName: 'MyTicket' },
   forum: { icon: 'forum-outline', screenName: 'Forum' },
-  friends: { icon: 'account-heart-outline', screenName: 'Friends' },
+  friends: {
+    icon: 'account-heart-outline',
+    screenName: 'Friends',
+    getParams: (_convention, badgeCount) => ({
+      tab: badgeCount > 0 ? 'incoming' : 'friends',
+    }),
+  },
   applicants: {
     icon: 'account-check-outline',
     ...linkConsoleTab('applicants'),
@@ -77,6 +93,29 @@ export const CATALOG_ENTRIES = {
     screenName: 'CheckIn',
     isAvailable: (_viewer, convention) => Boolean(convention?.canCheckIn),
   },
+  agenda: {
+    icon: 'calendar-text-outline',
+    screenName: 'Agenda',
+    isAvailable: (_viewer, convention) => Boolean(convention),
+  },
+  registrations: {
+    icon: 'ticket-account',
+    ...linkConventionManagement('Registrations'),
+  },
+  checkInStaff: {
+    icon: 'badge-account-outline',
+    ...linkConventionManagement('CheckInStaff'),
+  },
+  rosterImport: {
+    icon: 'file-upload-outline',
+    screenName: 'RosterImport',
+    isAvailable: isLeader,
+  },
+  invitations: {
+    icon: 'email-fast-outline',
+    screenName: 'Invitations',
+    isAvailable: isLeader,
+  },
   joinCode: { icon: 'qrcode', screenName: 'ChapterQrCode' },
   myReports: { icon: 'flag-outline', screenName: 'MyReports' },
   support: { icon: 'help-circle-outline', screenName: 'Support' },
@@ -122,11 +161,9 @@ export const CATALOG_SECTIONS = [
   },
 ];
 
-export const ROW_KEYS = [
-  'notifications',
-  'support',
-  'checkIn',
-  'announcements',
-  'joinCode',
-  'myReports',
+// The rows below the sections of More, one card for each group.
+export const ROW_GROUPS = [
+  ['notifications', 'support', 'announcements', 'myReports'],
+  ['agenda', 'checkIn', 'registrations', 'checkInStaff'],
+  ['joinCode', 'rosterImport', 'invitations'],
 ];

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { navigationRef } from '../../../src/navigation/navigationRef';
 import {
   createChapterWithMembers,
   createPost,
@@ -88,3 +89,27 @@ test.each([
     expect(titles).toEqual(expectedTitles);
   }
 );
+
+test.each([
+  ['Import a roster', 'RosterImport'],
+  ['Invitations', 'Invitations'],
+  ['Convention agenda', 'Agenda'],
+])('the row %s of More opens %s', async (label, expectedRouteName) => {
+  await renderApp({ actor: president, path: 'more' });
+
+  await pressControl(label);
+
+  expect(navigationRef.getCurrentRoute().name).toBe(expectedRouteName);
+});
+
+test('More opens the registrations of the current convention', async () => {
+  const actor = await createAccount(chapter, { role: 'state_officer' });
+  await renderApp({ actor, path: 'more' });
+
+  await pressControl('Convention registrations');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Registrations',
+    params: { conventionId: expect.any(String) },
+  });
+});

@@ -30,16 +30,15 @@ export function useCatalog() {
   const counts = useBadgeCounts();
 
   function buildEntry(key) {
-    const { icon, screenName, params } = CATALOG_ENTRIES[key];
+    const { icon, screenName, params, getParams } = CATALOG_ENTRIES[key];
     const count = counts[key] ?? 0;
-    const entryParams =
-      key === 'friends' && count > 0 ? { tab: 'incoming' } : params;
     return {
       key,
       icon,
       count,
       label: translate(`catalog.entries.${key}`),
-      onPress: () => openScreen(screenName, entryParams),
+      onPress: () =>
+        openScreen(screenName, getParams?.(convention, count) ?? params),
     };
   }
 

@@ -11,7 +11,7 @@ import ScreenHeader from '../../components/Screens/ScreenHeader';
 import ScrollContent from '../../components/Screens/ScrollContent';
 import {
   CATALOG_SECTIONS,
-  ROW_KEYS,
+  ROW_GROUPS,
   SECTION_ENTRY_COUNT,
 } from '../../constants/catalog';
 import { openScreen } from '../../navigation/navigationRef';
@@ -23,6 +23,23 @@ function describeReviewCount(entries) {
   return count > 0 ? translate('catalog.reviewCount', { count }) : '';
 }
 
+function renderRowGroup(entries) {
+  return (
+    <RowGroup key={entries[0].key}>
+      {entries.map(({ key, icon, label, count, onPress }) => (
+        <ListRow
+          key={key}
+          hasChevron
+          icon={icon}
+          title={label}
+          badgeCount={count}
+          onPress={onPress}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
 function MoreScreen() {
   const viewer = useViewer();
   const chapters = useChapters().data?.items;
@@ -31,6 +48,9 @@ function MoreScreen() {
     ...section,
     entries: listEntries(section.entryKeys).slice(0, SECTION_ENTRY_COUNT),
   })).filter(({ entries }) => entries.length > 0);
+  const rowGroups = ROW_GROUPS.map(listEntries).filter(
+    (entries) => entries.length > 0
+  );
   const detailsBySection = {
     chapter: viewer.chapter.name,
     statewide: chapters
@@ -62,18 +82,7 @@ function MoreScreen() {
             onPress={() => openScreen(screenName, params)}
           />
         ))}
-        <RowGroup>
-          {listEntries(ROW_KEYS).map(({ key, icon, label, count, onPress }) => (
-            <ListRow
-              key={key}
-              hasChevron
-              icon={icon}
-              title={label}
-              badgeCount={count}
-              onPress={onPress}
-            />
-          ))}
-        </RowGroup>
+        {rowGroups.map(renderRowGroup)}
       </ScrollContent>
     </ScreenFrame>
   );
