@@ -93,6 +93,7 @@ function DiscussionFrame({
   return (
     <ScreenFrame
       header={header}
+      offlineMessage={translate('states.offline.banner')}
       footer={
         hasUsableData(subjectQuery) && (
           <ResponseComposer {...composerProps} onSend={sendResponse} />

@@ -55,7 +55,9 @@ function PagedList({
       ListHeaderComponent={header}
       ListEmptyComponent={
         <RequestState query={query} skeleton={skeleton}>
-          {() => <View style={styles.placeholder}>{emptyState}</View>}
+          {() => (
+            <View style={!header && styles.placeholder}>{emptyState}</View>
+          )}
         </RequestState>
       }
       ListFooterComponent={
