@@ -54,6 +54,15 @@ async def publish_friendship_change(context: Context, friendship: Friendship) ->
     await publish_invalidation(context, profile_topics, "friends", "profiles")
 
 
+async def publish_to_friends(context: Context, profile_id: UUID) -> None:
+    """Refresh the counts of everyone who has a friendship or a request with `profile_id`."""
+    other_ids = await context.session.scalars(
+        select(select_friendship_states(profile_id).c.profile_id)
+    )
+    profile_topics = [topics.get_profile_topic(other_id) for other_id in other_ids]
+    await publish_invalidation(context, profile_topics, "friends", "notifications")
+
+
 async def delete_request_notification(context: Context, friendship: Friendship) -> None:
     await delete_notifications(
         context,

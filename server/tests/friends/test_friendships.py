@@ -7,6 +7,7 @@ from rostrum.members.models import Status
 from rostrum.notifications.models import Notification, NotificationType
 from tests.support.channels import list_names
 from tests.support.clients import get_error
+from tests.support.community import wait_for_invalidation
 
 FRIEND_TYPES = [NotificationType.FRIEND_REQUEST, NotificationType.FRIEND_ACCEPTED]
 
@@ -151,3 +152,11 @@ async def test_query_count_is_independent_of_list_length(
         await (await factory.create_member()).post(f"/friends/{president.id}")
 
     assert await count_queries(president.get("/friends?state=incoming")) == initial_count
+
+
+async def test_suspension_refreshes_the_recipients_counts(member, president, pending_request):
+    socket = await president.connect_socket()
+
+    await president.post_json(f"/roster/members/{member.id}/suspend", {"reason": "Spam"})
+
+    assert (await wait_for_invalidation(socket, "friends"))["type"] == "invalidate"
