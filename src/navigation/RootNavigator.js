@@ -72,12 +72,13 @@ function RootNavigator() {
             {isMember && (
               <Stack.Screen name="Tabs" component={BottomTabsNavigator} />
             )}
-            {routes.map(({ name, component, options }) => (
+            {routes.map(({ name, component, options, getId }) => (
               <Stack.Screen
                 key={name}
                 name={name}
                 component={component}
                 options={options}
+                getId={getId}
                 navigationKey={session.profile?.status}
               />
             ))}

@@ -1,7 +1,8 @@
 /**
- * Every screen, as `{name, component, path, parse, access, options, showsChannelList}`.
+ * Every screen, as `{name, component, path, parse, access, options, getId, showsChannelList}`.
  *
  * `path` serves both `rostrum://` links and laptop URLs. `access` defaults to an active member.
+ * With `getId`, opening another item from its screen pushes a screen instead of replacing the params.
  * A route named after a tab becomes that tab. The first accessible route is the start screen.
  */
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';

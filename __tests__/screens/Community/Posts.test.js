@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { openScreen } from '../../../src/navigation/navigationRef';
 import {
   createChapterWithMembers,
   createPost,
@@ -195,6 +196,18 @@ describe('comments', () => {
     await pressControl('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('an unsent comment is kept while another post is open', async () => {
+    const otherPost = await createPost(president, 'Debate on Friday');
+    await openPost(member);
+    await fillField('Add a comment', 'Count me in');
+    act(() => openScreen('Post', { postId: otherPost.id }));
+    await screen.findByText('Debate on Friday');
+
+    await pressControl('Back');
+
+    expect(await screen.findByDisplayValue('Count me in')).toBeOnTheScreen();
   });
 
   test('a leader deletes a member’s comment', async () => {

@@ -26,7 +26,12 @@ export const COMMUNITY_ROUTES = [
     path: 'announcements',
   },
   { name: 'PostEditor', component: NewPostScreen, path: 'posts/new' },
-  { name: 'Post', component: PostScreen, path: 'posts/:postId' },
+  {
+    name: 'Post',
+    component: PostScreen,
+    path: 'posts/:postId',
+    getId: ({ params }) => params.postId,
+  },
   { name: 'EditPost', component: EditPostScreen, path: 'posts/:postId/edit' },
   { name: 'ChapterHub', component: ChapterHubScreen, path: 'hub/:section?' },
   {
@@ -62,7 +67,12 @@ export const COMMUNITY_ROUTES = [
     access: ACCESS.stateOfficer,
   },
   { name: 'NewThread', component: NewThreadScreen, path: 'threads/new' },
-  { name: 'Thread', component: ThreadScreen, path: 'threads/:threadId' },
+  {
+    name: 'Thread',
+    component: ThreadScreen,
+    path: 'threads/:threadId',
+    getId: ({ params }) => params.threadId,
+  },
   {
     name: 'EditThread',
     component: EditThreadScreen,

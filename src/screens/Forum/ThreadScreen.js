@@ -24,7 +24,6 @@ function ThreadScreen({ route }) {
 
   return (
     <DiscussionFrame
-      key={threadId}
       header={
         <ScreenHeader
           title={translate('forum.thread')}

@@ -27,7 +27,6 @@ function PostScreen({ route }) {
 
   return (
     <DiscussionFrame
-      key={postId}
       header={
         <ScreenHeader
           title={translate(
