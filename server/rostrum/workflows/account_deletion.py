@@ -6,6 +6,7 @@ from rostrum.chat.message_updates import expire_member_messages
 from rostrum.context import Context
 from rostrum.convention.anonymization import anonymize_payment_references
 from rostrum.convention.expiry import cancel_unpaid_registrations
+from rostrum.friends.friendships import publish_to_friends
 from rostrum.mail.models import QueuedEmail
 from rostrum.media.cleanup import delete_member_uploads
 from rostrum.members.models import Profile
@@ -31,6 +32,7 @@ async def delete_account(context: Context, profile: Profile) -> None:
     await erase_roster_records(context, profile)
     await expire_member_messages(context, profile.id)
     await delete_member_uploads(context, profile)
+    await publish_to_friends(context, profile.id)
     session = context.session
     await session.execute(delete(EmailChallenge).where(EmailChallenge.email == profile.email))
     await session.execute(delete(QueuedEmail).where(QueuedEmail.recipient == profile.email))

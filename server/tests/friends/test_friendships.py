@@ -160,3 +160,11 @@ async def test_suspension_refreshes_the_recipients_counts(member, president, pen
     await president.post_json(f"/roster/members/{member.id}/suspend", {"reason": "Spam"})
 
     assert (await wait_for_invalidation(socket, "friends"))["type"] == "invalidate"
+
+
+async def test_account_deletion_refreshes_the_recipients_counts(member, president, pending_request):
+    socket = await president.connect_socket()
+
+    await member.delete("/me")
+
+    assert (await wait_for_invalidation(socket, "friends"))["type"] == "invalidate"
