@@ -147,6 +147,15 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column(
+            "role_rank",
+            sa.Integer(),
+            sa.Computed(
+                "CASE role WHEN 'state_officer' THEN 0 WHEN 'chapter_president' THEN 1 WHEN 'chapter_officer' THEN 2 ELSE 3 END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
             "status",
             sa.Enum(
                 "pending",
@@ -180,7 +189,21 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_profile_chapter_id_status"), "profile", ["chapter_id", "status"], unique=False
     )
+    op.create_index(
+        "ix_profile_email_trigram",
+        "profile",
+        ["email"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"email": "gin_trgm_ops"},
+    )
     op.create_index(op.f("ix_profile_role"), "profile", ["role"], unique=False)
+    op.create_index(
+        op.f("ix_profile_role_rank_search_name_id"),
+        "profile",
+        ["role_rank", "search_name", "id"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_profile_search_name_id"), "profile", ["search_name", "id"], unique=False
     )

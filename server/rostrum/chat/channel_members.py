@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import case, exists, select, update
+from sqlalchemy import exists, select, update
 
 from rostrum.chat.access import can_leave, get_readable_channel, match_channel_members
 from rostrum.chat.membership import (
@@ -14,18 +14,11 @@ from rostrum.chat.models import ChannelKind, ChannelMember
 from rostrum.context import Context
 from rostrum.errors import ForbiddenError
 from rostrum.members.filters import match_name
-from rostrum.members.models import Profile, Role
+from rostrum.members.models import Profile
 from rostrum.members.presentation import build_profile_summary
 from rostrum.members.schemas import ProfileSummary
 from rostrum.moderation.visibility import match_visible_to
 from rostrum.pagination import Page, PageRequest, fetch_page
-
-ROLE_RANK = case(
-    (Profile.role == Role.STATE_OFFICER, 0),
-    (Profile.role == Role.CHAPTER_PRESIDENT, 1),
-    (Profile.role == Role.CHAPTER_OFFICER, 2),
-    else_=3,
-)
 
 
 async def list_members(
@@ -41,7 +34,7 @@ async def list_members(
         context.session,
         statement,
         page_request,
-        sort_columns=[ROLE_RANK, Profile.search_name, Profile.id],
+        sort_columns=[Profile.role_rank, Profile.search_name, Profile.id],
         build_item=lambda profile: build_profile_summary(context, profile),
     )
 

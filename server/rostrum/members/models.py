@@ -30,12 +30,19 @@ class Standing(StrEnum):
     PROBATION = "probation"
 
 
+ROLE_RANK = (
+    "CASE role WHEN 'state_officer' THEN 0 WHEN 'chapter_president' THEN 1 "
+    "WHEN 'chapter_officer' THEN 2 ELSE 3 END"
+)
+
+
 class Profile(Record):
     """An account. Deleting the row cascades to what the member owns and anonymizes the rest."""
 
     __tablename__ = "profile"
     __table_args__ = (
         Index(None, "search_name", "id"),
+        Index(None, "role_rank", "search_name", "id"),
         Index(None, "chapter_id", "status"),
         Index(None, "status", "applied_at", "id"),
         Index(
@@ -43,6 +50,12 @@ class Profile(Record):
             "search_name",
             postgresql_using="gin",
             postgresql_ops={"search_name": "gin_trgm_ops"},
+        ),
+        Index(
+            "ix_profile_email_trigram",
+            "email",
+            postgresql_using="gin",
+            postgresql_ops={"email": "gin_trgm_ops"},
         ),
     )
 
@@ -55,6 +68,8 @@ class Profile(Record):
     password_hash: Mapped[str | None]
     chapter_id: Mapped[UUID] = mapped_column(ForeignKey("chapter.id"))
     role: Mapped[Role] = mapped_column(default=Role.MEMBER, index=True)
+    # Sorts leaders first. A column, so that an index serves a statewide channel's member list.
+    role_rank: Mapped[int] = mapped_column(Computed(ROLE_RANK, persisted=True), deferred=True)
     status: Mapped[Status] = mapped_column(default=Status.PENDING)
     # The leader's reason for a rejection or suspension.
     status_reason: Mapped[str | None]
