@@ -7,8 +7,23 @@ import { translate } from '../utils/translation';
 import { CONNECTED_EVENT, useSocketEvent } from './events';
 import createTaskQueue from './meetings/createTaskQueue';
 
-// A stop that overtook its start would leave the service running.
+// A stop that ran before its start would leave the service running.
 const enqueueServiceTask = createTaskQueue();
+
+/** Calls `task` now, or when the app next becomes active. Returns a function that cancels it. */
+function runInForeground(task) {
+  if (AppState.currentState !== 'background') {
+    task();
+    return () => {};
+  }
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') {
+      subscription.remove();
+      task();
+    }
+  });
+  return () => subscription.remove();
+}
 
 /** Runs Android's foreground service, without which the system cuts the audio in the background. */
 function useMeetingService() {
@@ -21,17 +36,26 @@ function useMeetingService() {
     if (!isJoined) {
       return undefined;
     }
-    enqueueServiceTask(() =>
-      localNotifications.startMeetingService({
-        title: sessionName || translate('meetings.untitled'),
-        body: translate('meetings.ongoing'),
-        usesMicrophone,
-      })
+    const options = {
+      title: sessionName || translate('meetings.untitled'),
+      body: translate('meetings.ongoing'),
+      usesMicrophone,
+    };
+    // Android throws when an app in the background starts a microphone service.
+    return runInForeground(() =>
+      enqueueServiceTask(() => localNotifications.startMeetingService(options))
     );
+  }, [localNotifications, isJoined, sessionName, usesMicrophone]);
+
+  // A separate effect, so that a change of options updates the service without stopping it.
+  useEffect(() => {
+    if (!isJoined) {
+      return undefined;
+    }
     return () => {
       enqueueServiceTask(() => localNotifications.stopMeetingService());
     };
-  }, [localNotifications, isJoined, sessionName, usesMicrophone]);
+  }, [localNotifications, isJoined]);
 }
 
 /** Turns the camera off where the system would freeze it, so that others see the avatar instead. */

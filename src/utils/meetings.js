@@ -1,7 +1,7 @@
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
 
-/** A member who is present on another device keeps their seat when they move to this one. */
+/** Excludes `viewerId` from the count, since joining replaces that member's other device. */
 export function isMeetingFull(meeting, viewerId) {
   const others = meeting.participants.filter(
     ({ profile }) => profile.id !== viewerId

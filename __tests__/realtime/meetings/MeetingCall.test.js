@@ -40,6 +40,7 @@ function createSnapshot(participants, revision = 1) {
 
 let services;
 let server;
+let socket;
 let onFailure;
 let call;
 
@@ -85,7 +86,11 @@ beforeEach(() => {
   services = createFakeMeetingServices();
   server = { requests: [] };
   onFailure = jest.fn();
-  const socket = { sendEvent: answerRequest, waitForAttempt: async () => {} };
+  socket = {
+    sendEvent: answerRequest,
+    waitForConnectionResult: async () => {},
+    ensureConnection: jest.fn(),
+  };
   call = new MeetingCall({ services, socket, onFailure });
 });
 
@@ -192,6 +197,19 @@ describe('devices', () => {
     expect(listTrackStates()).toEqual(['live', 'live']);
   });
 
+  test('muting takes effect while the camera prompt is unanswered', async () => {
+    await joinWith([OWN]);
+    services.permissions.requestPermission.mockReturnValue(
+      new Promise(() => {})
+    );
+    call.localMedia.setCameraOn(true);
+
+    call.localMedia.setMicrophoneOn(false);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(services.webRtc.capturedTracks[0].enabled).toBe(false);
+  });
+
   test('a busy camera leaves the call running and is reported', async () => {
     await joinWith([OWN]);
     services.webRtc.captureTrack.mockRejectedValue(new Error('NotReadable'));
@@ -227,7 +245,7 @@ describe('devices', () => {
 });
 
 describe('failures', () => {
-  test('leaving before the admission arrives gives the seat back', async () => {
+  test('leaving before the admission arrives removes the participant', async () => {
     server.onRequest = () => call.leave();
 
     await joinWith([OWN]);
@@ -248,6 +266,15 @@ describe('failures', () => {
     await jest.advanceTimersByTimeAsync(PRESENCE_TIMEOUT_MS);
 
     expect(onFailure).not.toHaveBeenCalled();
+  });
+
+  test('each heartbeat on a closed socket attempts to reconnect', async () => {
+    await joinWith([OWN]);
+    server.errorCode = 'offline';
+
+    await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS * 2);
+
+    expect(socket.ensureConnection).toHaveBeenCalledTimes(2);
   });
 
   test('a long socket loss ends the call and stops the microphone', async () => {
@@ -291,7 +318,7 @@ describe('failures', () => {
     expect(onFailure).toHaveBeenCalledWith('joined_elsewhere');
   });
 
-  test('a newcomer who reaches nobody times out', async () => {
+  test('a later participant with no connected peer times out', async () => {
     await joinWith([OTHER, OWN]);
 
     await jest.advanceTimersByTimeAsync(MEDIA_TIMEOUT_MS);
@@ -299,7 +326,7 @@ describe('failures', () => {
     expect(onFailure).toHaveBeenCalledWith('media_timeout');
   });
 
-  test('the earliest participant outlasts an unreachable newcomer', async () => {
+  test('the earliest participant does not time out on an unreachable peer', async () => {
     await joinWith([OWN, OTHER]);
 
     await jest.advanceTimersByTimeAsync(MEDIA_TIMEOUT_MS);

@@ -82,6 +82,17 @@ test('a candidate that arrives before the answer is applied after it', async () 
   expect(offerer.connection.remoteCandidates).toEqual(['candidate:1']);
 });
 
+test('an early candidate is applied even if the video encoding is rejected', async () => {
+  await offerer.link.receiveSignal(CANDIDATE);
+  offerer.connection.transceivers[1].sender.setParameters = jest
+    .fn()
+    .mockRejectedValue(new Error('InvalidModificationError'));
+
+  await exchangeSignals();
+
+  expect(offerer.connection.remoteCandidates).toEqual(['candidate:1']);
+});
+
 test('restarts that cross settle on the same connection', async () => {
   await exchangeSignals();
   offerer.connection.setConnectionState('failed');
@@ -129,7 +140,7 @@ test('a network change on the answering side restarts ICE', async () => {
   expect(offerer.connection.iceRestartCount).toBe(1);
 });
 
-test('an interruption that heals by itself causes no restart', async () => {
+test('an interruption that ICE recovers from causes no restart', async () => {
   await exchangeSignals();
   offerer.connection.setConnectionState('disconnected');
   offerer.connection.setConnectionState('connected');

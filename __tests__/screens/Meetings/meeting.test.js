@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeMeetingServices } from '../../support/fakes/meetingServices';
 import {
   createMeetingMembers,
@@ -10,6 +10,7 @@ import { fillField, pressControl, renderApp } from '../../support/renderApp';
 import { createAccount } from '../../support/testApi';
 import { openScreen } from '../../../src/navigation/navigationRef';
 import { useConnectionStore } from '../../../src/stores/connection';
+import { getCurrentCall } from '../../../src/stores/meeting';
 
 let sam;
 let priya;
@@ -176,6 +177,19 @@ test('starting offline shows "Can’t connect" and stops the devices', async () 
 
   await screen.findByText('Can’t connect');
   await waitForTracksToEnd(services);
+});
+
+test('retrying a failed call keeps the microphone and camera off', async () => {
+  await startMeeting('Video');
+  await pressControl('Microphone', 'switch');
+  await pressControl('Camera', 'switch');
+  await waitForParticipants([{ microphoneOn: false, cameraOn: false }]);
+  await act(async () => getCurrentCall().fail('presence_timeout'));
+  await waitForParticipants([]);
+
+  await pressControl('Try again');
+
+  await waitForParticipants([{ microphoneOn: false, cameraOn: false }]);
 });
 
 test('a dropped socket keeps the call', async () => {

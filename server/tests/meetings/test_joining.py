@@ -45,7 +45,7 @@ async def test_simultaneous_starts_create_one_meeting(factory, channel_id):
 
 
 @pytest.mark.usefixtures("limit_of_two")
-async def test_one_of_several_members_gets_the_last_seat(factory, host):
+async def test_simultaneous_joins_respect_the_participant_limit(factory, host):
     devices = [await connect_device(await factory.create_member()) for _ in range(4)]
 
     replies = await asyncio.gather(*(device.join_meeting(host.meeting_id) for device in devices))

@@ -4,7 +4,7 @@ import { CAPTURE_CONSTRAINTS } from './videoQuality';
 /**
  * This device's microphone and camera.
  *
- * Muting keeps the microphone track, which keeps the audio session alive in the background.
+ * Muting keeps the microphone track, so that unmuting needs no capture.
  * Turning the camera off releases it. `problems` holds, per device, 'denied', 'unavailable' or null.
  */
 export default class LocalMedia {
@@ -30,9 +30,12 @@ export default class LocalMedia {
   }
 
   /** Asks for both permissions, so that turning the camera on later needs no prompt. */
-  open({ cameraOn }) {
+  open({ microphoneOn = true, cameraOn }) {
     return this.runChange(async () => {
       await this.startMicrophone();
+      if (this.tracks.audio) {
+        this.tracks.audio.enabled = microphoneOn;
+      }
       if (cameraOn) {
         await this.startCamera();
       } else if (!this.isClosed) {
@@ -47,8 +50,14 @@ export default class LocalMedia {
     this.releaseTrack('video');
   }
 
-  setMicrophoneOn(isOn) {
-    return this.runChange(async () => {
+  /** Bypasses the task queue when it can, since an unanswered camera prompt blocks the queue. */
+  async setMicrophoneOn(isOn) {
+    if (this.tracks.audio) {
+      this.tracks.audio.enabled = isOn;
+      this.onChange();
+      return;
+    }
+    await this.runChange(async () => {
       if (this.tracks.audio) {
         this.tracks.audio.enabled = isOn;
       } else if (isOn) {

@@ -10,10 +10,10 @@ export const PRESENCE_TIMEOUT_MS = 30000;
 export const LEVEL_INTERVAL_MS = 400;
 
 /**
- * This device's stay in one meeting, from joining to leaving. It is not reused.
+ * This device's participation in one meeting, from joining to leaving. It is not reused.
  *
- * `socket` has `sendEvent(type, fields)` and `waitForAttempt()`. `onFailure(code)` is called when the
- * call ends for any reason other than `leave`.
+ * `socket` has `sendEvent(type, fields)`, `waitForConnectionResult()` and `ensureConnection()`.
+ * `onFailure(code)` is called when the call ends for any reason other than `leave`.
  */
 export default class MeetingCall {
   constructor({ services, socket, onFailure }) {
@@ -26,16 +26,17 @@ export default class MeetingCall {
     this.meeting = null;
     this.mesh = null;
     this.earlyEvents = [];
+    this.mediaStateAtFailure = null;
     this.isClosed = false;
   }
 
   /** Joins `meetingId`, or without one starts the meeting of `channelId`. */
-  async join({ channelId, meetingId, sessionName, cameraOn }) {
+  async join({ channelId, meetingId, sessionName, microphoneOn, cameraOn }) {
     useMeetingStore.setState({ ...NO_MEETING, call: this, channelId });
     try {
-      await this.localMedia.open({ cameraOn });
+      await this.localMedia.open({ microphoneOn, cameraOn });
       await this.services.audioRouting.requestHeadsetAccess();
-      await this.socket.waitForAttempt();
+      await this.socket.waitForConnectionResult();
       if (this.isClosed) {
         return;
       }
@@ -181,6 +182,9 @@ export default class MeetingCall {
     } catch (error) {
       if (error.code === 'not_in_meeting') {
         this.fail(error.code);
+      } else if (error.code === 'offline') {
+        // The socket's own backoff can delay the next attempt past PRESENCE_TIMEOUT_MS.
+        this.socket.ensureConnection();
       }
       this.updateStore({ isReconnecting: true });
       return;
@@ -232,6 +236,7 @@ export default class MeetingCall {
 
   fail(code) {
     if (!this.isClosed) {
+      this.mediaStateAtFailure = this.localMedia.mediaState;
       this.leave();
       this.onFailure(code);
     }

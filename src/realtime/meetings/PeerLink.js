@@ -1,7 +1,7 @@
 import createTaskQueue from './createTaskQueue';
 
 const TRACK_KINDS = ['audio', 'video'];
-// A short interruption often heals without a restart.
+// ICE often recovers from a short interruption without a restart.
 export const FIRST_RESTART_DELAY_MS = 2000;
 export const RESTART_INTERVAL_MS = 10000;
 
@@ -197,10 +197,11 @@ export default class PeerLink {
   }
 
   async finishNegotiation() {
-    await this.applyVideoEncoding();
+    // Candidates come first, so that a rejected `setParameters` cannot prevent the connection.
     for (const signal of this.earlyCandidates.splice(0)) {
       this.receiveSignal(signal);
     }
+    await this.applyVideoEncoding();
   }
 
   async addCandidate(signal) {

@@ -130,8 +130,8 @@ export default class PeerMesh {
   }
 
   /**
-   * Times out while no link is connected. The earliest participant is exempt, so that a newcomer's
-   * bad network cannot end the meeting.
+   * Times out while no link is connected. The earliest participant is exempt, so that a later
+   * participant's network failure cannot end the meeting.
    */
   updateTimeout() {
     const links = this.listLinks();

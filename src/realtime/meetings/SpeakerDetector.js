@@ -1,5 +1,5 @@
 const SPEAKING_LEVEL = 0.03;
-// Bridges the pauses between words, so that the indicator does not flicker.
+// Samples for which the indicator stays on, so that pauses between words do not toggle it.
 const HOLD_SAMPLE_COUNT = 3;
 
 /** Turns periodic audio levels into the list of participants who are speaking. */

@@ -4,11 +4,11 @@ import { useConnectionStore } from '../../stores/connection';
 import { getCurrentCall, useMeetingStore } from '../../stores/meeting';
 import { confirmAction, showSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
-import { sendEvent } from '../socket';
+import { ensureConnection, sendEvent } from '../socket';
 import MeetingCall from './MeetingCall';
 
 /** Resolves once the socket is connected or has failed, as it is neither just after a launch. */
-function waitForAttempt() {
+function waitForConnectionResult() {
   return new Promise((resolve) => {
     const unsubscribe = useConnectionStore.subscribe(resolveIfSettled);
     function resolveIfSettled({ hasNetwork, socketStatus }) {
@@ -21,7 +21,7 @@ function waitForAttempt() {
   });
 }
 
-/** A refusal has its own words. Any other failure is "Can't connect", with another try. */
+/** Shows the message for `code` if there is one, and otherwise "Can't connect" with `retry`. */
 function showFailure(code, retry) {
   const refusal = translate(`meetings.failures.${code}`, { defaultValue: '' });
   if (refusal) {
@@ -38,9 +38,12 @@ function startCall(services, options) {
   getCurrentCall()?.leave();
   const call = new MeetingCall({
     services,
-    socket: { sendEvent, waitForAttempt },
+    socket: { sendEvent, waitForConnectionResult, ensureConnection },
+    // A retry must not turn on a microphone or camera that the member turned off.
     onFailure: (code) =>
-      showFailure(code, () => joinMeeting(services, options)),
+      showFailure(code, () =>
+        joinMeeting(services, { ...options, ...call.mediaStateAtFailure })
+      ),
   });
   call.join(options);
   openScreen('Meeting', { channelId: options.channelId });
