@@ -29,6 +29,19 @@ const SHEET_OVERLAP = RADII.sheet;
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   coverMargin: { paddingBottom: SHEET_OVERLAP + 6 },
+  wideToolbar: {
+    marginTop: 16,
+    marginHorizontal: SCREEN_MARGIN,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  wideCover: {
+    marginHorizontal: SCREEN_MARGIN,
+    marginBottom: SHEET_OVERLAP,
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+    overflow: 'hidden',
+  },
   sheet: {
     flexGrow: 1,
     gap: 16,
@@ -77,20 +90,28 @@ function EventOverview({ event, onRefresh }) {
   return (
     <ScreenFrame
       hasArtworkTop
-      background={isWide ? 'background' : 'surface'}
+      background="surface"
       footer={<RsvpFooter event={event} />}
     >
       {isFocused && palette === 'amber' && (
         <StatusBar barStyle="dark-content" />
       )}
-      <View style={[coverFill, { paddingTop: insets.top }]}>
+      <View
+        style={[
+          coverFill,
+          { paddingTop: insets.top },
+          isWide && styles.wideToolbar,
+        ]}
+      >
         <EventToolbar event={event} />
       </View>
       <ScrollView
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       >
-        <View style={[coverFill, styles.coverMargin]}>
+        <View
+          style={[coverFill, isWide ? styles.wideCover : styles.coverMargin]}
+        >
           <EventCover event={event} height={COVER_HEIGHT} />
         </View>
         <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
