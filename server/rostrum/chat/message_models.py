@@ -8,10 +8,13 @@ from sqlalchemy.orm import Mapped, mapped_column
 from rostrum.clock import get_current_time
 from rostrum.database import Model
 
+# ASCII punctuation. PostgreSQL's parser would read "pizza/drinks" as one file name.
+WORD_SEPARATORS = "[!-/:-@[-`{-~]"
+
 # Mentions are left out, so that a search for "face" does not match inside a profile id.
 SEARCH_VECTOR = (
-    "to_tsvector('simple', normalize_search_text("
-    "regexp_replace(text, '<@[0-9a-f-]{36}>', ' ', 'g')))"
+    "to_tsvector('simple', regexp_replace(normalize_search_text(text), "
+    f"'<@[0-9a-f-]{{36}}>|{WORD_SEPARATORS}', ' ', 'g'))"
 )
 
 

@@ -17,7 +17,7 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 
 from rostrum.chat.access import get_readable_channel
 from rostrum.chat.history import fetch_message_list
-from rostrum.chat.message_models import Message
+from rostrum.chat.message_models import WORD_SEPARATORS, Message
 from rostrum.chat.message_schemas import MessageList
 from rostrum.chat.models import ChannelMember
 from rostrum.context import Context
@@ -33,8 +33,9 @@ async def build_text_query(context: Context, query: str) -> str:
 
     PostgreSQL splits and quotes the words, so no character of `query` acts as an operator.
     """
+    normalized_query = func.normalize_search_text(query.replace("\x00", " "))
     parsed_query = func.plainto_tsquery(
-        literal_column("'simple'"), func.normalize_search_text(query.replace("\x00", " "))
+        literal_column("'simple'"), func.regexp_replace(normalized_query, WORD_SEPARATORS, " ", "g")
     )
     words = await context.session.scalar(select(cast(parsed_query, Text)))
     return f"{words}:*" if words else ""

@@ -15,6 +15,23 @@ async def test_search_ignores_case_accents_and_order(sender, query):
     assert await search_texts(sender, query) == ["Café with José"]
 
 
+@pytest.mark.parametrize(
+    ("text", "query"),
+    [
+        ("Bring pizza/drinks", "drinks"),
+        ("Doors at six.Bring ID", "bring"),
+        ("The voter-registration drive", "voter-reg"),
+        ("See https://votes.example/guides/tabling", "tabling"),
+        ("Meet at <Hollis Hall>", "hollis"),
+        ("Maya’s banner", "maya's"),
+    ],
+)
+async def test_search_finds_a_word_beside_punctuation(sender, text, query):
+    await sender.send_message(text)
+
+    assert await search_texts(sender, query) == [text]
+
+
 async def test_search_requires_every_word(sender):
     await sender.send_message("Debate night")
 
