@@ -16,6 +16,7 @@ const NEWS_EVENT = {
   deliveryId: ID,
   refId: ID,
   channelId: null,
+  sourceId: null,
   actorName: 'Maya Okafor',
   subject: 'Pizza at 7',
 };
@@ -153,6 +154,37 @@ describe('alerts', () => {
     );
     expect(localNotifications.displayNotification.mock.calls[0][0].title).toBe(
       'Chapter news from Maya Okafor'
+    );
+  });
+
+  test('deleting a message removes its alert', async () => {
+    const { localNotifications } = await renderConnectedApp();
+    const channel = await mentionMember();
+    const { lastMessage } = await member.findChannel('chapter');
+
+    await president.sendEvents([
+      { type: 'message.delete', messageId: lastMessage.id },
+    ]);
+
+    await waitFor(() =>
+      expect(localNotifications.dismissNotification).toHaveBeenCalledWith(
+        channel.id
+      )
+    );
+  });
+
+  test('reading the conversation on another device removes its alert', async () => {
+    const { localNotifications } = await renderConnectedApp();
+    const channel = await mentionMember();
+
+    await member.sendEvents([
+      { type: 'read', channelId: channel.id, sequence: 1 },
+    ]);
+
+    await waitFor(() =>
+      expect(localNotifications.dismissNotification).toHaveBeenCalledWith(
+        channel.id
+      )
     );
   });
 

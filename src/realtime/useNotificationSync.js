@@ -50,6 +50,13 @@ export function useNotificationSync() {
   const { localNotifications, push } = useServices();
   const { mutate: markRead } = useMarkNotificationsRead();
   const deliveryIdsRef = useRef([]);
+  // Channel id to the id of the message that its alert quotes.
+  const alertSourceIdsRef = useRef(new Map());
+
+  function dismissAlert(channelId) {
+    alertSourceIdsRef.current.delete(channelId);
+    localNotifications.dismissNotification(channelId).catch(ignoreAlertFailure);
+  }
 
   function handleNotification(event) {
     if (!getViewer() || deliveryIdsRef.current.includes(event.deliveryId)) {
@@ -61,12 +68,36 @@ export function useNotificationSync() {
     ].slice(-MAX_REMEMBERED_DELIVERIES);
     refreshResources(['notifications']);
     if (!isConversationOnScreen(event.channelId)) {
+      alertSourceIdsRef.current.set(event.channelId, event.sourceId);
       localNotifications
         .displayNotification(buildAlert(event))
         .catch(ignoreAlertFailure);
     }
   }
 
+  function handleMessageUpdate({ message }) {
+    const isWithheld = message.deleted || message.hidden;
+    if (
+      isWithheld &&
+      alertSourceIdsRef.current.get(message.channelId) === message.id
+    ) {
+      dismissAlert(message.channelId);
+    }
+  }
+
+  /** Also arrives when another of the member's devices read the conversation. */
+  function handleReadPosition({ channelId, unreadCount }) {
+    if (unreadCount === 0) {
+      dismissAlert(channelId);
+    }
+  }
+
+  const handleNavigation = useEffectEvent(() => {
+    const channelId = getOpenChannelId();
+    if (channelId) {
+      dismissAlert(channelId);
+    }
+  });
   const handlePush = useEffectEvent(handleNotification);
   const handlePress = useEffectEvent(({ screen, params, refId }) => {
     if (canOpenScreen(screen)) {
@@ -78,6 +109,8 @@ export function useNotificationSync() {
   });
 
   useSocketEvent('notification', handleNotification);
+  useSocketEvent('message.updated', handleMessageUpdate);
+  useSocketEvent('unread', handleReadPosition);
   // Each connection registers again, which retries a failure and picks up a changed token.
   useSocketEvent(CONNECTED_EVENT, () =>
     push?.register().then(registerPushToken).catch(ignoreAlertFailure)
@@ -90,16 +123,8 @@ export function useNotificationSync() {
   );
 
   useEffect(
-    () =>
-      navigationRef.addListener('state', () => {
-        const channelId = getOpenChannelId();
-        if (channelId) {
-          localNotifications
-            .dismissNotification(channelId)
-            .catch(ignoreAlertFailure);
-        }
-      }),
-    [localNotifications]
+    () => navigationRef.addListener('state', () => handleNavigation()),
+    []
   );
 
   useEffect(() => {

@@ -9,6 +9,8 @@ from sqlalchemy.dialects.postgresql import insert
 from rostrum.chat.models import Channel, ChannelKind, ChannelMember
 from rostrum.context import Context
 from rostrum.members.models import Profile
+from rostrum.notifications.delivery import delete_matching_notifications
+from rostrum.notifications.models import Notification
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import (
     publish_invalidation,
@@ -35,19 +37,28 @@ async def join_default_channels(context: Context, profile: Profile) -> None:
     )
 
 
+async def delete_memberships(
+    context: Context, profile_id: UUID, channels: ColumnElement[bool]
+) -> None:
+    """Also deletes the member's notifications of `channels`, whose excerpts would follow edits."""
+    channel_ids = select(Channel.id).where(channels)
+    await context.session.execute(
+        delete(ChannelMember).where(
+            ChannelMember.profile_id == profile_id, ChannelMember.channel_id.in_(channel_ids)
+        )
+    )
+    await delete_matching_notifications(
+        context, Notification.profile_id == profile_id, Notification.channel_id.in_(channel_ids)
+    )
+
+
 async def update_chapter_channels(context: Context, profile: Profile) -> None:
     """Apply a change of `profile.chapter_id` or `profile.role` to its chapter channels.
 
     Only a state officer keeps other chapters' channels. The caller publishes an access change.
     """
     if not profile.is_state_officer:
-        other_channel_ids = select(Channel.id).where(Channel.chapter_id != profile.chapter_id)
-        await context.session.execute(
-            delete(ChannelMember).where(
-                ChannelMember.profile_id == profile.id,
-                ChannelMember.channel_id.in_(other_channel_ids),
-            )
-        )
+        await delete_memberships(context, profile.id, Channel.chapter_id != profile.chapter_id)
     await join_default_channels(context, profile)
 
 
@@ -75,10 +86,6 @@ async def add_members(context: Context, channel: Channel, profiles: ColumnElemen
 
 
 async def remove_member(context: Context, channel: Channel, profile_id: UUID) -> None:
-    await context.session.execute(
-        delete(ChannelMember).where(
-            ChannelMember.channel_id == channel.id, ChannelMember.profile_id == profile_id
-        )
-    )
+    await delete_memberships(context, profile_id, Channel.id == channel.id)
     await unsubscribe_profiles(context, [profile_id], topics.get_channel_topic(channel.id))
     await publish_channel_list_change(context, [profile_id])

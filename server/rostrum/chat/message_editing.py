@@ -9,7 +9,7 @@ from rostrum.chat.message_access import get_readable_message, require_visible_co
 from rostrum.chat.message_moderation import erase_message
 from rostrum.chat.message_previews import schedule_preview
 from rostrum.chat.message_schemas import MessageRead
-from rostrum.chat.message_text import build_excerpt, find_first_link
+from rostrum.chat.message_text import find_first_link
 from rostrum.chat.message_updates import load_message, publish_message_update
 from rostrum.clock import get_current_time
 from rostrum.context import Context
@@ -41,7 +41,7 @@ async def edit_message(
         schedule_preview(context, editor.id, message.id, text)
     message.text = text
     message.edited_at = now
-    await replace_excerpt(context, message.id, build_excerpt(text))
+    await replace_excerpt(context, message.id, text)
     return await publish_message_update(context, message)
 
 

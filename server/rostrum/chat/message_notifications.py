@@ -11,7 +11,7 @@ from sqlalchemy import exists
 from rostrum.chat.access import match_channel_members
 from rostrum.chat.message_models import Message
 from rostrum.chat.message_schemas import MessageRead
-from rostrum.chat.message_text import build_excerpt, list_mentioned_ids
+from rostrum.chat.message_text import list_mentioned_ids
 from rostrum.chat.models import Channel, ChannelKind
 from rostrum.context import Context
 from rostrum.friends.blocks import match_unblocked_profiles
@@ -51,7 +51,7 @@ async def list_quoted_sender_ids(context: Context, message: MessageRead) -> set[
 
 def build_draft(sent: SentMessage, ref_id: UUID) -> NotificationDraft:
     sender, channel, message = sent
-    return NotificationDraft(ref_id, sender.id, build_excerpt(message.text), channel.id, message.id)
+    return NotificationDraft(ref_id, sender.id, message.text, channel.id, message.id)
 
 
 async def notify_addressed_members(context: Context, sent: SentMessage) -> None:

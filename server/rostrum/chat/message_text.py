@@ -21,8 +21,3 @@ def find_first_link(text: str) -> str | None:
     if url.count(")") > url.count("("):
         url = url.removesuffix(")").rstrip(TRAILING_PUNCTUATION)
     return url
-
-
-def build_excerpt(text: str) -> str:
-    """Return one line for a notification. Mentions are dropped, because it must name no member."""
-    return " ".join(MENTION_PATTERN.sub("", text).split())

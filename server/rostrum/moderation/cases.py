@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Select, distinct, func, select
 from sqlalchemy.orm import aliased, joinedload
 
-from rostrum.chat.message_text import MENTION_PATTERN, list_mentioned_ids
+from rostrum.chat.mention_names import resolve_mentions
 from rostrum.context import Context
 from rostrum.errors import NotFoundError
 from rostrum.media.references import build_image
@@ -28,7 +28,6 @@ from rostrum.moderation.schemas import (
 )
 from rostrum.pagination import Page, PageRequest, fetch_page
 
-FORMER_MEMBER = "Former member"
 COPY_RELATIONSHIPS = (joinedload(Report.copy_image), joinedload(Report.copy_banner))
 
 
@@ -40,17 +39,10 @@ def build_copy(context: Context, report: Report) -> ContentCopy:
     )
 
 
-async def resolve_mentions(context: Context, copies: Sequence[ContentCopy]) -> None:
-    """Replace the mention tokens in `copies` with current names, which are never stored."""
-    profile_ids = {profile_id for copy in copies for profile_id in list_mentioned_ids(copy.text)}
-    rows = await context.session.execute(
-        select(Profile.id, Profile.name).where(Profile.id.in_(profile_ids))
-    )
-    names = {str(profile_id): name for profile_id, name in rows}
-    for copy in copies:
-        copy.text = MENTION_PATTERN.sub(
-            lambda match: f"@{names.get(match[1], FORMER_MEMBER)}", copy.text
-        )
+async def resolve_copy_mentions(context: Context, copies: Sequence[ContentCopy]) -> None:
+    texts = await resolve_mentions(context, [copy.text for copy in copies])
+    for copy, text in zip(copies, texts, strict=True):
+        copy.text = text
 
 
 def select_cases(leader: Profile) -> Select[*tuple[Any, ...]]:
@@ -125,7 +117,7 @@ async def list_cases(
         descending=handled,
         build_item=lambda *row: build_case(context, leader, *row),
     )
-    await resolve_mentions(context, [case.content for case in page.items])
+    await resolve_copy_mentions(context, [case.content for case in page.items])
     return page
 
 
@@ -145,7 +137,7 @@ async def get_case(context: Context, leader: Profile, case_id: UUID) -> CaseRead
     if row is None:
         raise NotFoundError("Report case", case_id)
     case = build_case(context, leader, *row)
-    await resolve_mentions(context, [case.content])
+    await resolve_copy_mentions(context, [case.content])
     return case
 
 
@@ -186,7 +178,7 @@ async def list_case_reports(
             created_at=report.created_at,
         ),
     )
-    await resolve_mentions(context, [report.content for report in page.items])
+    await resolve_copy_mentions(context, [report.content for report in page.items])
     return page
 
 

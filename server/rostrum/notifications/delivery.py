@@ -1,5 +1,6 @@
 """Creates, edits and deletes notifications for other domains."""
 
+import re
 from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 from uuid import UUID, uuid4
@@ -21,6 +22,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import Insert, insert
 
+from rostrum.chat.mention_names import resolve_mentions
 from rostrum.clock import get_current_time
 from rostrum.context import Context
 from rostrum.members.models import Profile
@@ -38,6 +40,7 @@ from rostrum.realtime.publishing import publish_events, publish_invalidation
 from rostrum.row_sets import RowSet
 
 MAX_SUBJECT_LENGTH = 200
+TRUNCATED_MENTION = re.compile(r"<@[0-9a-f-]*$")
 
 DRAFTS = RowSet(
     "draft", ref_id=Uuid(), actor_id=Uuid(), subject=Text(), channel_id=Uuid(), source_id=Uuid()
@@ -45,7 +48,7 @@ DRAFTS = RowSet(
 
 
 class NotificationDraft(NamedTuple):
-    """`subject` must not name a member.
+    """`subject` must not name a member, except by a mention token.
 
     `channel_id` is the conversation of a message or call. `source_id` is the message, comment or
     reply that `subject` quotes.
@@ -59,9 +62,10 @@ class NotificationDraft(NamedTuple):
 
 
 def truncate_subject(subject: str) -> str:
-    if len(subject) <= MAX_SUBJECT_LENGTH:
-        return subject
-    return f"{subject[: MAX_SUBJECT_LENGTH - 1]}…"
+    line = " ".join(subject.split())
+    if len(line) <= MAX_SUBJECT_LENGTH:
+        return line
+    return TRUNCATED_MENTION.sub("", line[: MAX_SUBJECT_LENGTH - 1]) + "…"
 
 
 def share_conversation_row(statement: Insert) -> Insert:
@@ -107,7 +111,7 @@ def build_notification_insert(
     if notification_type == NotificationType.DIRECT_MESSAGE:
         statement = share_conversation_row(statement)
     inserted = statement.returning(Notification.__table__).cte()
-    event_columns = inserted.c["type", "ref_id", "channel_id", "subject"]
+    event_columns = inserted.c["type", "ref_id", "channel_id", "source_id", "subject"]
     return (
         select(*event_columns, Profile.name, func.array_agg(inserted.c.profile_id))
         .outerjoin_from(inserted, Profile, Profile.id == inserted.c.actor_id)
@@ -121,14 +125,17 @@ async def deliver_notifications(
     """Run a statement from `build_notification_insert`, and tell the recipients' devices."""
     rows = [{**draft._asdict(), "subject": truncate_subject(draft.subject)} for draft in drafts]
     parameters = {**DRAFTS.bind_rows(rows), "now": get_current_time()}
-    result = await context.session.execute(statement, parameters)
+    deliveries = (await context.session.execute(statement, parameters)).all()
+    subjects = await resolve_mentions(context, [delivery.subject for delivery in deliveries])
     publications = []
-    for notification_type, ref_id, channel_id, subject, actor_name, recipient_ids in result:
+    for delivery, subject in zip(deliveries, subjects, strict=True):
+        notification_type, ref_id, channel_id, source_id, _, actor_name, recipient_ids = delivery
         event = NotificationEvent(
             delivery_id=uuid4(),
             notification_type=notification_type,
             ref_id=ref_id,
             channel_id=channel_id,
+            source_id=source_id,
             actor_name=actor_name,
             subject=subject,
         )

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, func, select
 
+from rostrum.chat.mention_names import resolve_mentions
 from rostrum.chat.models import Channel
 from rostrum.clock import get_current_time
 from rostrum.context import Context
@@ -55,7 +56,7 @@ async def list_notifications(
         .outerjoin(Channel, Channel.id == Notification.channel_id)
         .where(match_inbox_rows(member))
     )
-    return await fetch_page(
+    page = await fetch_page(
         context.session,
         statement.where(~Notification.read) if only_unread else statement,
         page_request,
@@ -63,6 +64,10 @@ async def list_notifications(
         build_item=build_item,
         descending=True,
     )
+    subjects = await resolve_mentions(context, [item.subject for item in page.items])
+    for item, subject in zip(page.items, subjects, strict=True):
+        item.subject = subject
+    return page
 
 
 async def count_unread_notifications(context: Context, member: Profile) -> NotificationCountRead:

@@ -18,6 +18,8 @@ class NotificationEvent(Schema):
     notification_type: NotificationType
     ref_id: UUID
     channel_id: UUID | None
+    # The message, comment or reply that `subject` quotes.
+    source_id: UUID | None
     actor_name: str | None
     subject: str
 

@@ -105,9 +105,45 @@ async def test_resend_to_a_restarted_server_notifies_once(
 async def test_edit_replaces_the_excerpt(list_notifications, sender, reader):
     message = await sender.send_message(f"<@{reader.client.id}> hello")
 
-    await sender.change_message("message.edit", message, text=f"<@{reader.client.id}> goodbye")
+    await sender.change_message("message.edit", message, text="goodbye")
 
     assert await list_notifications(reader, "subject") == ["goodbye"]
+
+
+async def list_inbox_subjects(participant):
+    items = await participant.client.list_items("/notifications")
+    return [item["subject"] for item in items if item["channelId"]]
+
+
+async def test_inbox_names_the_mentioned_members(sender, reader):
+    name = (await reader.client.get_json("/me"))["name"]
+
+    await sender.send_message(f"Ask\n<@{reader.client.id}> first")
+
+    assert await list_inbox_subjects(reader) == [f"Ask @{name} first"]
+
+
+async def test_alert_names_the_mentioned_members(sender, reader):
+    name = (await reader.client.get_json("/me"))["name"]
+
+    await sender.send_message(f"Ask <@{reader.client.id}> first")
+
+    assert (await reader.socket.wait_for_event("notification"))["subject"] == f"Ask @{name} first"
+
+
+async def test_excerpt_does_not_end_within_a_mention(sender, reader):
+    await sender.send_message(f"{'a' * 180} <@{reader.client.id}>")
+
+    assert await list_inbox_subjects(reader) == [f"{'a' * 180} …"]
+
+
+async def test_former_group_member_cannot_read_an_edit_in_the_inbox(group, reader):
+    message = await group.send_message()
+    await group.client.delete(f"/groups/{group.channel_id}/members/{reader.client.id}")
+
+    await group.change_message("message.edit", message, text="Private")
+
+    assert await list_inbox_subjects(reader) == []
 
 
 async def test_deletion_removes_a_mention(list_notifications, sender, reader):
