@@ -79,6 +79,19 @@ describe('the in-app browser', () => {
     expect(webView.props.onShouldStartLoadWithRequest({ url })).toBe(isAllowed);
   });
 
+  test.each([
+    ['https://votes.example/map', 'https://votes.example/map'],
+    ['intent://scan/#Intent;end', params.url],
+  ])('after a new window for %s shows %s', async (targetUrl, expectedUrl) => {
+    await renderScreen('WebPage', params);
+
+    fireEvent(await screen.findByTestId('web-view'), 'openWindow', {
+      nativeEvent: { targetUrl },
+    });
+
+    expect(navigationRef.getCurrentRoute().params.url).toBe(expectedUrl);
+  });
+
   test('cannot be opened by a link', async () => {
     await renderApp({
       actor: member,

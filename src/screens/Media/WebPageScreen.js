@@ -26,7 +26,7 @@ function isAllowedRequest({ url }) {
 }
 
 /** The in-app browser. The header always shows the host that is loaded. */
-function WebPageScreen({ route }) {
+function WebPageScreen({ route, navigation }) {
   const { browser } = useServices();
   const { colors } = useTheme();
   const { copyText, shareText } = useShareActions();
@@ -54,6 +54,13 @@ function WebPageScreen({ route }) {
       return () => subscription.remove();
     }, [page.canGoBack])
   );
+
+  /** Android would load a new window in a second WebView, which skips `isAllowedRequest`. */
+  function openWindow({ nativeEvent: { targetUrl } }) {
+    if (isWebUrl(targetUrl)) {
+      navigation.push('WebPage', { url: targetUrl });
+    }
+  }
 
   function showOptions() {
     showActionSheet({
@@ -131,6 +138,7 @@ function WebPageScreen({ route }) {
         source={{ uri: route.params.url }}
         originWhitelist={ALL_ORIGINS}
         onShouldStartLoadWithRequest={isAllowedRequest}
+        onOpenWindow={openWindow}
         // iOS only. `browser.canEmbedPages` keeps the camera from pages on Android.
         mediaCapturePermissionGrantType="deny"
         allowsBackForwardNavigationGestures
