@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import {
   createConversation,
   listNumberedTexts,
@@ -201,6 +206,25 @@ describe('message actions', () => {
     await sendText('I do');
 
     await waitForStoredMessage({ text: 'I do', replyToId: message.id });
+  });
+
+  test.each([
+    [
+      'link',
+      () => 'https://votes.example/guide',
+      'https://votes.example/guide',
+    ],
+    ['mention', () => `<@${viewer.id}>`, '@Sam'],
+  ])('a long press on a %s opens them', async (_kind, getText, name) => {
+    await other.sendMessage(channelId, getText());
+    await renderConversation(conversation);
+
+    // `fireEvent` would find the row's handler, which a phone does not do.
+    await userEvent.longPress(await screen.findByRole('link', { name }));
+
+    expect(
+      await screen.findByRole('button', { name: 'Reply' })
+    ).toBeOnTheScreen();
   });
 
   test('an edit keeps the mentions of the message', async () => {

@@ -6,7 +6,12 @@ import ThemedText from '../Display/ThemedText';
 import { useOpenLink } from './useOpenLink';
 
 /** A ThemedText whose http and https addresses are links. Each is shown exactly as it was written. */
-function LinkedText({ text, linkColor = 'primary', ...props }) {
+function LinkedText({
+  text,
+  linkColor = 'primary',
+  onLinkLongPress,
+  ...props
+}) {
   const { colors } = useTheme();
   const openLink = useOpenLink();
   const linkStyle = {
@@ -25,6 +30,7 @@ function LinkedText({ text, linkColor = 'primary', ...props }) {
         role="link"
         style={linkStyle}
         onPress={() => openLink(url)}
+        onLongPress={onLinkLongPress}
       >
         {match.getMatchedText()}
       </Text>

@@ -6,7 +6,7 @@ import { formatMention } from '../../utils/messageText';
 import ThemedText from '../Display/ThemedText';
 
 /** A mention within a message's text. It opens the profile, and is tinted if it names the viewer. */
-function MentionText({ profileId }) {
+function MentionText({ profileId, onLongPress }) {
   const { colors } = useTheme();
   const profile = useProfileSummary(profileId);
   const isViewer = useViewer()?.id === profileId;
@@ -23,6 +23,7 @@ function MentionText({ profileId }) {
       {...(profile && {
         role: 'link',
         onPress: () => openScreen('Profile', { profileId }),
+        onLongPress,
       })}
     >
       {formatMention(profile)}

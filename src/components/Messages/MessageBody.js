@@ -79,6 +79,7 @@ function MessageBody({ message, withheldReason, ownReactions, onLongPress }) {
           text={text}
           isEdited={Boolean(message.editedAt)}
           color={message.id ? 'onSurface' : 'onSurfaceVariant'}
+          onLongPress={onLongPress}
           {...actionProps}
         />
       )}

@@ -12,8 +12,17 @@ const styles = StyleSheet.create({
   inlineEmoji: { transform: [{ translateY: 4 }] },
 });
 
-/** The text of a message, with its links, mentions and custom emoji. A few emoji alone are large. */
-function MessageText({ text, isEdited, color = 'onSurface', ...props }) {
+/**
+ * The text of a message, with its links, mentions and custom emoji. A few emoji alone are large.
+ * Links and mentions get `onLongPress`, because on a phone they take the touch from their row.
+ */
+function MessageText({
+  text,
+  isEdited,
+  color = 'onSurface',
+  onLongPress,
+  ...props
+}) {
   const shortcodes = new Set(useCustomEmoji().map((emoji) => emoji.shortcode));
   const segments = splitMessageText(text, shortcodes);
   const isLarge = isEmojiOnly(segments);
@@ -21,7 +30,13 @@ function MessageText({ text, isEdited, color = 'onSurface', ...props }) {
 
   function renderSegment(segment, index) {
     if (segment.profileId) {
-      return <MentionText key={index} profileId={segment.profileId} />;
+      return (
+        <MentionText
+          key={index}
+          profileId={segment.profileId}
+          onLongPress={onLongPress}
+        />
+      );
     }
     if (segment.shortcode) {
       return (
@@ -34,7 +49,14 @@ function MessageText({ text, isEdited, color = 'onSurface', ...props }) {
         />
       );
     }
-    return <LinkedText key={index} text={segment.text} {...textProps} />;
+    return (
+      <LinkedText
+        key={index}
+        text={segment.text}
+        onLinkLongPress={onLongPress}
+        {...textProps}
+      />
+    );
   }
 
   return (
