@@ -151,6 +151,24 @@ test('an older page does not move the messages in view', async ({ page }) => {
   await expect(findMessage(page, 'Note 45')).toBeInViewport();
 });
 
+test('catching up after an outage keeps an older page in view', async ({
+  page,
+  context,
+}) => {
+  await sendMessages(other, channelId, listNumberedTexts(120));
+  await openApp(page, { actor: viewer, path });
+  await scrollUntilVisible(page, 'Note 1', -500);
+  await context.setOffline(true);
+  await expect(findText(page, 'You’re offline')).toBeVisible();
+  await other.sendMessage(channelId, 'Missed');
+  const restoredPage = page.waitForResponse(/messages\?around=/);
+
+  await context.setOffline(false);
+
+  await restoredPage;
+  await expect(findMessage(page, 'Note 2')).toBeInViewport();
+});
+
 test('a quote leads to a message pages back, and scrolling leads on to the latest', async ({
   page,
 }) => {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useBlockedIds } from '../../api/blocks';
@@ -56,6 +56,20 @@ function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
   // Null until the list has reported the rows in view.
   const [oldestSeenSequence, setOldestSeenSequence] = useState(null);
   const { messages, isLoaded, isSynchronized, newer } = timeline;
+
+  // Catching up after missed events discards older pages, so the one in view is fetched again.
+  const topSequenceRef = useRef(Infinity);
+  const restorePosition = useEffectEvent(() => {
+    if (isScrolledUp && topSequenceRef.current < messages[0]?.sequence) {
+      timeline.jumpToSequence(topSequenceRef.current);
+    }
+  });
+  useEffect(() => restorePosition(), [timeline.generation]);
+
+  function handleSequenceSeen(sequence) {
+    topSequenceRef.current = sequence;
+    setOldestSeenSequence((oldest) => Math.min(oldest ?? Infinity, sequence));
+  }
 
   const isAtLatest = !newer.hasPage && !isScrolledUp;
   const { unreadCount, lastReadSequence } = useReadPosition(
@@ -122,11 +136,7 @@ function ConversationTimeline({ channel, timeline, revealedIds, isLocating }) {
         rows={rows}
         timeline={timeline}
         onScrolledUpChange={setIsScrolledUp}
-        onSequenceSeen={(sequence) =>
-          setOldestSeenSequence((oldest) =>
-            Math.min(oldest ?? Infinity, sequence)
-          )
-        }
+        onSequenceSeen={handleSequenceSeen}
       />
       {isAtLatest &&
         unreadCount >= MIN_UNREAD_JUMP_COUNT &&

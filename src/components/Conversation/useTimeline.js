@@ -150,6 +150,7 @@ export function useTimeline(channel) {
     isSynchronized: isLoaded && conversation.syncedRevision >= channel.revision,
     error,
     reload: () => synchronizeConversation(channelId),
+    generation: conversation.generation,
     anchorSequence,
     target,
     older,
