@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { fetchMessagePage } from '../../src/api/messageHistory';
+import { openScreen } from '../../src/navigation/navigationRef';
 import { CONNECTED_EVENT, subscribeToEvent } from '../../src/realtime/events';
 import { queueMessage } from '../../src/realtime/outboxSender';
 import SocketConnection from '../../src/realtime/SocketConnection';
@@ -208,6 +209,14 @@ describe('a refused message', () => {
     expect(await listStoredTexts(other, dm.id)).toEqual(['Are you there?']);
   });
 
+  test('lists and marks a DM that has no other message', async () => {
+    act(() => openScreen('Chat'));
+
+    expect(
+      await screen.findByText('Not sent: Are you there?')
+    ).toBeOnTheScreen();
+  });
+
   test('leaves the device with Discard', async () => {
     await pressControl('Discard');
 
@@ -215,6 +224,24 @@ describe('a refused message', () => {
     await waitForOutboxStorage();
     expect(await readQueue(viewer.id, 'messages')).toEqual([]);
   });
+});
+
+test('a message refused after removal from its group is discarded from the channel list', async () => {
+  const group = await other.call('POST', '/groups', {
+    name: 'Carpool',
+    profileIds: [viewer.id, conversation.president.id],
+  });
+  await renderConversation({ viewer, channelId: group.id, path: 'chat' });
+  setAirplaneMode(true);
+  act(() => queueMessage({ channelId: group.id, text: 'I can drive' }));
+  await other.call('DELETE', `/groups/${group.id}/members/${viewer.id}`);
+  setAirplaneMode(false);
+
+  await pressControl(/no longer in that conversation/);
+  await pressControl(/Discard/);
+
+  await waitForAbsence('I can drive');
+  expect(useOutboxStore.getState().items).toEqual([]);
 });
 
 describe('cache', () => {
@@ -239,6 +266,23 @@ describe('cache', () => {
     await restartApp();
 
     expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+  });
+
+  test('an attached image survives a restart', async () => {
+    await renderConversation(conversation);
+    await pressControl('Add a photo');
+    await waitFor(async () =>
+      expect(await readCache(viewer.id, 'drafts')).toHaveProperty(channelId)
+    );
+
+    await restartApp();
+    await pressControl('Send');
+
+    await waitFor(async () =>
+      expect(await listStoredMessages(other, channelId)).toMatchObject([
+        { image: { id: expect.any(String) } },
+      ])
+    );
   });
 
   test('120 missed messages and one that arrives during catch-up are each reachable once', async () => {

@@ -102,6 +102,23 @@ test('withheld and refused messages', async ({ page }) => {
   await captureScreen(page, 'conversation-refused');
 });
 
+test('refused messages in the channel list', async ({ page, context }) => {
+  const { viewer, other, president } = await createConversation();
+  const group = await other.call('POST', '/groups', {
+    name: 'Carpool',
+    profileIds: [viewer.id, president.id],
+  });
+  await openApp(page, { actor: viewer, path: `chat/${group.id}` });
+  await expect(page.getByText('The floor is yours')).toBeVisible();
+  await context.setOffline(true);
+  await sendText(page, 'I can drive on Saturday');
+  await other.call('DELETE', `/groups/${group.id}/members/${viewer.id}`);
+  await context.setOffline(false);
+  await openApp(page, { path: 'chat' });
+  await expect(page.getByText(/no longer in that conversation/)).toBeVisible();
+  await captureScreen(page, 'chat-undeliverable');
+});
+
 test('message search', async ({ page }) => {
   await openApp(page, {
     actor: await logInAs('maya.okafor@alder.example'),

@@ -1,5 +1,5 @@
 /**
- * What the member is typing in each channel, as `{text, mentions, replyToId}`. `mentions` maps each
+ * What the member is typing in each channel, as `{text, mentions, replyToId, image}`. `mentions` maps each
  * inserted `@name` to a profile id. An edit has a draft of its own, with the `messageId` that it changes.
  */
 import { readCache, writeCache } from '../utils/accountStorage';
@@ -7,7 +7,7 @@ import { createAccountStore } from './accountStore';
 
 const CACHE_NAME = 'drafts';
 const WRITE_DELAY_MS = 300;
-const EMPTY_DRAFT = { text: '', mentions: {}, replyToId: null };
+const EMPTY_DRAFT = { text: '', mentions: {}, replyToId: null, image: null };
 
 const useDraftStore = createAccountStore({ drafts: {}, edits: {} });
 
@@ -31,13 +31,27 @@ export function useDraftText(channelId) {
   return useDraftStore(({ drafts }) => drafts[channelId]?.text ?? '');
 }
 
+export function useDraftImage(channelId) {
+  return useDraftStore(({ drafts }) => drafts[channelId]?.image ?? null);
+}
+
+function updateDraft(channelId, changes) {
+  const { drafts } = useDraftStore.getState();
+  const draft = { ...EMPTY_DRAFT, ...drafts[channelId], ...changes };
+  const hasContent = draft.text || draft.replyToId || draft.image;
+  setEntry('drafts', channelId, hasContent ? draft : null);
+}
+
+export function setDraftImage(channelId, image) {
+  updateDraft(channelId, { image });
+}
+
 export function updateActiveDraft(channelId, changes) {
-  const { drafts, edits } = useDraftStore.getState();
+  const { edits } = useDraftStore.getState();
   if (edits[channelId]) {
     setEntry('edits', channelId, { ...edits[channelId], ...changes });
   } else {
-    const draft = { ...EMPTY_DRAFT, ...drafts[channelId], ...changes };
-    setEntry('drafts', channelId, draft.text || draft.replyToId ? draft : null);
+    updateDraft(channelId, changes);
   }
 }
 

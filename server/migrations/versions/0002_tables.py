@@ -1351,7 +1351,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "to_tsvector('simple', normalize_search_text(regexp_replace(text, '<@[0-9a-f-]{36}>', ' ', 'g')))",
+                "to_tsvector('simple', regexp_replace(normalize_search_text(text), '<@[0-9a-f-]{36}>|[!-/:-@[-`{-~]', ' ', 'g'))",
                 persisted=True,
             ),
             nullable=False,

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { useShallow } from 'zustand/react/shallow';
 import { useChannels } from '../../api/channels';
 import { useLiveMeetings } from '../../api/meetings';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
 import { useCollapsedSections } from '../../stores/channelSections';
+import { useOutboxStore } from '../../stores/outbox';
 import { buildChannelRows } from '../../utils/channels';
 import { formatCompactTime } from '../../utils/time';
 import { translate } from '../../utils/translation';
@@ -13,6 +15,7 @@ import EmptyState from '../Screens/EmptyState';
 import PagedList from '../Screens/PagedList';
 import ChannelRow from './ChannelRow';
 import ChannelSectionHeader from './ChannelSectionHeader';
+import UndeliverableMessages from './UndeliverableMessages';
 
 const styles = StyleSheet.create({
   search: {
@@ -28,8 +31,13 @@ function ChannelList({ selectedChannelId }) {
   const query = useChannels();
   const meetings = useLiveMeetings().data?.items ?? [];
   const collapsedKeys = useCollapsedSections();
-  const rows = buildChannelRows(query.data?.items ?? [], collapsedKeys, [
+  const outboxChannelIds = useOutboxStore(
+    useShallow(({ items }) => items.map((item) => item.channelId))
+  );
+  const channels = query.data?.items ?? [];
+  const rows = buildChannelRows(channels, collapsedKeys, [
     selectedChannelId,
+    ...outboxChannelIds,
     ...meetings.map((meeting) => meeting.channelId),
   ]);
 
@@ -55,14 +63,17 @@ function ChannelList({ selectedChannelId }) {
       renderItem={renderRow}
       getItemType={(row) => (row.isHeader ? 'header' : 'channel')}
       header={
-        <PillButton
-          isSmall
-          tone="quiet"
-          icon="magnify"
-          label={translate('channels.searchMessages')}
-          onPress={() => openScreen('MessageSearch')}
-          style={[styles.search, { backgroundColor: colors.surfaceVariant }]}
-        />
+        <>
+          <PillButton
+            isSmall
+            tone="quiet"
+            icon="magnify"
+            label={translate('channels.searchMessages')}
+            onPress={() => openScreen('MessageSearch')}
+            style={[styles.search, { backgroundColor: colors.surfaceVariant }]}
+          />
+          {query.data && <UndeliverableMessages channels={channels} />}
+        </>
       }
       emptyState={
         <EmptyState

@@ -52,7 +52,7 @@ function ChannelRow({ channel, timeText, meeting, isSelected }) {
         isRow
         aria-label={muted ? translate('channels.mutedLabel', { label }) : label}
         onPress={() => openScreen('Conversation', { channelId: channel.id })}
-        accessibilityHint={preview.text}
+        accessibilityHint={(preview.prefix?.label ?? '') + preview.text}
         onLongPress={() => showChannelMenu(channel)}
         style={styles.row}
       >
@@ -93,9 +93,12 @@ function ChannelRow({ channel, timeText, meeting, isSelected }) {
                   color="onSurfaceVariant"
                   numberOfLines={1}
                 >
-                  {preview.isDraft && (
-                    <ThemedText variant="labelLarge" color="tertiary">
-                      {translate('channels.draft')}
+                  {preview.prefix && (
+                    <ThemedText
+                      variant="labelLarge"
+                      color={preview.prefix.color}
+                    >
+                      {preview.prefix.label}
                     </ThemedText>
                   )}
                   {preview.text}

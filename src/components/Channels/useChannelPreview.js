@@ -1,5 +1,6 @@
 import { useBlockedIds } from '../../api/blocks';
 import { useDraftText } from '../../stores/drafts';
+import { useOutboxStore } from '../../stores/outbox';
 import { useProfileSummary } from '../../stores/profiles';
 import { useViewer } from '../../stores/session';
 import { getDisplayName } from '../../utils/members';
@@ -33,10 +34,24 @@ function useLastMessageText({ kind, description, lastMessage }) {
   });
 }
 
-/** Returns the second line of a channel row: the viewer's draft, or else the last message. */
+/**
+ * Returns the second line of a channel row: a refused message, the viewer's draft, or else the last
+ * message. `prefix` is the `{label, color}` that marks the first two.
+ */
 export function useChannelPreview(channel, showsDraft) {
   const messageText = useLastMessageText(channel);
   const draftText = useDraftText(channel.id).trim();
-  const isDraft = showsDraft && draftText !== '';
-  return { isDraft, text: isDraft ? draftText : messageText };
+  const refusedItem = useOutboxStore(({ items }) =>
+    items.find((item) => item.errorCode && item.channelId === channel.id)
+  );
+  const refusedText = useMessagePreview(refusedItem);
+  if (refusedItem) {
+    const prefix = { label: translate('messages.notSent'), color: 'error' };
+    return { prefix, text: refusedText };
+  }
+  if (showsDraft && draftText !== '') {
+    const prefix = { label: translate('channels.draft'), color: 'tertiary' };
+    return { prefix, text: draftText };
+  }
+  return { prefix: null, text: messageText };
 }

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   status: { flex: 1, gap: 6 },
 });
 
-/** The image of the next message. `attachment` is the result of `useUpload`. */
+/** The image of the next message. `attachment` is the result of `useAttachment`. */
 function AttachmentBar({ attachment }) {
   const { colors } = useTheme();
   const { file, upload, progress, isUploading, errorMessage } = attachment;

@@ -18,11 +18,11 @@ import ThemedText from '../Display/ThemedText';
 import EmojiPicker from '../Emoji/EmojiPicker';
 import { useEmojiEntries } from '../Emoji/useEmojiEntries';
 import { usePastedImage } from '../Media/usePastedImage';
-import { useUpload } from '../Media/useUpload';
 import AttachmentBar from './AttachmentBar';
 import ComposerField from './ComposerField';
 import DraftContextBar from './DraftContextBar';
 import SuggestionList from './SuggestionList';
+import { useAttachment } from './useAttachment';
 import { useComposerText } from './useComposerText';
 import { useSuggestions } from './useSuggestions';
 
@@ -53,7 +53,7 @@ function MessageComposer({ channel, onSend }) {
     insertText,
     emojiEntries: allEntries,
   });
-  const attachment = useUpload('image');
+  const attachment = useAttachment(channelId);
   const editedMessage = useStoredMessage(channelId, draft.messageId);
   const [isPickingEmoji, setIsPickingEmoji] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
@@ -63,9 +63,7 @@ function MessageComposer({ channel, onSend }) {
   const text = replaceShortcodes(serializeDraft(draft), allEntries);
   const remainingCount = MAX_MESSAGE_LENGTH - countCharacters(text);
   const hasImage = Boolean(isEdit ? editedMessage?.image : attachment.upload);
-  const isBusy = isEdit
-    ? isSaving
-    : Boolean(attachment.file) && !attachment.upload;
+  const isBusy = isEdit ? isSaving : attachment.isPresent && !attachment.upload;
   const canSubmit = (text !== '' || hasImage) && remainingCount >= 0 && !isBusy;
 
   usePastedImage(attachment.start, !isEdit);
@@ -96,7 +94,6 @@ function MessageComposer({ channel, onSend }) {
         replyToId: draft.replyToId,
       });
       clearDraft(channelId);
-      attachment.reset();
       onSend();
     }
   }
@@ -159,7 +156,9 @@ function MessageComposer({ channel, onSend }) {
           onCancel={cancelContext}
         />
       )}
-      {attachment.file && !isEdit && <AttachmentBar attachment={attachment} />}
+      {attachment.isPresent && !isEdit && (
+        <AttachmentBar attachment={attachment} />
+      )}
       {remainingCount <= LENGTH_WARNING_COUNT && (
         <ThemedText
           variant="labelMedium"
