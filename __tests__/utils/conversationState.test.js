@@ -122,7 +122,7 @@ function createModel() {
   };
 
   /** Delivers what is in flight, then fetches only if the revisions differ, as the app does. */
-  function settle() {
+  function settleRequests() {
     while (device.events.length + device.responses.length > 0) {
       operations.deliverEvent();
       operations.deliverResponse(0);
@@ -135,7 +135,7 @@ function createModel() {
 
   Array.from({ length: 5 }).forEach(operations.send);
   operations.disconnect();
-  settle();
+  settleRequests();
   return { server, device, operations, settle };
 }
 
@@ -150,7 +150,7 @@ test('loaded messages equal the server’s after any interleaving of events, pag
       (steps) => {
         const { server, device, operations, settle } = createModel();
         steps.forEach(([name, index]) => operations[name](index));
-        settle();
+        settleRequests();
 
         const loaded = Object.values(device.conversation.messages);
         const latestRun = listMessageRun(device.conversation);

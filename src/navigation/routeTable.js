@@ -13,7 +13,7 @@ import { CONVERSATION_ROUTES } from './routes/conversationRoutes';
 import { EVENT_ROUTES } from './routes/eventRoutes';
 import { MEDIA_ROUTES } from './routes/mediaRoutes';
 import { MEETING_ROUTES } from './routes/meetingRoutes';
-import { PEOPLE_ROUTES } from './routes/peopleRoutes';
+import { MEMBER_ROUTES } from './routes/memberRoutes';
 import { isTabName } from './tabs';
 
 const ROUTES = [
@@ -25,7 +25,7 @@ const ROUTES = [
   ...EVENT_ROUTES,
   ...MEDIA_ROUTES,
   ...MEETING_ROUTES,
-  ...PEOPLE_ROUTES,
+  ...MEMBER_ROUTES,
 ];
 
 export const TAB_ROUTES = ROUTES.filter((route) => isTabName(route.name));

@@ -11,14 +11,14 @@ export const useEmojiPreferenceStore = createAccountStore({
   skinTone: 0,
 });
 
-function updatePreferences(changes) {
+function saveEmojiPreferences(changes) {
   useEmojiPreferenceStore.setState(changes);
   writeCache(getViewer().id, CACHE_NAME, useEmojiPreferenceStore.getState());
 }
 
 export function recordEmojiUse(emoji) {
   const { recentEmoji } = useEmojiPreferenceStore.getState();
-  updatePreferences({
+  saveEmojiPreferences({
     recentEmoji: [...new Set([emoji, ...recentEmoji])].slice(
       0,
       MAX_RECENT_COUNT
@@ -27,7 +27,7 @@ export function recordEmojiUse(emoji) {
 }
 
 export function setSkinTone(skinTone) {
-  updatePreferences({ skinTone });
+  saveEmojiPreferences({ skinTone });
 }
 
 export async function restoreEmojiPreferences(accountId) {

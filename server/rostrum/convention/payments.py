@@ -109,7 +109,7 @@ async def confirm_payment(
 
 
 async def refund_abandoned_charges(context: Context) -> None:
-    """Refund charges that bought no ticket, as when a response was lost and nobody retried."""
+    """Refund charges that bought no ticket, as when a response was lost and not retried."""
     gateway = context.runtime.services.payment_gateway
     if gateway is None:
         return

@@ -22,7 +22,7 @@ def match_another_state_officer(profile_id: UUID | None) -> ColumnElement[bool]:
 
 
 def match_readable_cases(leader: Profile) -> ColumnElement[bool]:
-    """Nobody reads a case about themselves, except a sole state officer."""
+    """A case is hidden from its subject, unless that is the sole state officer."""
     if leader.is_state_officer:
         is_about_another = ReportCase.subject_id.is_distinct_from(leader.id)
         return or_(is_about_another, ~match_another_state_officer(leader.id))

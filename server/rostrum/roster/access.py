@@ -19,7 +19,7 @@ def match_roster(leader: Profile) -> ColumnElement[bool]:
 
 
 def can_manage_member(leader: Profile, member: Profile) -> bool:
-    """Only state officers act on leaders, and nobody acts on their own account."""
+    """Only state officers act on leaders, and no leader acts on their own account."""
     return member.id != leader.id and (leader.is_state_officer or not member.is_leader)
 
 

@@ -24,7 +24,7 @@ PARTICIPANT = {"participantId": "{participant_id}"}
 SIGNAL = PARTICIPANT | {"recipientId": "{recipient_id}", "signal": {"kind": "restart"}}
 NOT_IN_MEETING = {"refusal_error": "not_in_meeting"}
 
-# Whoever is in a conversation may use these: tried on the chapter's channel and on a DM.
+# Any channel member may use these. Each runs on the chapter's channel and on a DM.
 CONVERSATION_ROUTES = [
     ("GET /channels/{channel_id}/members", None),
     ("PATCH /channels/{channel_id}/membership", {"muted": True}),

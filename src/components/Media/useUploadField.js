@@ -23,7 +23,7 @@ export function useUploadField({ form, name, purpose }) {
     }
   }, [pickedValue]);
 
-  function remove() {
+  function removeUpload() {
     uploadState.reset();
     field.onChange(null);
   }
@@ -34,7 +34,7 @@ export function useUploadField({ form, name, purpose }) {
   return {
     ...uploadState,
     value: field.value,
-    remove,
+    remove: removeUpload,
     error: message ? { message } : undefined,
   };
 }

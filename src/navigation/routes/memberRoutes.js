@@ -11,7 +11,7 @@ import FriendsScreen from '../../screens/Members/FriendsScreen';
 import ProfileScreen from '../../screens/Members/ProfileScreen';
 import { ACCESS } from '../access';
 
-export const PEOPLE_ROUTES = [
+export const MEMBER_ROUTES = [
   { name: 'Chat', component: ChatScreen, path: 'chat' },
   { name: 'Directory', component: DirectoryScreen, path: 'directory' },
   {
