@@ -2,11 +2,8 @@
 
 const GROUPING_WINDOW_MS = 5 * 60_000;
 
-function isSameDay(first, second) {
-  return (
-    new Date(first.sentAt).toDateString() ===
-    new Date(second.sentAt).toDateString()
-  );
+function getStartOfDay({ sentAt }) {
+  return new Date(sentAt).setHours(0, 0, 0, 0);
 }
 
 function continuesGroup(previous, message) {
@@ -59,11 +56,11 @@ export function buildMessageRows({
 
   const rows = [];
   let previous = null;
+  let previousDay = null;
   for (const message of [...messages, ...unsentItems]) {
+    const day = getStartOfDay(message);
     // The first loaded message has no day divider, which would vanish as older ones load.
-    const startsDay = previous
-      ? !isSameDay(previous, message)
-      : !(message.sequence > 1);
+    const startsDay = previous ? day !== previousDay : !(message.sequence > 1);
     const startsUnread = message === firstUnread;
     const hasDivider = startsDay || startsUnread;
     const isBlocked =
@@ -86,6 +83,7 @@ export function buildMessageRows({
       });
     }
     previous = message;
+    previousDay = day;
   }
   return rows;
 }

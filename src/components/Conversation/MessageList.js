@@ -17,6 +17,8 @@ import { useBottomAnchor } from './useBottomAnchor';
 const HIGHLIGHT_DURATION_MS = 2500;
 // Leaves some of the preceding messages in view above a jump's target.
 const TARGET_OFFSET = { viewOffset: -120 };
+// FlashList's default on phones. Its default in a browser is twice as large.
+const DRAW_DISTANCE = 250;
 const INTRO_ROW = { key: 'intro' };
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
@@ -126,6 +128,7 @@ function MessageList({
       keyExtractor={(row) => row.key}
       getItemType={getRowType}
       renderItem={renderRow}
+      drawDistance={DRAW_DISTANCE}
       {...(start.index >= 0 && {
         initialScrollIndex: start.index,
         initialScrollIndexParams: TARGET_OFFSET,
