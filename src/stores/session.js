@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { queryClient } from '../api/queryClient';
 import { startQueryPersistence } from '../api/queryPersistence';
@@ -88,8 +89,13 @@ export async function startSession(session, { needsNewPassword } = {}) {
   await storeSession();
 }
 
+/** An unchanged `profile` is ignored, since replacing the viewer renders every mounted screen. */
 export async function updateViewer(profile) {
-  if (profile.id === getViewer()?.id) {
+  const viewer = getViewer();
+  if (
+    profile.id === viewer?.id &&
+    replaceEqualDeep(viewer, profile) !== viewer
+  ) {
     useSessionStore.setState({ profile });
     await storeSession();
   }

@@ -66,7 +66,7 @@ function CoverArt({
   palette: paletteName,
   style,
 }) {
-  const [width, setWidth] = useState(height);
+  const [width, setWidth] = useState(null);
   const palette = COVER_PALETTES[paletteName] ?? getCoverPalette(id);
   const viewWidth = (width * VIEW_HEIGHT) / height;
   return (
@@ -81,16 +81,18 @@ function CoverArt({
         layout.width > 0 && setWidth(layout.width)
       }
     >
-      <Svg
-        width={width}
-        height={height}
-        viewBox={`0 0 ${viewWidth} ${VIEW_HEIGHT}`}
-        style={StyleSheet.absoluteFill}
-      >
-        {pattern === 'rings'
-          ? drawRings(palette, viewWidth)
-          : drawTiles(pattern, palette, viewWidth)}
-      </Svg>
+      {width !== null && (
+        <Svg
+          width={width}
+          height={height}
+          viewBox={`0 0 ${viewWidth} ${VIEW_HEIGHT}`}
+          style={StyleSheet.absoluteFill}
+        >
+          {pattern === 'rings'
+            ? drawRings(palette, viewWidth)
+            : drawTiles(pattern, palette, viewWidth)}
+        </Svg>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { HEMICYCLE_PALETTES } from '../../constants/colors';
 import LogoMark from './LogoMark';
 
@@ -37,6 +37,25 @@ function getSeatColor(row, rowIndex, seatIndex, palette) {
   return palette.rows[rowIndex];
 }
 
+/** Returns the path data of the seats by color. One element for each seat is slow to mount. */
+function buildSeatPaths(palette, isCompact) {
+  const seatRadius = isCompact ? 10 : 6.5;
+  const halfCircle = `a${seatRadius} ${seatRadius} 0 0 0 0`;
+  const circle = `${halfCircle} ${2 * seatRadius}${halfCircle} ${-2 * seatRadius}z`;
+  const pathsByColor = {};
+  (isCompact ? COMPACT_ROWS : ROWS).forEach((row, rowIndex) => {
+    for (let seatIndex = 0; seatIndex < row.seatCount; seatIndex += 1) {
+      const angle = (Math.PI * seatIndex) / (row.seatCount - 1);
+      const x = CENTER + row.radius * Math.cos(angle);
+      const y = CENTER - (isCompact ? 2 : 0) - row.radius * Math.sin(angle);
+      const color = getSeatColor(row, rowIndex, seatIndex, palette);
+      pathsByColor[color] ??= '';
+      pathsByColor[color] += `M${x} ${y - seatRadius}${circle}`;
+    }
+  });
+  return pathsByColor;
+}
+
 /** The brand artwork: a chamber of seats. `palette` is 'brand', 'gold', 'light' or 'dark'. */
 function HemicycleArt({
   width,
@@ -49,19 +68,10 @@ function HemicycleArt({
   return (
     <View style={{ width, height }} aria-hidden>
       <Svg width={width} height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        {(isCompact ? COMPACT_ROWS : ROWS).flatMap((row, rowIndex) =>
-          Array.from({ length: row.seatCount }, (_, seatIndex) => {
-            const angle = (Math.PI * seatIndex) / (row.seatCount - 1);
-            return (
-              <Circle
-                key={`${rowIndex}-${seatIndex}`}
-                cx={CENTER + row.radius * Math.cos(angle)}
-                cy={CENTER - (isCompact ? 2 : 0) - row.radius * Math.sin(angle)}
-                r={isCompact ? 10 : 6.5}
-                fill={getSeatColor(row, rowIndex, seatIndex, palette)}
-              />
-            );
-          })
+        {Object.entries(buildSeatPaths(palette, isCompact)).map(
+          ([color, path]) => (
+            <Path key={color} d={path} fill={color} />
+          )
         )}
       </Svg>
       {hasMark && (

@@ -3,24 +3,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useScrollToTop } from '@react-navigation/native';
 import { usePosts } from '../../api/posts';
 import { refreshQueries } from '../../api/queryClient';
-import ConfirmEmailBanner from '../../components/Account/ConfirmEmailBanner';
-import PillButton from '../../components/Controls/PillButton';
-import SectionHeader from '../../components/Display/SectionHeader';
-import NextUpStrip from '../../components/Events/NextUpStrip';
-import AnnouncementStrip from '../../components/Home/AnnouncementStrip';
+import FeedHeader from '../../components/Home/FeedHeader';
 import HomeHeader from '../../components/Home/HomeHeader';
 import HomeSidebar, { SIDEBAR_WIDTH } from '../../components/Home/HomeSidebar';
-import ShortcutRow from '../../components/Home/ShortcutRow';
-import WelcomeCard from '../../components/Home/WelcomeCard';
 import PostList from '../../components/Posts/PostList';
 import EmptyState from '../../components/Screens/EmptyState';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
 import {
   CONTENT_MAX_WIDTH,
   DETAILS_PANEL_MIN_WIDTH,
-  SCREEN_MARGIN,
 } from '../../constants/layout';
-import { openScreen } from '../../navigation/navigationRef';
 import { useViewer } from '../../stores/session';
 import { isLeader } from '../../utils/members';
 import { translate } from '../../utils/translation';
@@ -28,13 +20,6 @@ import { translate } from '../../utils/translation';
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   feed: { flex: 1 },
-  banner: { marginHorizontal: SCREEN_MARGIN, marginTop: 16 },
-  nextUp: { marginTop: 8 },
-  newsHeader: {
-    marginHorizontal: SCREEN_MARGIN,
-    marginTop: 12,
-    marginBottom: 2,
-  },
 });
 
 function HomeScreen() {
@@ -56,31 +41,7 @@ function HomeScreen() {
             ref={list}
             query={query}
             onRefresh={() => refreshQueries({ type: 'active' })}
-            header={
-              <>
-                <ShortcutRow />
-                <ConfirmEmailBanner style={styles.banner} />
-                <WelcomeCard />
-                <AnnouncementStrip />
-                <NextUpStrip style={styles.nextUp} />
-                <SectionHeader
-                  title={translate('posts.scopes.chapter')}
-                  style={styles.newsHeader}
-                >
-                  {canPost && (
-                    <PillButton
-                      isSmall
-                      tone="tonal"
-                      icon="plus"
-                      label={translate('posts.new')}
-                      onPress={() =>
-                        openScreen('PostEditor', { scope: 'chapter' })
-                      }
-                    />
-                  )}
-                </SectionHeader>
-              </>
-            }
+            header={<FeedHeader canPost={canPost} />}
             emptyState={
               <EmptyState
                 isCompact
