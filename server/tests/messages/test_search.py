@@ -1,5 +1,6 @@
 import pytest
 
+from rostrum.chat.message_search import MIN_FREQUENT_MATCH_COUNT
 from tests.support.messages import connect_participant, file_report
 
 
@@ -83,3 +84,15 @@ async def test_search_pages_newest_first(sender):
     first_texts = [message["text"] for message in page["items"]]
     next_texts = await search_texts(sender, "vote", cursor=page["nextCursor"])
     assert first_texts + next_texts == ["vote three", "vote two", "vote one"]
+
+
+async def test_search_for_a_frequent_word_pages_newest_first(sender):
+    texts = [f"vote {index}" for index in range(MIN_FREQUENT_MATCH_COUNT)]
+    for text in texts:
+        await sender.send_message(text)
+
+    page = await sender.client.get_json("/messages", query="vote", limit=2)
+
+    first_texts = [message["text"] for message in page["items"]]
+    next_texts = await search_texts(sender, "vote", cursor=page["nextCursor"])
+    assert first_texts + next_texts == texts[::-1]
