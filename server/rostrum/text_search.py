@@ -1,6 +1,6 @@
 """Word search and excerpts for members' text."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, true
 
 EXCERPT_LENGTH = 140
 
@@ -12,12 +12,10 @@ def escape_like_pattern(word: str) -> ColumnElement[str]:
 
 def match_words(search_text: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
     """Match rows whose `search_text`, already normalized, contains every word of `query`."""
-    # A subquery is evaluated once. A plain expression would be normalized again for each row.
-    patterns = [
-        select(func.like_escape(func.concat("%", escape_like_pattern(word), "%"), "/"))
-        for word in query.split()
-    ]
-    return and_(true(), *(search_text.like(pattern.scalar_subquery()) for pattern in patterns))
+    # The planner reduces each pattern to a constant and estimates its frequency, which `concat()`
+    # or a subquery would prevent.
+    patterns = map(escape_like_pattern, query.split())
+    return and_(true(), *(search_text.contains(pattern, escape="/") for pattern in patterns))
 
 
 def build_excerpt(text: str) -> str:
