@@ -12,7 +12,9 @@ HUGE_INTEGER = "<huge integer>"
 # Values that `json.dumps` cannot write. `encode_json` substitutes them.
 JSON_BY_PLACEHOLDER = {NESTED_LIST: "[" * 5000 + "]" * 5000, HUGE_INTEGER: "9" * 5000}
 
-BAD_TEXTS = ["a\x00b", "a\ud800", " ", "%_\\'\"&|!(:*\r\n\u202e\uffff", "\ufdfa" * 60, "a" * 3000]
+# U+FDFA normalizes to 18 characters.
+SPECIAL_CHARACTERS = "%_\\'\"&|!(:*\r\n\u202e\uffff" + "\ufdfa" * 20
+BAD_TEXTS = ["a\x00b", "a\ud800", " ", SPECIAL_CHARACTERS, "a" * 3000]
 # By `format`, or else by `type`. Many pass validation, and so reach the service and the database.
 BAD_VALUES_BY_TYPE = {
     "string": BAD_TEXTS,
