@@ -136,7 +136,7 @@ function createModel() {
   Array.from({ length: 5 }).forEach(operations.send);
   operations.disconnect();
   settleRequests();
-  return { server, device, operations, settle };
+  return { server, device, operations, settleRequests };
 }
 
 test('loaded messages equal the server’s after any interleaving of events, pages and disconnects', () => {
@@ -148,7 +148,7 @@ test('loaded messages equal the server’s after any interleaving of events, pag
     fc.property(
       fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
       (steps) => {
-        const { server, device, operations, settle } = createModel();
+        const { server, device, operations, settleRequests } = createModel();
         steps.forEach(([name, index]) => operations[name](index));
         settleRequests();
 
