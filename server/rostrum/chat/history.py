@@ -11,6 +11,7 @@ from rostrum.chat.message_models import Message
 from rostrum.chat.message_presentation import SELECT_MESSAGES, build_message_list, load_message_list
 from rostrum.chat.message_schemas import MessageList, MessagePage
 from rostrum.context import Context
+from rostrum.database import allow_cached_plans
 from rostrum.errors import InvalidInputError
 from rostrum.members.models import Profile
 from rostrum.moderation.visibility import match_visible_to
@@ -49,6 +50,7 @@ async def list_messages(
     around: int | None = None,
 ) -> MessagePage:
     """Return the newest page, or the page before, after or around a sequence."""
+    await allow_cached_plans(context.session)
     channel = await get_readable_channel(context, viewer, channel_id)
     start, end = get_sequence_range(channel.last_sequence, before, after, around)
     parameters = {"channel_id": channel.id, "start": start, "end": end, "viewer_id": viewer.id}

@@ -34,6 +34,7 @@ from rostrum.chat.message_schemas import MessageRead
 from rostrum.chat.models import Channel, ChannelKind
 from rostrum.clock import get_current_time
 from rostrum.context import Context
+from rostrum.database import allow_cached_plans
 from rostrum.errors import ApiError, InvalidInputError, NotFoundError
 from rostrum.media.references import build_image, get_own_image
 from rostrum.members.models import Profile
@@ -167,6 +168,7 @@ async def send_messages(
     parameters = REQUESTS.bind_rows(
         [{**vars(event), "sender_id": sender.id} for sender, event in requests]
     )
+    await allow_cached_plans(context.session)
     locked_channels = await context.session.scalars(LOCK_CHANNELS, parameters)
     channels = {channel.id: channel for channel in locked_channels}
     states = await context.session.execute(SELECT_REQUEST_STATES, parameters)

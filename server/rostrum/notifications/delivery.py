@@ -25,6 +25,7 @@ from sqlalchemy.dialects.postgresql import Insert, insert
 from rostrum.chat.mention_names import resolve_mentions
 from rostrum.clock import get_current_time
 from rostrum.context import Context
+from rostrum.database import allow_cached_plans
 from rostrum.members.models import Profile
 from rostrum.notifications.categories import CATEGORY_BY_TYPE
 from rostrum.notifications.models import (
@@ -158,6 +159,7 @@ async def notify_profiles(
     """Notify the profiles that match `recipients`, in a fixed number of queries."""
     draft = NotificationDraft(ref_id, actor.id if actor else None, subject, channel_id, source_id)
     statement = build_notification_insert(recipients, notification_type)
+    await allow_cached_plans(context.session)
     await deliver_notifications(context, statement, [draft])
 
 
