@@ -172,3 +172,18 @@ test('forum categories', ({ page }) =>
     requests: /^\/forum\/categories$/,
     emptyBody: null,
   }));
+
+test('new item forms offline', async ({ page }) => {
+  const { chapterId } = president.profile;
+  for (const [name, path] of [
+    ['post-new', 'posts/new?scope=chapter'],
+    ['note-new', `notes/new/${chapterId}`],
+    ['resource-new', `resources/new/${chapterId}`],
+    ['thread-new', 'threads/new'],
+  ]) {
+    await captureAt(page, `${name}-president`, president, path);
+    await page.context().setOffline(true);
+    await captureScreen(page, `${name}-offline`);
+    await page.context().setOffline(false);
+  }
+});

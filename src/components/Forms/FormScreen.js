@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { FORM_MAX_WIDTH, SCREEN_MARGIN } from '../../constants/layout';
+import { translate } from '../../utils/translation';
 import PillButton from '../Controls/PillButton';
 import ThemedText from '../Display/ThemedText';
 import ScreenFrame from '../Screens/ScreenFrame';
@@ -41,6 +42,7 @@ function FormScreen({
       background="surface"
       maxWidth={FORM_MAX_WIDTH}
       avoidsKeyboard={false}
+      offlineMessage={translate('states.offline.banner')}
       header={
         <ScreenHeader
           title={title}
