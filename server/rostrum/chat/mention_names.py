@@ -12,8 +12,10 @@ from rostrum.members.models import Profile
 
 
 async def resolve_mentions(context: Context, texts: Sequence[str]) -> list[str]:
-    """Return `texts` with each `<@profile id>` as `@name`, in one query."""
+    """Return `texts` with each `<@profile id>` as `@name`, in at most one query."""
     profile_ids = {profile_id for text in texts for profile_id in list_mentioned_ids(text)}
+    if not profile_ids:
+        return list(texts)
     rows = await context.session.execute(
         select(Profile.id, Profile.name).where(Profile.id.in_(profile_ids), IS_APPROVED)
     )
