@@ -106,6 +106,8 @@ test('without a card form, an expired reservation waits for an officer', async (
   await openConvention({}, { payment: undefined });
   await pressControl('Register');
   await screen.findByText('How to pay');
+  // Only the device's clock advances, so a refetch would restore the server's remaining time.
+  setAirplaneMode(true);
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
   advanceDeviceClock(31);
