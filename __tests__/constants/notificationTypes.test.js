@@ -1,4 +1,4 @@
-import { zNotificationType, zRole, zStanding } from '../../src/api/schemas.gen';
+import { zNotificationKind, zRole, zStanding } from '../../src/api/schemas.gen';
 import { NOTIFICATION_TYPES } from '../../src/constants/notificationTypes';
 import { STACK_ROUTES, TAB_ROUTES } from '../../src/navigation/routeTable';
 import { describeNotification } from '../../src/utils/notificationText';
@@ -9,7 +9,7 @@ const SUBJECTS_BY_TYPE = {
   report_outcome: ['actioned', 'dismissed', 'escalated'],
 };
 
-describe.each(zNotificationType.options)('%s', (type) => {
+describe.each(zNotificationKind.options)('%s', (type) => {
   test('opens a registered screen with every parameter of its path', () => {
     const { screen, params = {} } = NOTIFICATION_TYPES[type].getTarget(
       { refId: '1', channelId: '2' },

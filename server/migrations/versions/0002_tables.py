@@ -920,7 +920,7 @@ def upgrade() -> None:
                 "support_reply",
                 "new_report",
                 "new_support_ticket",
-                name="notificationtype",
+                name="notificationkind",
                 native_enum=False,
                 length=40,
             ),

@@ -22,7 +22,7 @@ from rostrum.notifications.delivery import (
     build_notification_insert,
     deliver_notifications,
 )
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 
 IS_UNBLOCKED = match_unblocked_profiles(DRAFTS.c.actor_id)
 IS_NOTIFIED = (
@@ -32,7 +32,7 @@ IS_NOTIFIED = (
 )
 NOTIFY_CONVERSATIONS = build_notification_insert(
     match_channel_members(DRAFTS.c.channel_id, include_muted=False) & IS_UNBLOCKED & ~IS_NOTIFIED,
-    NotificationType.DIRECT_MESSAGE,
+    NotificationKind.DIRECT_MESSAGE,
 )
 
 
@@ -59,8 +59,8 @@ async def notify_addressed_members(context: Context, sent: SentMessage) -> None:
     mentioned_ids = list_mentioned_ids(sent.message.text)
     replied_ids = await list_quoted_sender_ids(context, sent.message) - mentioned_ids
     for notification_type, profile_ids in (
-        (NotificationType.MENTION, mentioned_ids),
-        (NotificationType.REPLY, replied_ids),
+        (NotificationKind.MENTION, mentioned_ids),
+        (NotificationKind.REPLY, replied_ids),
     ):
         if profile_ids:
             recipients = match_channel_members(sent.channel.id) & Profile.id.in_(profile_ids)

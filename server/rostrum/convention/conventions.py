@@ -27,7 +27,7 @@ from rostrum.mail.service import queue_email
 from rostrum.members.filters import IS_ACTIVE
 from rostrum.members.models import Profile
 from rostrum.notifications.delivery import notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from rostrum.pagination import Page, PageRequest, fetch_page
 
 
@@ -120,7 +120,7 @@ async def update_convention(
         await notify_profiles(
             context,
             match_registrants(convention),
-            NotificationType.EVENT_CHANGED,
+            NotificationKind.EVENT_CHANGED,
             ref_id=convention.id,
             actor=officer,
             subject=convention.title,
@@ -140,7 +140,7 @@ async def publish_convention(
         await notify_profiles(
             context,
             IS_ACTIVE,
-            NotificationType.CONVENTION_PUBLISHED,
+            NotificationKind.CONVENTION_PUBLISHED,
             ref_id=convention.id,
             actor=officer,
             subject=convention.title,
@@ -152,7 +152,7 @@ async def notify_cancellation(context: Context, officer: Profile, convention: Ev
     await notify_profiles(
         context,
         match_registrants(convention),
-        NotificationType.EVENT_CANCELLED,
+        NotificationKind.EVENT_CANCELLED,
         ref_id=convention.id,
         actor=officer,
         subject=convention.title,

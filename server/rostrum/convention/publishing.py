@@ -10,7 +10,7 @@ from rostrum.events.models import Event
 from rostrum.mail.service import queue_email
 from rostrum.members.models import Profile
 from rostrum.notifications.delivery import notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from rostrum.realtime import topics
 from rostrum.realtime.protocol import InvalidateEvent
 from rostrum.realtime.publishing import publish_events, publish_invalidation
@@ -56,7 +56,7 @@ async def notify_ticket_paid(
     await notify_profiles(
         context,
         Profile.id == holder.id,
-        NotificationType.TICKET_PAID,
+        NotificationKind.TICKET_PAID,
         ref_id=registration.id,
         subject=convention.title,
     )
@@ -78,7 +78,7 @@ async def notify_ticket_refunded(
     await notify_profiles(
         context,
         Profile.id == holder.id,
-        NotificationType.TICKET_REFUNDED,
+        NotificationKind.TICKET_REFUNDED,
         ref_id=registration.id,
         subject=convention.title,
     )

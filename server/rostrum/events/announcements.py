@@ -14,7 +14,7 @@ from rostrum.mail.service import queue_email
 from rostrum.members.filters import IS_ACTIVE, match_chapter_members
 from rostrum.members.models import Profile
 from rostrum.notifications.delivery import notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_invalidation
 
@@ -61,7 +61,7 @@ async def notify_about_event(
     leader: Profile,
     event: Event,
     recipients: ColumnElement[bool],
-    notification_type: NotificationType,
+    notification_type: NotificationKind,
 ) -> None:
     await notify_profiles(
         context, recipients, notification_type, ref_id=event.id, actor=leader, subject=event.title
@@ -71,9 +71,9 @@ async def notify_about_event(
 async def announce_new_event(context: Context, leader: Profile, event: Event) -> None:
     if event.chapter_id:
         recipients = match_chapter_members(event.chapter_id)
-        await notify_about_event(context, leader, event, recipients, NotificationType.CHAPTER_EVENT)
+        await notify_about_event(context, leader, event, recipients, NotificationKind.CHAPTER_EVENT)
     else:
-        await notify_about_event(context, leader, event, IS_ACTIVE, NotificationType.STATE_EVENT)
+        await notify_about_event(context, leader, event, IS_ACTIVE, NotificationKind.STATE_EVENT)
 
 
 async def email_members(
@@ -92,7 +92,7 @@ async def announce_cancellation(context: Context, leader: Profile, events: list[
     for index, event in enumerate(events):
         recipients = and_(match_participants([event]), ~match_participants(events[:index]))
         await notify_about_event(
-            context, leader, event, recipients, NotificationType.EVENT_CANCELLED
+            context, leader, event, recipients, NotificationKind.EVENT_CANCELLED
         )
         later_weeks = " The later weeks are cancelled too." if events[index + 1 :] else ""
         body = (
@@ -110,7 +110,7 @@ async def announce_cancelled_shift(
     await notify_profiles(
         context,
         recipients,
-        NotificationType.EVENT_CANCELLED,
+        NotificationKind.EVENT_CANCELLED,
         ref_id=event.id,
         actor=leader,
         subject=f"Your shift at {event.title}",

@@ -15,7 +15,7 @@ from rostrum.events.models import Event, EventKind, TablingSlot
 from rostrum.events.schedule import add_weeks, validate_schedule
 from rostrum.events.schemas import EventCreate, EventFields, EventRead, EventUpdate, SlotFields
 from rostrum.members.models import Profile
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 
 EDITABLE_FIELDS = ("title", "starts_at", "ends_at", "location", "description", "capacity")
 # A change to one of these notifies everyone who joined the event.
@@ -175,7 +175,7 @@ async def update_event(
             add_weeks(previous_values, week_count, zone).slots,
         )
         await announcements.notify_about_event(
-            context, leader, event, and_(is_affected, ~is_notified), NotificationType.EVENT_CHANGED
+            context, leader, event, and_(is_affected, ~is_notified), NotificationKind.EVENT_CHANGED
         )
         is_notified = or_(is_notified, is_affected)
     await announcements.publish_event_change(context, first_event.chapter_id)

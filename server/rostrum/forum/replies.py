@@ -23,7 +23,7 @@ from rostrum.members.models import Profile
 from rostrum.members.presentation import build_author_summary
 from rostrum.moderation.visibility import match_visible_to
 from rostrum.notifications.delivery import delete_notifications, notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from rostrum.pagination import Page, PageRequest, fetch_page
 
 
@@ -77,7 +77,7 @@ async def create_reply(
     await notify_profiles(
         context,
         and_(Profile.id == thread.author_id, IS_ACTIVE, match_unblocked_profiles(author.id)),
-        NotificationType.THREAD_REPLY,
+        NotificationKind.THREAD_REPLY,
         ref_id=thread_id,
         actor=author,
         subject=thread.title,

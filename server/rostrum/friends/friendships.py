@@ -15,7 +15,7 @@ from rostrum.friends.states import select_friendship_states
 from rostrum.members.directory import match_listed_profiles
 from rostrum.members.models import Profile
 from rostrum.notifications.delivery import delete_notifications, notify_profiles
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 from rostrum.rate_limits import RateLimit, count_attempt
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_invalidation
@@ -67,7 +67,7 @@ async def delete_request_notification(context: Context, friendship: Friendship) 
     await delete_notifications(
         context,
         friendship.from_id,
-        Notification.type == NotificationType.FRIEND_REQUEST,
+        Notification.type == NotificationKind.FRIEND_REQUEST,
         Notification.profile_id == friendship.to_id,
     )
 
@@ -78,7 +78,7 @@ async def mark_accepted(context: Context, viewer: Profile, friendship: Friendshi
     await notify_profiles(
         context,
         Profile.id == friendship.from_id,
-        NotificationType.FRIEND_ACCEPTED,
+        NotificationKind.FRIEND_ACCEPTED,
         ref_id=viewer.id,
         actor=viewer,
     )
@@ -116,7 +116,7 @@ async def send_request(context: Context, viewer: Profile, other_id: UUID) -> Fri
     await notify_profiles(
         context,
         Profile.id == other_id,
-        NotificationType.FRIEND_REQUEST,
+        NotificationKind.FRIEND_REQUEST,
         ref_id=viewer.id,
         actor=viewer,
     )

@@ -23,7 +23,7 @@ from rostrum.meetings.schemas import MeetingAdmission
 from rostrum.meetings.snapshots import publish_revision
 from rostrum.members.models import Profile
 from rostrum.notifications.delivery import notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from rostrum.rate_limits import RateLimit, count_attempt
 from rostrum.realtime import topics
 
@@ -69,7 +69,7 @@ async def notify_call_recipients(context: Context, starter: Profile, meeting: Me
     await notify_profiles(
         context,
         is_unmuted_member & match_unblocked_profiles(starter.id),
-        NotificationType.CALL,
+        NotificationKind.CALL,
         ref_id=meeting.channel_id,
         channel_id=meeting.channel_id,
         actor=starter,

@@ -1,46 +1,46 @@
 """The toggle that controls each notification type."""
 
-from rostrum.notifications.models import NotificationCategory, NotificationType
+from rostrum.notifications.models import NotificationCategory, NotificationKind
 
 TYPES_BY_CATEGORY = {
     NotificationCategory.MESSAGES: [
-        NotificationType.MENTION,
-        NotificationType.REPLY,
-        NotificationType.DIRECT_MESSAGE,
-        NotificationType.CALL,
+        NotificationKind.MENTION,
+        NotificationKind.REPLY,
+        NotificationKind.DIRECT_MESSAGE,
+        NotificationKind.CALL,
     ],
     NotificationCategory.SOCIAL: [
-        NotificationType.FRIEND_REQUEST,
-        NotificationType.FRIEND_ACCEPTED,
-        NotificationType.POST_COMMENT,
-        NotificationType.THREAD_REPLY,
+        NotificationKind.FRIEND_REQUEST,
+        NotificationKind.FRIEND_ACCEPTED,
+        NotificationKind.POST_COMMENT,
+        NotificationKind.THREAD_REPLY,
     ],
     NotificationCategory.MEMBERSHIP: [
-        NotificationType.APPLICATION_APPROVED,
-        NotificationType.APPLICATION_REJECTED,
-        NotificationType.ROLE_CHANGED,
-        NotificationType.STANDING_CHANGED,
+        NotificationKind.APPLICATION_APPROVED,
+        NotificationKind.APPLICATION_REJECTED,
+        NotificationKind.ROLE_CHANGED,
+        NotificationKind.STANDING_CHANGED,
     ],
     NotificationCategory.STATE: [
-        NotificationType.STATE_ANNOUNCEMENT,
-        NotificationType.STATE_EVENT,
-        NotificationType.CONVENTION_PUBLISHED,
+        NotificationKind.STATE_ANNOUNCEMENT,
+        NotificationKind.STATE_EVENT,
+        NotificationKind.CONVENTION_PUBLISHED,
     ],
-    NotificationCategory.CHAPTER: [NotificationType.CHAPTER_NEWS, NotificationType.CHAPTER_EVENT],
+    NotificationCategory.CHAPTER: [NotificationKind.CHAPTER_NEWS, NotificationKind.CHAPTER_EVENT],
     NotificationCategory.SIGN_UPS: [
-        NotificationType.EVENT_CHANGED,
-        NotificationType.EVENT_CANCELLED,
-        NotificationType.TICKET_PAID,
-        NotificationType.TICKET_REFUNDED,
+        NotificationKind.EVENT_CHANGED,
+        NotificationKind.EVENT_CANCELLED,
+        NotificationKind.TICKET_PAID,
+        NotificationKind.TICKET_REFUNDED,
     ],
     NotificationCategory.OUTCOMES: [
-        NotificationType.REPORT_OUTCOME,
-        NotificationType.SUPPORT_REPLY,
+        NotificationKind.REPORT_OUTCOME,
+        NotificationKind.SUPPORT_REPLY,
     ],
     NotificationCategory.LEADERSHIP: [
-        NotificationType.NEW_APPLICANT,
-        NotificationType.NEW_REPORT,
-        NotificationType.NEW_SUPPORT_TICKET,
+        NotificationKind.NEW_APPLICANT,
+        NotificationKind.NEW_REPORT,
+        NotificationKind.NEW_SUPPORT_TICKET,
     ],
 }
 

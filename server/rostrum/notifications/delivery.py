@@ -32,7 +32,7 @@ from rostrum.notifications.models import (
     IS_DIRECT_MESSAGE,
     DisabledCategory,
     Notification,
-    NotificationType,
+    NotificationKind,
 )
 from rostrum.notifications.push import queue_push
 from rostrum.notifications.schemas import NotificationEvent
@@ -86,7 +86,7 @@ def share_conversation_row(statement: Insert) -> Insert:
 
 
 def build_notification_insert(
-    recipients: ColumnElement[bool], notification_type: NotificationType
+    recipients: ColumnElement[bool], notification_type: NotificationKind
 ) -> Executable:
     """Return a statement that notifies the profiles matching `recipients` of each row of `DRAFTS`.
 
@@ -109,7 +109,7 @@ def build_notification_insert(
         .where(recipients, ~has_opted_out)
     )
     statement = insert(Notification).from_select(list(columns), rows)
-    if notification_type == NotificationType.DIRECT_MESSAGE:
+    if notification_type == NotificationKind.DIRECT_MESSAGE:
         statement = share_conversation_row(statement)
     inserted = statement.returning(Notification.__table__).cte()
     event_columns = inserted.c["type", "ref_id", "channel_id", "source_id", "subject"]
@@ -148,7 +148,7 @@ async def deliver_notifications(
 async def notify_profiles(
     context: Context,
     recipients: ColumnElement[bool],
-    notification_type: NotificationType,
+    notification_type: NotificationKind,
     *,
     ref_id: UUID,
     actor: Profile | None = None,

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from rostrum.database import Model, Record
 
 
-class NotificationType(StrEnum):
+class NotificationKind(StrEnum):
     NEW_APPLICANT = "new_applicant"
     APPLICATION_APPROVED = "application_approved"
     APPLICATION_REJECTED = "application_rejected"
@@ -68,7 +68,7 @@ class Notification(Record):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
     profile_id: Mapped[UUID] = mapped_column(ForeignKey("profile.id", ondelete="CASCADE"))
-    type: Mapped[NotificationType]
+    type: Mapped[NotificationKind]
     # The id of what the notification opens; its table depends on `type`.
     ref_id: Mapped[UUID] = mapped_column(index=True)
     actor_id: Mapped[UUID | None] = mapped_column(

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from rostrum.members.schemas import ProfileSummary
-from rostrum.notifications.models import NotificationCategory, NotificationType
+from rostrum.notifications.models import NotificationCategory, NotificationKind
 from rostrum.schemas import RequestSchema, Schema
 
 
@@ -15,7 +15,7 @@ class NotificationEvent(Schema):
     type: Literal["notification"] = "notification"
     # The same in the socket event and the push, so the app shows only one of them.
     delivery_id: UUID
-    notification_type: NotificationType
+    notification_type: NotificationKind
     ref_id: UUID
     channel_id: UUID | None
     # The message, comment or reply that `subject` quotes.
@@ -26,7 +26,7 @@ class NotificationEvent(Schema):
 
 class NotificationRead(Schema):
     id: UUID
-    type: NotificationType
+    type: NotificationKind
     ref_id: UUID
     channel_id: UUID | None
     channel_name: str | None

@@ -11,7 +11,7 @@ from rostrum.members.models import Profile
 from rostrum.members.presentation import build_profile_summary
 from rostrum.moderation.visibility import match_visible_to
 from rostrum.notifications.delivery import delete_notifications, notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from rostrum.pagination import Page, PageRequest, fetch_page
 from rostrum.posts.access import can_delete_comment, get_readable_comment, get_readable_post
 from rostrum.posts.models import Comment, Post, PostScope
@@ -70,7 +70,7 @@ async def create_comment(
         await notify_profiles(
             context,
             and_(Profile.id == post.author_id, IS_ACTIVE, match_unblocked_profiles(author.id)),
-            NotificationType.POST_COMMENT,
+            NotificationKind.POST_COMMENT,
             ref_id=post_id,
             actor=author,
             subject=build_excerpt(post.text),

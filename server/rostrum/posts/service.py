@@ -17,7 +17,7 @@ from rostrum.notifications.delivery import (
     notify_profiles,
     replace_excerpt,
 )
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 from rostrum.posts.access import can_delete_post, can_edit_post, get_readable_post
 from rostrum.posts.feeds import load_post
 from rostrum.posts.models import Post, PostLike, PostScope
@@ -49,7 +49,7 @@ async def announce_post(context: Context, author: Profile, post: Post) -> None:
     await notify_profiles(
         context,
         match_chapter_members(post.chapter_id) if post.chapter_id else IS_ACTIVE,
-        NotificationType.CHAPTER_NEWS if post.chapter_id else NotificationType.STATE_ANNOUNCEMENT,
+        NotificationKind.CHAPTER_NEWS if post.chapter_id else NotificationKind.STATE_ANNOUNCEMENT,
         ref_id=post.id,
         actor=author,
         subject=build_excerpt(post.text),

@@ -9,7 +9,7 @@ from rostrum.audit.recording import record_actions
 from rostrum.context import Context
 from rostrum.members.models import Profile, Standing
 from rostrum.notifications.delivery import notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_invalidation
 from rostrum.roster.access import (
@@ -54,7 +54,7 @@ async def apply_standing(
         await notify_profiles(
             context,
             changed_members,
-            NotificationType.STANDING_CHANGED,
+            NotificationKind.STANDING_CHANGED,
             ref_id=leader.chapter_id,
             subject=standing,
         )

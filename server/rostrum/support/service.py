@@ -14,7 +14,7 @@ from rostrum.members.filters import IS_STATE_OFFICER
 from rostrum.members.models import Profile, Status
 from rostrum.members.presentation import build_author_summary, build_private_profile
 from rostrum.notifications.delivery import notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from rostrum.pagination import Page, PageRequest, fetch_page
 from rostrum.rate_limits import RateLimit, count_attempt
 from rostrum.realtime import topics
@@ -136,7 +136,7 @@ async def notify_officers(context: Context, opener: Profile, ticket: SupportTick
     await notify_profiles(
         context,
         IS_STATE_OFFICER,
-        NotificationType.NEW_SUPPORT_TICKET,
+        NotificationKind.NEW_SUPPORT_TICKET,
         ref_id=ticket.id,
         actor=opener,
         subject=ticket.subject,
@@ -148,7 +148,7 @@ async def notify_opener(context: Context, ticket: SupportTicket, text: str) -> N
     await notify_profiles(
         context,
         Profile.id == ticket.opener_id,
-        NotificationType.SUPPORT_REPLY,
+        NotificationKind.SUPPORT_REPLY,
         ref_id=ticket.id,
         subject=ticket.subject,
     )

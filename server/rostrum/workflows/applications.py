@@ -18,7 +18,7 @@ from rostrum.members.models import Profile, Status
 from rostrum.members.presentation import load_private_profile, publish_profile_change
 from rostrum.members.schemas import PrivateProfileRead
 from rostrum.notifications.delivery import notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from rostrum.workflows.account_deletion import delete_account
 
 UNAPPROVED_STATUSES = (Status.PENDING, Status.REJECTED)
@@ -31,7 +31,7 @@ async def announce_application(context: Context, applicant: Profile) -> None:
     await notify_profiles(
         context,
         chapter_leaders if has_leaders else IS_STATE_OFFICER,
-        NotificationType.NEW_APPLICANT,
+        NotificationKind.NEW_APPLICANT,
         ref_id=applicant.id,
         actor=applicant,
     )

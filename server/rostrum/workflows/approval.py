@@ -17,7 +17,7 @@ from rostrum.members.models import Profile, Status
 from rostrum.members.presentation import load_private_profile
 from rostrum.members.schemas import BulkApprovalRead, PrivateProfileRead
 from rostrum.notifications.delivery import notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_access_change, publish_invalidation
 from rostrum.roster.models import Invitation
@@ -46,7 +46,7 @@ async def lock_applicant(context: Context, leader: Profile, profile_id: UUID) ->
 
 
 async def publish_decision(
-    context: Context, applicant: Profile, chapter: Chapter, notification_type: NotificationType
+    context: Context, applicant: Profile, chapter: Chapter, notification_type: NotificationKind
 ) -> None:
     await notify_profiles(
         context,
@@ -65,7 +65,7 @@ async def activate_applicant(context: Context, applicant: Profile) -> None:
     applicant.status = Status.ACTIVE
     applicant.approved_at = get_current_time()
     await join_default_channels(context, applicant)
-    await publish_decision(context, applicant, chapter, NotificationType.APPLICATION_APPROVED)
+    await publish_decision(context, applicant, chapter, NotificationKind.APPLICATION_APPROVED)
     await publish_invalidation(
         context, topics.list_reader_topics(chapter.id), "profiles", "roster", "channels"
     )
@@ -115,7 +115,7 @@ async def reject_applicant(
     applicant.status = Status.REJECTED
     applicant.status_reason = reason
     record_action(context, leader, "application_rejected", applicant.id, note=reason)
-    await publish_decision(context, applicant, chapter, NotificationType.APPLICATION_REJECTED)
+    await publish_decision(context, applicant, chapter, NotificationKind.APPLICATION_REJECTED)
     body = (
         f"{chapter.name} didn’t approve your application. The reason given:\n\n{reason}\n\n"
         f"You can apply again, to any chapter: {context.settings.build_app_url('')}\n"

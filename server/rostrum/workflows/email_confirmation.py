@@ -11,7 +11,7 @@ from rostrum.members.models import Profile, Status
 from rostrum.members.presentation import load_private_profile, publish_profile_change
 from rostrum.members.schemas import PrivateProfileRead
 from rostrum.notifications.delivery import delete_notifications
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 from rostrum.roster.access import get_roster_member, require_manageable_member
 from rostrum.roster.models import Invitation
 from rostrum.roster.publishing import publish_roster_change
@@ -38,7 +38,7 @@ async def accept_invitation(context: Context, profile: Profile) -> None:
             )
         )
         await activate_applicant(context, profile)
-        is_application = Notification.type == NotificationType.NEW_APPLICANT
+        is_application = Notification.type == NotificationKind.NEW_APPLICANT
         await delete_notifications(context, profile.id, is_application)
 
 

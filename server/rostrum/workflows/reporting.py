@@ -23,7 +23,7 @@ from rostrum.moderation.schemas import (
 )
 from rostrum.moderation.visibility import IS_UNRESOLVED
 from rostrum.notifications.delivery import delete_notifications, notify_profiles
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 from rostrum.rate_limits import RateLimit, count_attempt
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_invalidation
@@ -123,7 +123,7 @@ async def create_report(context: Context, reporter: Profile, values: ReportCreat
     if report_count == 1:
         # No actor, which would name the reporter.
         await notify_profiles(
-            context, match_reviewers(case), NotificationType.NEW_REPORT, ref_id=case.id
+            context, match_reviewers(case), NotificationKind.NEW_REPORT, ref_id=case.id
         )
     await publish_visibility_change(context, case, [reporter.id])
     await publish_case_change(context, case, [reporter.id])
@@ -151,17 +151,17 @@ async def decide_case(
 
     is_reporter = Profile.id.in_(select(Report.reporter_id).where(Report.case_id == case.id))
     reporter_ids = list(await context.session.scalars(select(Profile.id).where(is_reporter)))
-    await delete_notifications(context, case.id, Notification.type == NotificationType.NEW_REPORT)
+    await delete_notifications(context, case.id, Notification.type == NotificationKind.NEW_REPORT)
     if case.status == ReportStatus.ESCALATED:
         await notify_profiles(
-            context, match_state_reviewers(case), NotificationType.NEW_REPORT, ref_id=case.id
+            context, match_state_reviewers(case), NotificationKind.NEW_REPORT, ref_id=case.id
         )
     else:
         case.resolved_at = get_current_time()
         await context.session.flush()
         await publish_visibility_change(context, case, reporter_ids)
     await notify_profiles(
-        context, is_reporter, NotificationType.REPORT_OUTCOME, ref_id=case.id, subject=case.status
+        context, is_reporter, NotificationKind.REPORT_OUTCOME, ref_id=case.id, subject=case.status
     )
     await publish_case_change(context, case, reporter_ids)
     return await get_case(context, leader, case.id)

@@ -9,7 +9,7 @@ from rostrum.events.attendance import release_commitments
 from rostrum.members.models import Profile, Role, Status
 from rostrum.members.state_officers import require_another_state_officer
 from rostrum.notifications.delivery import notify_profiles
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from rostrum.roster.access import lock_member_for_access_change
 from rostrum.roster.presidency import release_presidency
 from rostrum.roster.publishing import publish_membership_change
@@ -20,7 +20,7 @@ async def announce_role(context: Context, officer: Profile, member: Profile, rol
     await notify_profiles(
         context,
         Profile.id == member.id,
-        NotificationType.ROLE_CHANGED,
+        NotificationKind.ROLE_CHANGED,
         ref_id=member.id,
         actor=officer,
         subject=role,

@@ -1,6 +1,6 @@
 import pytest
 
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 from tests.support.clients import get_error
 from tests.support.conventions import create_convention
 from tests.support.events import (
@@ -69,13 +69,13 @@ async def test_invalid_event_is_refused(president, fields, code):
 async def test_chapter_event_notifies_only_its_chapter(factory, president, member):
     await create_event(president)
 
-    assert await list_recipients(factory, NotificationType.CHAPTER_EVENT) == [member.uuid]
+    assert await list_recipients(factory, NotificationKind.CHAPTER_EVENT) == [member.uuid]
 
 
 async def test_state_event_notifies_other_chapters(factory, officer, member):
     await create_event(officer, kind="state")
 
-    assert await list_recipients(factory, NotificationType.STATE_EVENT) == [member.uuid]
+    assert await list_recipients(factory, NotificationKind.STATE_EVENT) == [member.uuid]
 
 
 async def test_new_location_notifies_only_those_who_joined(factory, president, member):
@@ -85,7 +85,7 @@ async def test_new_location_notifies_only_those_who_joined(factory, president, m
 
     await update_event(president, event, location="Library")
 
-    assert await list_recipients(factory, NotificationType.EVENT_CHANGED) == [member.uuid]
+    assert await list_recipients(factory, NotificationKind.EVENT_CHANGED) == [member.uuid]
 
 
 async def test_new_description_notifies_nobody(factory, president, member):
@@ -94,7 +94,7 @@ async def test_new_description_notifies_nobody(factory, president, member):
 
     (await update_event(president, event, description="Bring a pen")).raise_for_status()
 
-    assert await list_recipients(factory, NotificationType.EVENT_CHANGED) == []
+    assert await list_recipients(factory, NotificationKind.EVENT_CHANGED) == []
 
 
 async def test_edit_of_a_stale_revision_is_refused(officer, president):
@@ -144,7 +144,7 @@ async def test_moved_shift_notifies_only_its_volunteers(factory, officer, presid
     slots = [event["slots"][0], event["slots"][1] | build_slot(13, 15)]
     await update_event(president, event, slots=slots)
 
-    assert await list_recipients(factory, NotificationType.EVENT_CHANGED) == [member.uuid]
+    assert await list_recipients(factory, NotificationKind.EVENT_CHANGED) == [member.uuid]
 
 
 async def test_removed_shift_emails_its_volunteer(factory, president, member):
@@ -164,7 +164,7 @@ async def test_cancellation_notifies_a_member_once(factory, president, member):
 
     await cancel_event(president, event)
 
-    assert await list_recipients(factory, NotificationType.EVENT_CANCELLED) == [member.uuid]
+    assert await list_recipients(factory, NotificationKind.EVENT_CANCELLED) == [member.uuid]
 
 
 async def test_cancellation_email_uses_the_federation_zone(factory, president, member):

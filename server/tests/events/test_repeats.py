@@ -7,7 +7,7 @@ from hypothesis import strategies as st
 
 from rostrum.events.schedule import add_weeks
 from rostrum.events.schemas import EventFields
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 from tests.support.events import (
     add_rsvp,
     build_slot,
@@ -74,7 +74,7 @@ async def test_each_week_has_its_own_shifts(president, member):
 async def test_series_is_announced_once(factory, president, member):
     await create_event(president, weekCount=4)
 
-    is_announcement = Notification.type == NotificationType.CHAPTER_EVENT
+    is_announcement = Notification.type == NotificationKind.CHAPTER_EVENT
     assert len(await factory.list_rows(Notification, is_announcement)) == 1
 
 
@@ -142,7 +142,7 @@ async def test_edit_of_later_weeks_notifies_a_member_once(factory, president, me
 
     await update_event(president, first_week, location="Library", includeLaterWeeks=True)
 
-    is_change = Notification.type == NotificationType.EVENT_CHANGED
+    is_change = Notification.type == NotificationKind.EVENT_CHANGED
     assert len(await factory.list_rows(Notification, is_change)) == 1
 
 

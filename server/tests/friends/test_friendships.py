@@ -4,12 +4,12 @@ import pytest
 
 from rostrum.friends.models import Friendship
 from rostrum.members.models import Status
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 from tests.support.channels import list_names
 from tests.support.clients import get_error
 from tests.support.community import wait_for_invalidation
 
-FRIEND_TYPES = [NotificationType.FRIEND_REQUEST, NotificationType.FRIEND_ACCEPTED]
+FRIEND_TYPES = [NotificationKind.FRIEND_REQUEST, NotificationKind.FRIEND_ACCEPTED]
 
 
 async def get_states(first, second):

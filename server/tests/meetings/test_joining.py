@@ -7,7 +7,7 @@ from rostrum.chat.models import ChannelKind
 from rostrum.friends.models import Block
 from rostrum.meetings.joining import START_LIMIT
 from rostrum.meetings.models import Meeting
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 from tests.meetings.devices import connect_device, create_conversation
 
 
@@ -149,13 +149,13 @@ async def test_private_call_notifies_the_others(factory, runtime, member, presid
 
     await (await connect_device(member)).start_meeting(channel_id)
 
-    rows = await factory.list_rows(Notification, Notification.type == NotificationType.CALL)
+    rows = await factory.list_rows(Notification, Notification.type == NotificationKind.CALL)
     assert [(row.profile_id, row.ref_id) for row in rows] == [(president.uuid, channel_id)]
 
 
 @pytest.mark.usefixtures("president", "host")
 async def test_channel_meeting_notifies_nobody(factory):
-    assert await factory.list_rows(Notification, Notification.type == NotificationType.CALL) == []
+    assert await factory.list_rows(Notification, Notification.type == NotificationKind.CALL) == []
 
 
 async def test_block_stops_starting_a_dm_call(runtime, member, president):

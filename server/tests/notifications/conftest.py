@@ -4,7 +4,7 @@ import pytest
 
 from rostrum.members.models import Profile
 from rostrum.notifications.delivery import delete_matching_notifications, notify_profiles
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 
 
 @pytest.fixture
@@ -12,7 +12,7 @@ def notify(runtime):
     """Return a function that notifies one client, and returns the notification's `ref_id`."""
 
     async def notify_client(
-        client, notification_type=NotificationType.CHAPTER_NEWS, actor=None, **options
+        client, notification_type=NotificationKind.CHAPTER_NEWS, actor=None, **options
     ):
         options.setdefault("ref_id", uuid4())
         async with runtime.open_context() as context:

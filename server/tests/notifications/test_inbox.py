@@ -9,10 +9,10 @@ from rostrum.jobs import run_job
 from rostrum.members.models import Status
 from rostrum.moderation.models import ReportCase, TargetType
 from rostrum.notifications import delivery, inbox
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 from tests.support.clients import get_error
 
-DIRECT_MESSAGE = NotificationType.DIRECT_MESSAGE
+DIRECT_MESSAGE = NotificationKind.DIRECT_MESSAGE
 
 
 async def list_values(client, field="subject", **params):
@@ -41,7 +41,7 @@ async def test_inbox_is_paged_newest_first(member, notify):
 
 async def test_row_names_its_actor_and_channel(member, president, notify):
     channel = await member.find_channel("chapter")
-    await notify(member, NotificationType.MENTION, president, channel_id=UUID(channel["id"]))
+    await notify(member, NotificationKind.MENTION, president, channel_id=UUID(channel["id"]))
 
     [item] = await member.list_items("/notifications")
 
@@ -140,7 +140,7 @@ async def test_shared_row_counts_from_one_after_it_was_read(member, notify):
 
 async def test_reading_a_channel_marks_only_its_rows(runtime, member, notify):
     channel_id = UUID((await member.find_channel("chapter"))["id"])
-    await notify(member, NotificationType.MENTION, channel_id=channel_id)
+    await notify(member, NotificationKind.MENTION, channel_id=channel_id)
     await notify(member, subject="News")
 
     async with runtime.open_context() as context:
@@ -179,7 +179,7 @@ async def test_row_about_hidden_content_is_neither_listed_nor_counted(runtime, m
 
 async def test_excerpt_of_hidden_content_is_blank(runtime, member, notify):
     comment_id = uuid4()
-    await notify(member, NotificationType.POST_COMMENT, subject="Abuse", source_id=comment_id)
+    await notify(member, NotificationKind.POST_COMMENT, subject="Abuse", source_id=comment_id)
 
     await hide_target(runtime, comment_id)
 

@@ -1,6 +1,6 @@
 from rostrum.members.models import Status
 from rostrum.notifications.categories import CATEGORY_BY_TYPE
-from rostrum.notifications.models import NotificationType
+from rostrum.notifications.models import NotificationKind
 
 
 async def set_preference(client, category, *, enabled):
@@ -9,14 +9,14 @@ async def set_preference(client, category, *, enabled):
 
 
 def test_every_type_has_a_toggle():
-    assert set(CATEGORY_BY_TYPE) == set(NotificationType)
+    assert set(CATEGORY_BY_TYPE) == set(NotificationKind)
 
 
 async def test_disabled_category_stops_only_its_types(member, notify):
     await set_preference(member, "chapter", enabled=False)
 
-    await notify(member, NotificationType.CHAPTER_NEWS)
-    await notify(member, NotificationType.STATE_EVENT)
+    await notify(member, NotificationKind.CHAPTER_NEWS)
+    await notify(member, NotificationKind.STATE_EVENT)
 
     assert [item["type"] for item in await member.list_items("/notifications")] == ["state_event"]
 
@@ -24,7 +24,7 @@ async def test_disabled_category_stops_only_its_types(member, notify):
 async def test_preference_affects_only_its_owner(member, president, notify):
     await set_preference(president, "chapter", enabled=False)
 
-    await notify(member, NotificationType.CHAPTER_NEWS)
+    await notify(member, NotificationKind.CHAPTER_NEWS)
 
     assert len(await member.list_items("/notifications")) == 1
 

@@ -5,7 +5,7 @@ import pytest
 from rostrum.chapters.models import Chapter
 from rostrum.members.filters import IS_STATE_OFFICER
 from rostrum.members.models import Profile, Role, Status
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 from tests.support.channels import join_channel
 from tests.support.clients import get_error
 
@@ -44,7 +44,7 @@ async def test_chapter_records_its_new_president(factory, officer, president, me
 async def test_both_presidents_are_notified(factory, officer, president, member):
     await assign_role(officer, member, "chapter_president")
 
-    rows = await factory.list_rows(Notification, Notification.type == NotificationType.ROLE_CHANGED)
+    rows = await factory.list_rows(Notification, Notification.type == NotificationKind.ROLE_CHANGED)
     assert {row.profile_id: row.subject for row in rows} == {
         member.uuid: "chapter_president",
         president.uuid: "chapter_officer",

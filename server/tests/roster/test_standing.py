@@ -1,5 +1,5 @@
 from rostrum.members.models import Role
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 from tests.support.clients import get_error
 
 
@@ -33,7 +33,7 @@ async def test_repeating_a_change_notifies_once(factory, president, member):
     await set_standing(president, "probation", profileIds=[member.id])
 
     rows = await factory.list_rows(
-        Notification, Notification.type == NotificationType.STANDING_CHANGED
+        Notification, Notification.type == NotificationKind.STANDING_CHANGED
     )
     assert [(row.profile_id, row.subject) for row in rows] == [(member.uuid, "probation")]
 

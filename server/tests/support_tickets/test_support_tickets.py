@@ -1,7 +1,7 @@
 import pytest
 
 from rostrum.members.models import Role, Status
-from rostrum.notifications.models import Notification, NotificationType
+from rostrum.notifications.models import Notification, NotificationKind
 from tests.support.clients import get_error
 
 TICKET = {"subject": "Moving chapters", "body": "Can you move me to Juniper College?"}
@@ -34,7 +34,7 @@ async def test_account_of_any_status_opens_a_ticket(factory, status):
 
 async def test_new_ticket_notifies_the_state_officers(factory, officer, ticket_path):
     [row] = await factory.list_rows(
-        Notification, Notification.type == NotificationType.NEW_SUPPORT_TICKET
+        Notification, Notification.type == NotificationKind.NEW_SUPPORT_TICKET
     )
 
     assert row.profile_id == officer.uuid
