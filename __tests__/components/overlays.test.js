@@ -45,7 +45,7 @@ test('a snackbar stays above the keyboard', async () => {
     select({ isVisible: true, height: 300 })
   );
 
-  renderOverlay(<ThemedSnackbar message="Saved" />);
+  renderOverlay(<ThemedSnackbar message="Saved" onClose={() => {}} />);
 
   await screen.findByText('Saved');
   expect(
