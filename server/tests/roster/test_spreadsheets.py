@@ -37,6 +37,8 @@ EQUIVALENT_FILES = {
     "upper-case header": CLEAN_TEXT.replace("Email", "EMAIL").encode(),
     "abbreviated years": CLEAN_TEXT.replace(",20", ",'").encode(),
     "padded cells": CLEAN_TEXT.replace(",", "\u00a0, ").encode(),
+    "terminal color codes": CLEAN_TEXT.replace("José", "\x1b[1;32mJosé\x1b[0m").encode(),
+    "control characters": CLEAN_TEXT.replace("José", "Jo\x7fs\x07é\x9c").encode(),
     "repeated header": CLEAN_TEXT.replace("Zoë", f"{CLEAN_TEXT.splitlines()[0]}\nZoë").encode(),
     "upper-case values": CLEAN_TEXT.replace("jose@", "JOSE@").replace("good", "GOOD").encode(),
 }

@@ -28,7 +28,12 @@ MAX_SCANNED_ROWS = 1_048_576
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t|"
 EMAIL_PATTERN = re.compile(r"[^@\s,;|]+@[^@\s,;|]+")
-INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1b\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+# Terminal control sequences, then control characters that are not whitespace, then format marks.
+INVISIBLE_CHARACTERS = re.compile(
+    r"\x1b\[[0-?]*[ -/]*[@-~]"
+    r"|[\x00-\x08\x0e-\x1b\x7f-\x84\x86-\x9f]"
+    r"|[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]"
+)
 
 
 @dataclass(frozen=True)
