@@ -6,15 +6,18 @@ from fastapi import APIRouter
 
 from rostrum.accounts.authentication import StateOfficer
 from rostrum.context import RequestContext
-from rostrum.convention import conventions, payments, program, sales
+from rostrum.convention import conventions, direct_sales, payments, program, sales
 from rostrum.convention.schemas import (
     AgendaItemInput,
     ConventionInput,
     ConventionRead,
     ConventionSummary,
+    DirectSale,
     ManagedRegistrationRead,
     RecordedPayment,
+    RefundProgress,
     RegistrationFilter,
+    RegistrationRead,
     SalesTotalsRead,
     TicketTypeInput,
 )
@@ -141,6 +144,20 @@ async def get_sales_totals(
     context: RequestContext, officer: StateOfficer, convention_id: UUID
 ) -> SalesTotalsRead:
     return await sales.compute_totals(context, officer, convention_id)
+
+
+@router.post("/conventions/{convention_id}/refunds")
+async def refund_batch(
+    context: RequestContext, officer: StateOfficer, convention_id: UUID
+) -> RefundProgress:
+    return await payments.refund_batch(context, officer, convention_id)
+
+
+@router.post("/registrations/sales")
+async def sell_ticket(
+    context: RequestContext, officer: StateOfficer, body: DirectSale
+) -> RegistrationRead:
+    return await direct_sales.sell_ticket(context, officer, body)
 
 
 @router.post("/registrations/{registration_id}/payment", status_code=204)

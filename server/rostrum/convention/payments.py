@@ -9,23 +9,24 @@ from contextlib import asynccontextmanager
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import not_, select, update
+from sqlalchemy import func, not_, select, update
 
 from rostrum.audit.recording import record_action
 from rostrum.clock import get_current_time
 from rostrum.context import Context
 from rostrum.convention.access import (
+    get_convention,
     lock_convention,
     lock_convention_and_registration,
     lock_registration,
 )
 from rostrum.convention.expiry import mark_expired
-from rostrum.convention.filters import match_reserved
+from rostrum.convention.filters import IS_PAID, match_reserved
 from rostrum.convention.models import PaymentMethod, Registration, RegistrationStatus
 from rostrum.convention.presentation import build_registration
 from rostrum.convention.publishing import format_price, notify_ticket_refunded
 from rostrum.convention.registrations import mark_paid, release_seat, require_eligible_standing
-from rostrum.convention.schemas import RecordedPayment, RegistrationRead
+from rostrum.convention.schemas import RecordedPayment, RefundProgress, RegistrationRead
 from rostrum.convention.seats import build_sold_out_error, has_seat
 from rostrum.errors import ApiError, ConflictError
 from rostrum.members.models import Profile
@@ -34,6 +35,7 @@ from rostrum.services import CardDeclinedError
 GATEWAY_TIMEOUT_SECONDS = 10
 # Longer than any request, so that a charge in progress is never taken for an abandoned one.
 ABANDONED_CHARGE_AGE = timedelta(minutes=10)
+REFUND_BATCH_SIZE = 20
 
 
 class PaymentRequiredError(ApiError):
@@ -129,9 +131,12 @@ async def refund_abandoned_charges(context: Context) -> None:
         )
 
 
-def describe_ticket(registration: Registration) -> str:
+def audit_payment(
+    context: Context, officer: Profile, action: str, registration: Registration
+) -> None:
     price = format_price(registration.price_cents)
-    return f"{registration.ticket_type.name}, {price}, {registration.payment_method}"
+    detail = f"{registration.ticket_type.name}, {price}, {registration.payment_method}"
+    record_action(context, officer, action, registration.profile_id, detail)
 
 
 async def record_payment(
@@ -148,9 +153,7 @@ async def record_payment(
         raise build_sold_out_error(registration.ticket_type)
     method = PaymentMethod(payment.method)
     await mark_paid(context, convention, registration, method, payment.reference or None)
-    record_action(
-        context, officer, "payment_recorded", registration.profile_id, describe_ticket(registration)
-    )
+    audit_payment(context, officer, "payment_recorded", registration)
 
 
 async def refund_registration(context: Context, officer: Profile, registration_id: UUID) -> None:
@@ -170,8 +173,22 @@ async def refund_registration(context: Context, officer: Profile, registration_i
         raise ConflictError("not_paid", f"status is {registration.status}, expected paid")
     registration.refunded_at = get_current_time()
     await release_seat(context, registration, RegistrationStatus.REFUNDED)
-    record_action(
-        context, officer, "payment_refunded", registration.profile_id, describe_ticket(registration)
-    )
+    audit_payment(context, officer, "payment_refunded", registration)
     if registration.profile:
         await notify_ticket_refunded(context, convention, registration, registration.profile)
+
+
+async def refund_batch(context: Context, officer: Profile, convention_id: UUID) -> RefundProgress:
+    """Refund up to `REFUND_BATCH_SIZE` tickets of a cancelled convention, each in a transaction."""
+    convention = await get_convention(context, officer, convention_id)
+    if not convention.cancelled:
+        raise ConflictError("convention_not_cancelled", "cancelled is false, expected true")
+    conditions = (Registration.event_id == convention_id, IS_PAID)
+    registration_ids = await context.session.scalars(
+        select(Registration.id).where(*conditions).limit(REFUND_BATCH_SIZE)
+    )
+    for registration_id in registration_ids.all():
+        await refund_registration(context, officer, registration_id)
+        await context.release_connection()
+    remaining = await context.session.execute(select(func.count()).where(*conditions))
+    return RefundProgress(remaining_count=remaining.scalar_one())

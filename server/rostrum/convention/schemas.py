@@ -66,6 +66,11 @@ class RecordedPayment(RequestSchema):
     reference: TrimmedText = Field(default="", max_length=100)
 
 
+class DirectSale(RecordedPayment):
+    profile_id: UUID
+    ticket_type_id: UUID
+
+
 class ScanCreate(RequestSchema):
     client_id: str = Field(min_length=16, max_length=64, pattern=r"^[A-Za-z0-9_-]+$")
     code: TrimmedText = Field(max_length=200)
@@ -174,6 +179,10 @@ class SalesTotalsRead(Schema):
     refunded_cents: int
     ticket_types: list[TicketTypeTotal]
     methods: list[MethodTotal]
+
+
+class RefundProgress(Schema):
+    remaining_count: int
 
 
 class CheckInStaffRead(Schema):

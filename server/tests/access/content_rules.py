@@ -103,6 +103,9 @@ RULES = [
     Rule(f"DELETE {CONVENTION_PATH}", STATE_OFFICERS, ids=DRAFT),
     Rule(f"POST {CONVENTION_PATH}/publish", STATE_OFFICERS),
     Rule(f"POST {CONVENTION_PATH}/cancel", STATE_OFFICERS),
+    Rule(
+        f"POST {CONVENTION_PATH}/refunds", STATE_OFFICERS, accepted_error="convention_not_cancelled"
+    ),
     Rule(f"POST {CONVENTION_PATH}/ticket-types", STATE_OFFICERS, TICKET_TYPE),
     Rule(f"PUT {TICKET_TYPE_PATH}", STATE_OFFICERS, TICKET_TYPE),
     Rule(f"DELETE {TICKET_TYPE_PATH}", STATE_OFFICERS, ids={"ticket_type_id": "unsold_type_id"}),
@@ -125,6 +128,12 @@ RULES = [
     ),
     Rule(f"POST {CONVENTION_PATH}/scans/{{scan_id}}/undo", CHECK_IN_STAFF),
     Rule("POST /registrations", ACTIVE, {"ticketTypeId": "{ticket_type_id}"}),
+    Rule(
+        "POST /registrations/sales",
+        STATE_OFFICERS,
+        {"profileId": "{profile_id}", "ticketTypeId": "{ticket_type_id}", "method": "cash"},
+        accepted_error="member_has_ticket",
+    ),
     Rule(f"GET {REGISTRATION_PATH}/convention", OWNER),
     Rule(f"POST {REGISTRATION_PATH}/confirm", OWNER, {"paymentToken": APPROVED_CARD_TOKEN}),
     Rule(f"POST {REGISTRATION_PATH}/cancel", OWNER),
