@@ -10,6 +10,7 @@ import MemberSync from '../components/Session/MemberSync';
 import { useSessionStore } from '../stores/session';
 import { useSelectedTheme } from '../utils/themes';
 import { translate } from '../utils/translation';
+import { useReducedMotion } from '../utils/useReducedMotion';
 import { useWideLayout } from '../utils/useWideLayout';
 import { ACCESS } from './access';
 import BottomTabsNavigator from './BottomTabsNavigator';
@@ -27,6 +28,7 @@ const DOCUMENT_TITLE = { formatter: () => translate('app.name') };
 function RootNavigator() {
   const theme = useSelectedTheme();
   const isWide = useWideLayout();
+  const isMotionReduced = useReducedMotion();
   const session = useSessionStore();
   const isMember = ACCESS.member(session);
 
@@ -66,7 +68,7 @@ function RootNavigator() {
             screenOptions={{
               headerShown: false,
               cardStyle: { flex: 1 },
-              ...(isWide && { animation: 'none' }),
+              ...((isWide || isMotionReduced) && { animation: 'none' }),
             }}
           >
             {isMember && (

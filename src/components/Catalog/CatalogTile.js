@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
   icon: { alignItems: 'center', justifyContent: 'center' },
   square: { width: 48, height: 48, borderRadius: RADII.card },
   circle: { width: 56, height: 56, borderRadius: RADII.pill, borderWidth: 1 },
-  badge: { position: 'absolute', top: -5, right: -6 },
+  badge: { position: 'absolute', top: -5, left: '50%' },
   label: { textAlign: 'center' },
 });
 
@@ -36,11 +36,6 @@ function CatalogTile({ entry, tone, style }) {
           name={entry.icon}
           color={tone && tone !== 'tonal' ? TONES[tone].text : 'primary'}
         />
-        <CountBadge
-          count={entry.count}
-          ringColor={tone ? 'surface' : 'background'}
-          style={styles.badge}
-        />
       </View>
       <ThemedText
         variant="labelMedium"
@@ -50,6 +45,11 @@ function CatalogTile({ entry, tone, style }) {
       >
         {entry.label}
       </ThemedText>
+      <CountBadge
+        count={entry.count}
+        ringColor={tone ? 'surface' : 'background'}
+        style={[styles.badge, { marginLeft: tone ? 10 : 14 }]}
+      />
     </PressableSurface>
   );
 }

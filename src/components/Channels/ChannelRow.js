@@ -50,9 +50,7 @@ function ChannelRow({ channel, timeText, meeting, isSelected }) {
     >
       <PressableSurface
         isRow
-        aria-label={muted ? translate('channels.mutedLabel', { label }) : label}
         onPress={() => openScreen('Conversation', { channelId: channel.id })}
-        accessibilityHint={(preview.prefix?.label ?? '') + preview.text}
         onLongPress={() => showChannelMenu(channel)}
         style={styles.row}
       >
@@ -64,6 +62,9 @@ function ChannelRow({ channel, timeText, meeting, isSelected }) {
         <View style={styles.fill}>
           <View style={styles.line}>
             <ThemedText
+              aria-label={
+                muted ? translate('channels.mutedLabel', { label }) : label
+              }
               variant="titleMedium"
               weight={isUnread || isSelected ? 'bold' : 'medium'}
               color={muted ? 'onSurfaceVariant' : 'onSurface'}

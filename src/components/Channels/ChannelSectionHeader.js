@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SCREEN_MARGIN } from '../../constants/layout';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../constants/layout';
 import { toggleSection } from '../../stores/channelSections';
 import { translate } from '../../utils/translation';
 import PressableSurface from '../Controls/PressableSurface';
@@ -9,14 +9,12 @@ import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 32,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    marginTop: 4,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  collapsed: { minHeight: 44 },
   badge: { marginLeft: 'auto' },
 });
 
@@ -28,9 +26,8 @@ function ChannelSectionHeader({ section: { id, isCollapsed, unreadCount } }) {
       isRow
       aria-label={addCountToLabel(title, unreadCount)}
       aria-expanded={!isCollapsed}
-      hitSlop={{ top: 4 }}
       onPress={() => toggleSection(id)}
-      style={[styles.header, isCollapsed && styles.collapsed]}
+      style={styles.header}
     >
       <ThemedText variant="labelSmall" color="onSurfaceVariant">
         {title}

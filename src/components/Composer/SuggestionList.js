@@ -35,7 +35,6 @@ function SuggestionList({ suggestions, selectedIndex, isWide, onSelect }) {
       <PressableSurface
         key={profile?.id ?? emoji.value}
         isRow
-        aria-label={label}
         onPress={() => onSelect(suggestion)}
         style={[
           styles.row,

@@ -10,11 +10,10 @@ function OwnProfileButton() {
   const viewer = useViewer();
   return (
     <PressableSurface
-      aria-label={translate('members.ownProfile')}
       hitSlop={getHitSlop(40)}
       onPress={() => openScreen('Profile', { profileId: viewer.id })}
     >
-      <MemberAvatar profile={viewer} />
+      <MemberAvatar profile={viewer} label={translate('members.ownProfile')} />
     </PressableSurface>
   );
 }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { MIN_TOUCH_SIZE } from '../../constants/layout';
 import { useReducedMotion } from '../../utils/useReducedMotion';
 import CountBadge, { addCountToLabel } from '../Display/CountBadge';
 import ThemedText from '../Display/ThemedText';
@@ -13,7 +14,12 @@ const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1, paddingHorizontal: 4 },
   tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 12 },
-  label: { minHeight: 46, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
   indicator: {
     position: 'absolute',
     left: 0,

@@ -53,7 +53,7 @@ function ConversationHeader({ channel }) {
       )}
       <PressableSurface
         isRow
-        aria-label={translate('conversation.openDetails', { title })}
+        accessibilityHint={translate('conversation.openDetails')}
         onPress={() => openScreen('ChannelDetails', params)}
         style={[styles.heading, isWide && styles.wideHeading]}
       >

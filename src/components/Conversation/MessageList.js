@@ -9,6 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { translate } from '../../utils/translation';
+import { useReducedMotion } from '../../utils/useReducedMotion';
 import MessageRow from '../Messages/MessageRow';
 import ConversationIntro from './ConversationIntro';
 import PageStatus from './PageStatus';
@@ -45,6 +46,7 @@ function MessageList({
   onSequenceSeen,
 }) {
   const { target, older, newer } = timeline;
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const hasIntro = timeline.isLoaded && !older.hasPage;
   const data = useMemo(
@@ -77,7 +79,7 @@ function MessageList({
       listRef.current.scrollToIndex({
         index,
         viewPosition: 0.4,
-        animated: true,
+        animated: !isMotionReduced,
       });
     }
   });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { getHitSlop } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
 import { getDisplayName } from '../../utils/members';
 import { translate } from '../../utils/translation';
@@ -42,6 +43,7 @@ function AuthorLine({
     <View style={styles.line}>
       <PressableSurface
         disabled={!author}
+        hitSlop={getHitSlop(44)}
         onPress={() => openScreen('Profile', { profileId: author.id })}
         style={styles.author}
       >

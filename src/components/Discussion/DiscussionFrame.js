@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { translate } from '../../utils/translation';
+import { useReducedMotion } from '../../utils/useReducedMotion';
 import PillButton from '../Controls/PillButton';
 import SectionHeader from '../Display/SectionHeader';
 import ListSkeleton from '../Screens/ListSkeleton';
@@ -32,6 +33,7 @@ function DiscussionFrame({
   composerProps,
   onSend,
 }) {
+  const isMotionReduced = useReducedMotion();
   const list = useRef(null);
   const [sentId, setSentId] = useState(null);
   const scrolledId = useRef(null);
@@ -41,9 +43,13 @@ function DiscussionFrame({
     const index = items.findIndex((item) => item.id === sentId);
     if (index >= 0 && scrolledId.current !== sentId) {
       scrolledId.current = sentId;
-      list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+      list.current?.scrollToIndex({
+        index,
+        viewPosition: 0.5,
+        animated: !isMotionReduced,
+      });
     }
-  }, [items, sentId]);
+  }, [items, sentId, isMotionReduced]);
 
   async function sendResponse(text) {
     setSentId((await onSend(text)).id);

@@ -22,8 +22,11 @@ export function getAvatarTint(profileId) {
   return pickByHash(profileId, AVATAR_TINTS);
 }
 
-/** A member's photo over their initials. Without `profile` it shows a generic figure. */
-function MemberAvatar({ profile, size = 40, style }) {
+/**
+ * A member's photo over their initials. Without `profile` it shows a generic figure. It is decorative
+ * unless it has a `label`, which names a button that holds nothing else.
+ */
+function MemberAvatar({ profile, size = 40, label, style }) {
   const { colors } = useTheme();
   const tint = profile
     ? getAvatarTint(profile.id)
@@ -32,7 +35,9 @@ function MemberAvatar({ profile, size = 40, style }) {
   const fontSize = Math.max(11, Math.round(size * 0.36));
   return (
     <View
-      aria-hidden
+      {...(label
+        ? { 'role': 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
       style={[
         styles.avatar,
         { width: size, height: size, backgroundColor: tint.fill },

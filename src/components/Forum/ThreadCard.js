@@ -28,20 +28,9 @@ function ThreadCard({ thread }) {
     count: thread.replyCount,
   });
   const age = formatAge(thread.lastReplyAt);
-  const states = ['unread', 'pinned', 'locked']
-    .filter((name) => thread[name])
-    .map((name) => translate(`forum.${name}`));
 
   return (
     <SurfaceCard
-      aria-label={[
-        thread.title,
-        ...states,
-        thread.category.name,
-        authorName,
-        replyCount,
-        age,
-      ].join(', ')}
       onPress={() => openScreen('Thread', { threadId: thread.id })}
       style={styles.card}
     >
@@ -57,6 +46,8 @@ function ThreadCard({ thread }) {
         </ThemedText>
         {thread.unread && (
           <View
+            role="img"
+            aria-label={translate('forum.unread')}
             style={[styles.unreadDot, { backgroundColor: colors.primary }]}
           />
         )}

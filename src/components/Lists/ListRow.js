@@ -46,6 +46,9 @@ function ListRow({
       {leading}
       <View style={styles.text}>
         <ThemedText
+          aria-label={
+            badgeCount ? addCountToLabel(title, badgeCount) : undefined
+          }
           variant="titleMedium"
           weight={leading ? 'semiBold' : 'medium'}
           color={isDestructive ? 'error' : 'onSurface'}
@@ -82,12 +85,7 @@ function ListRow({
     return <View style={[styles.row, style]}>{content}</View>;
   }
   return (
-    <PressableSurface
-      isRow
-      aria-label={badgeCount ? addCountToLabel(title, badgeCount) : undefined}
-      style={[styles.row, style]}
-      {...props}
-    >
+    <PressableSurface isRow style={[styles.row, style]} {...props}>
       {content}
     </PressableSurface>
   );

@@ -95,20 +95,21 @@ function ActiveCallBar({ isAboveTabBar }) {
         ]}
       >
         <PressableSurface
-          aria-label={translate('meetings.returnToNamed', { title })}
           onPress={() => openScreen('Meeting', { channelId })}
           style={styles.summary}
         >
           <IconTile icon="volume-high" tone="gold" style={styles.icon} />
           <View style={styles.text}>
             <ThemedText
+              aria-label={translate('meetings.returnToNamed', { title })}
               variant="labelLarge"
               color="inverseOnSurface"
               numberOfLines={1}
             >
               {title}
             </ThemedText>
-            <ThemedText numberOfLines={1} {...detailProps}>
+            {/* Hidden, because TalkBack would read the button again at every tick of the clock. */}
+            <ThemedText aria-hidden numberOfLines={1} {...detailProps}>
               {meeting && (
                 <>
                   <ElapsedTime startedAt={meeting.startedAt} {...detailProps} />

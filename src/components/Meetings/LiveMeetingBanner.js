@@ -44,7 +44,6 @@ function LiveMeetingBanner({ channel }) {
     .join(' · ');
   return (
     <PressableSurface
-      aria-label={summary}
       onPress={() => openScreen('Meeting', { channelId: channel.id })}
       style={[styles.banner, { backgroundColor: colors.successContainer }]}
     >

@@ -7,7 +7,7 @@ import PressableSurface from '../Controls/PressableSurface';
 import ThemedText from '../Display/ThemedText';
 import { useQuote } from './useQuote';
 
-const HIT_SLOP = { top: 12, bottom: 12 };
+const HIT_SLOP = { top: 13, bottom: 13 };
 
 const styles = StyleSheet.create({
   quote: {

@@ -23,9 +23,11 @@ const styles = StyleSheet.create({
     marginBottom: 2,
   },
   chip: {
+    minWidth: 42,
     minHeight: 28,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 5,
     paddingHorizontal: 9,
     borderWidth: 1,

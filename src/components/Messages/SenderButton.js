@@ -13,11 +13,13 @@ function SenderButton({ senderId }) {
   }
   return (
     <PressableSurface
-      aria-label={translate('messages.openProfile', { name: sender.name })}
       hitSlop={getHitSlop(40)}
       onPress={() => openScreen('Profile', { profileId: senderId })}
     >
-      <MemberAvatar profile={sender} />
+      <MemberAvatar
+        profile={sender}
+        label={translate('messages.openProfile', { name: sender.name })}
+      />
     </PressableSurface>
   );
 }

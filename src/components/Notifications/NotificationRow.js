@@ -31,24 +31,14 @@ function NotificationRow({ notification, onPress }) {
   const details = channelName
     ? translate('notifications.ageInChannel', { age, channelName })
     : age;
-  const label = [
-    !read && translate('notifications.unread'),
-    title,
-    body,
-    details,
-  ]
-    .filter(Boolean)
-    .join(', ');
   return (
-    <PressableSurface
-      isRow
-      aria-label={label}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <PressableSurface isRow onPress={onPress} style={styles.row}>
       <NotificationIcon notification={notification} />
       <View style={styles.text}>
         <ThemedText
+          aria-label={
+            read ? undefined : `${translate('notifications.unread')}, ${title}`
+          }
           variant="titleSmall"
           weight={read ? 'medium' : 'bold'}
           numberOfLines={2}

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  badge: { position: 'absolute', top: -4, left: 32 },
+  badge: { position: 'absolute', top: 0, left: '50%', marginLeft: 6 },
 });
 
 /** A tab of the bar or, with `isOnRail`, of the rail. */
@@ -58,14 +58,14 @@ function TabButton({ tab, isSelected, badgeCount, isOnRail, onPress }) {
           name={isSelected ? tab.selectedIcon : tab.icon}
           color={isSelected ? colorNames.selectedIcon : colorNames.icon}
         />
-        <CountBadge
-          count={badgeCount}
-          tone={isOnRail ? 'gold' : 'primary'}
-          ringColor={isOnRail ? 'brand' : 'surface'}
-          style={styles.badge}
-        />
       </View>
       <TabLabel label={label} isSelected={isSelected} isOnRail={isOnRail} />
+      <CountBadge
+        count={badgeCount}
+        tone={isOnRail ? 'gold' : 'primary'}
+        ringColor={isOnRail ? 'brand' : 'surface'}
+        style={styles.badge}
+      />
     </PressableSurface>
   );
 }

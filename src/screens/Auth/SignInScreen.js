@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { logIn } from '../../api/accounts';
 import { zLoginRequest } from '../../api/schemas.gen';
 import BrandFrame from '../../components/Auth/BrandFrame';
@@ -8,17 +8,20 @@ import ThemedText from '../../components/Display/ThemedText';
 import FormError from '../../components/Forms/FormError';
 import TextField from '../../components/Forms/TextField';
 import { useApiForm } from '../../components/Forms/useApiForm';
-import { MIN_TOUCH_SIZE } from '../../constants/layout';
+import { getHitSlop, MIN_TOUCH_SIZE } from '../../constants/layout';
 import { resetMagicLink } from '../../stores/magicLink';
 import { translate } from '../../utils/translation';
 
 const styles = StyleSheet.create({
   forgotPassword: { alignSelf: 'flex-end' },
-  join: {
-    minHeight: MIN_TOUCH_SIZE,
+  joinLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
+    columnGap: 4,
   },
+  join: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });
 
 function SignInScreen({ navigation }) {
@@ -52,7 +55,7 @@ function SignInScreen({ navigation }) {
         label={translate('fields.password')}
       />
       <PressableSurface
-        hitSlop={12}
+        hitSlop={getHitSlop(20)}
         style={styles.forgotPassword}
         onPress={() => openNextScreen('EmailLink', { intent: 'reset' })}
       >
@@ -72,18 +75,19 @@ function SignInScreen({ navigation }) {
         label={translate('signIn.emailLink')}
         onPress={() => openNextScreen('EmailLink', { intent: 'sign-in' })}
       />
-      <PressableSurface
-        aria-label={translate('signIn.join')}
-        style={styles.join}
-        onPress={() => openNextScreen('SignUp')}
-      >
+      <View style={styles.joinLine}>
         <ThemedText color="onSurfaceVariant">
-          {translate('signIn.newHere')}{' '}
+          {translate('signIn.newHere')}
+        </ThemedText>
+        <PressableSurface
+          style={styles.join}
+          onPress={() => openNextScreen('SignUp')}
+        >
           <ThemedText weight="semiBold" color="primary">
             {translate('signIn.join')}
           </ThemedText>
-        </ThemedText>
-      </PressableSurface>
+        </PressableSurface>
+      </View>
     </BrandFrame>
   );
 }

@@ -17,6 +17,7 @@ import SupportReplyForm from '../../components/Support/SupportReplyForm';
 import SupportTicketHeader from '../../components/Support/SupportTicketHeader';
 import { showSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
+import { useReducedMotion } from '../../utils/useReducedMotion';
 
 /** One ticket with its replies, for its opener and the state officers. */
 function SupportTicketScreen({ route }) {
@@ -25,6 +26,7 @@ function SupportTicketScreen({ route }) {
   const replies = useSupportReplies(ticketId);
   const closing = useCloseSupportTicket(ticketId);
   const hasTicket = hasUsableData(ticketQuery);
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const [sentReply, setSentReply] = useState(null);
   const listedReplyId = replies.items.find(
@@ -33,9 +35,9 @@ function SupportTicketScreen({ route }) {
 
   useEffect(() => {
     if (listedReplyId) {
-      listRef.current?.scrollToEnd();
+      listRef.current?.scrollToEnd({ animated: !isMotionReduced });
     }
-  }, [listedReplyId]);
+  }, [listedReplyId, isMotionReduced]);
 
   async function closeTicket() {
     await closing.mutateAsync();
