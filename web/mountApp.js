@@ -5,11 +5,13 @@ import App from '../App';
 import { followStoredSession } from '../src/stores/session';
 import { installEscapeKeyHandler } from './escapeKey';
 import { installFocusTrap } from './focusTrap';
+import { installSpaceKeyHandler } from './spaceKey';
 import './page.css';
 
 export function mountApp(services) {
   installEscapeKeyHandler();
   installFocusTrap();
+  installSpaceKeyHandler();
   // Tabs share one storage, so they must also share one session.
   window.addEventListener('storage', followStoredSession);
   // Fonts otherwise load on first use, which fails once the laptop is offline.

@@ -42,6 +42,15 @@ body,
   scrollbar-width: thin;
 }
 
+/* Inset, because cards and lists clip whatever lies outside a control. */
+:focus-visible {
+  outline-offset: -2px;
+}
+
+[role='dialog']:focus {
+  outline: none;
+}
+
 /* Text fields show focus with their own outline or caret. */
 input:focus,
 textarea:focus {

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { PaperProvider } from 'react-native-paper';
@@ -23,6 +24,8 @@ const Stack = createStackNavigator();
 
 const PAPER_SETTINGS = { icon: (props) => <GlyphIcon {...props} /> };
 const DOCUMENT_TITLE = { formatter: () => translate('app.name') };
+// Without any animation, iOS would lose the swipe that goes back.
+const REDUCED_ANIMATION = Platform.select({ ios: 'fade', default: 'none' });
 
 /** One stack, with the tabs as one screen. The session decides which screens exist. */
 function RootNavigator() {
@@ -68,7 +71,8 @@ function RootNavigator() {
             screenOptions={{
               headerShown: false,
               cardStyle: { flex: 1 },
-              ...((isWide || isMotionReduced) && { animation: 'none' }),
+              ...(isMotionReduced && { animation: REDUCED_ANIMATION }),
+              ...(isWide && { animation: 'none' }),
             }}
           >
             {isMember && (

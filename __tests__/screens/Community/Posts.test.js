@@ -32,7 +32,7 @@ describe('editor', () => {
   test('a leader publishes news with a photo', async () => {
     await renderApp({ actor: president, path: 'posts/new?scope=chapter' });
     await fillField('What’s happening?', 'Pizza on Thursday');
-    await pressControl('Photo');
+    await pressControl('Photo, Choose an image');
     await screen.findByText('Change');
     await waitFor(() =>
       expect(screen.queryByLabelText('Uploading')).toBeNull()

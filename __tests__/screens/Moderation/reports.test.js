@@ -84,7 +84,7 @@ test("a case shows each reporter's note", async () => {
   await reportPost(member, 'Third time this week');
   await openQueue();
 
-  await pressControl('1 report about Rex Tolland');
+  await pressControl('Rex Tolland');
 
   expect(await screen.findByText('Third time this week')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SCREEN_MARGIN } from '../../constants/layout';
+import { translate } from '../../utils/translation';
 import { useWideLayout } from '../../utils/useWideLayout';
 import ThemedText from '../Display/ThemedText';
 import ModalizeSheet from '../Overrides/ModalizeSheet';
@@ -21,6 +22,7 @@ function BottomSheet({ isVisible, title, onClose, children }) {
     setIsMounted(true);
   }
 
+  const label = title ?? translate('common.options');
   const header = title ? (
     <ThemedText
       variant="titleLarge"
@@ -40,7 +42,7 @@ function BottomSheet({ isVisible, title, onClose, children }) {
   if (isWide) {
     return (
       isVisible && (
-        <DialogFrame label={title} onDismiss={onClose} style={styles.dialog}>
+        <DialogFrame label={label} onDismiss={onClose} style={styles.dialog}>
           {header}
           <ScrollView keyboardShouldPersistTaps="handled">
             {children}
@@ -54,6 +56,7 @@ function BottomSheet({ isVisible, title, onClose, children }) {
       <Portal>
         <ModalizeSheet
           isVisible={isVisible}
+          label={label}
           header={header}
           onClosed={handleClosed}
         >

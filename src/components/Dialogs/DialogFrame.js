@@ -51,7 +51,7 @@ function DialogFrame({ label, onDismiss, style, children }) {
         <View
           role="dialog"
           aria-modal
-          aria-label={label ?? translate('common.options')}
+          aria-label={label}
           onAccessibilityEscape={onDismiss}
           style={[
             styles.dialog,

@@ -72,13 +72,16 @@ function ImageField({ form, name, label, hint, shape = 'wide', initialUrl }) {
   const uri = getPreviewUri(field, initialUrl);
   const isSmall = shape === 'avatar' || shape === 'emoji';
   const hasContent = Boolean(uri || field.file);
+  const hasPrompt = !uri && !isSmall;
 
   return (
     <View>
       <View style={isSmall ? styles.row : styles.column}>
         {!isSmall && <ThemedText variant="labelLarge">{label}</ThemedText>}
         <PressableSurface
-          aria-label={label}
+          aria-label={
+            hasPrompt ? `${label}, ${translate('media.chooseImage')}` : label
+          }
           onPress={field.pick}
           style={[
             styles.frame,
@@ -105,7 +108,7 @@ function ImageField({ form, name, label, hint, shape = 'wide', initialUrl }) {
           ) : (
             <GlyphIcon name="image-plus-outline" size={28} color="primary" />
           )}
-          {!uri && !isSmall && (
+          {hasPrompt && (
             <ThemedText variant="labelLarge" color="primary">
               {translate('media.chooseImage')}
             </ThemedText>
@@ -128,9 +131,7 @@ function ImageField({ form, name, label, hint, shape = 'wide', initialUrl }) {
               <PillButton
                 isSmall
                 tone="tonal"
-                label={translate(
-                  hasContent ? 'media.change' : 'media.chooseImage'
-                )}
+                label={translate(hasContent ? 'media.change' : 'media.choose')}
                 aria-label={translate(
                   hasContent ? 'media.changeField' : 'media.chooseField',
                   { label }

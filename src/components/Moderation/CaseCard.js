@@ -34,9 +34,8 @@ function CaseCard({ reportCase, isPreview }) {
   ];
   const Header = isPreview ? PressableSurface : View;
   const linkProps = isPreview && {
-    'aria-label': translate('reports.case.open', { reportCount, name }),
-    'hitSlop': 4,
-    'onPress': () => openScreen('ReportCase', { caseId: id }),
+    hitSlop: 4,
+    onPress: () => openScreen('ReportCase', { caseId: id }),
   };
 
   return (

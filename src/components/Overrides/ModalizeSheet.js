@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
 });
 
 /** The only use of Modalize. It opens on mount, closes when `isVisible` turns false, then calls `onClosed`. */
-function ModalizeSheet({ isVisible, header, onClosed, children }) {
+function ModalizeSheet({ isVisible, label, header, onClosed, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const modalizeRef = useRef(null);
@@ -64,7 +64,11 @@ function ModalizeSheet({ isVisible, header, onClosed, children }) {
       onClosed={onClosed}
     >
       <View
-        accessibilityViewIsModal
+        {...(isVisible && {
+          'role': 'dialog',
+          'aria-modal': true,
+          'aria-label': label,
+        })}
         onAccessibilityEscape={onClosed}
         style={{ paddingBottom: insets.bottom + 12 }}
       >
