@@ -1,7 +1,15 @@
-import { createConventionServices } from './conventionServices';
-import { createEventServices } from './eventServices';
-import { createMediaServices } from './mediaServices';
-import { createMeetingServices } from './meetingServices';
+import uploader from '../src/api/uploader';
+import audioRouting from './audioRouting';
+import browser from './browser';
+import clipboard from './clipboard';
+import DateTimeInput from './DateTimeInput';
+import documentPicker from './documentPicker';
+import files from './files';
+import imagePicker from './imagePicker';
+import localNotifications from './localNotifications';
+import permissions from './permissions';
+import sharing from './sharing';
+import webRtc from './webRtc';
 
 // The first name in each list that the user agent contains is the most specific one.
 const BROWSERS = {
@@ -38,9 +46,19 @@ export function createBrowserServices() {
     apiUrl: window.location.origin,
     deviceName: [findName(BROWSERS), system].filter(Boolean).join(' · '),
     openInApp: isPhone ? openInApp : undefined,
-    ...createMediaServices(),
-    ...createMeetingServices(),
-    ...createEventServices(),
-    ...createConventionServices(),
+    audioRouting,
+    browser,
+    clipboard,
+    DateTimeInput,
+    documentPicker,
+    files,
+    imagePicker,
+    localNotifications,
+    permissions,
+    // The laptop has no camera scanner. A USB scanner types into the check-in search field.
+    scanner: null,
+    sharing,
+    uploader,
+    webRtc,
   };
 }

@@ -2,7 +2,9 @@ import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { request, RESULTS } from 'react-native-permissions';
 import { mediaDevices, MediaStream } from 'react-native-webrtc';
-import { createMeetingServices } from '../../src/native/meetingServices';
+import audioRouting from '../../src/native/audioRouting';
+import permissions from '../../src/native/permissions';
+import webRtc from '../../src/native/webRtc';
 import { getStreamUrl } from '../../src/native/trackStreams';
 
 jest.mock('react-native-incall-manager', () => ({
@@ -15,8 +17,6 @@ jest.mock('react-native-webrtc', () => ({
   mediaDevices: { getUserMedia: jest.fn() },
   MediaStream: jest.fn(),
 }));
-
-const { audioRouting, permissions, webRtc } = createMeetingServices();
 
 beforeEach(() => jest.clearAllMocks());
 

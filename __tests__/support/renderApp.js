@@ -11,10 +11,7 @@ import App from '../../App';
 import { addFakeServices } from '../../dev/fakeServices';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { useSessionStore } from '../../src/stores/session';
-import { createFakeConventionServices } from './fakes/conventionServices';
-import { createFakeEventServices } from './fakes/eventServices';
-import { createFakeMediaServices } from './fakes/mediaServices';
-import { createFakeMeetingServices } from './fakes/meetingServices';
+import { createFakeAdapters } from './fakes/adapters';
 
 /**
  * Starts the phone app against the test server, signed in as `actor` if given, at the link `path`.
@@ -35,10 +32,7 @@ export async function renderApp({ actor, path, services: overrides } = {}) {
     ...addFakeServices({
       apiUrl: process.env.TEST_API_URL,
       deviceName: 'Test phone',
-      ...createFakeMediaServices(),
-      ...createFakeMeetingServices(),
-      ...createFakeEventServices(),
-      ...createFakeConventionServices(),
+      ...createFakeAdapters(),
     }),
     ...overrides,
   };

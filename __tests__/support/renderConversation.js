@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useConnectionStore } from '../../src/stores/connection';
 import { getConversation } from '../../src/stores/messages';
+import { useOutboxStore, waitForOutboxStorage } from '../../src/stores/outbox';
 import { readCache } from '../../src/utils/accountStorage';
 import { listMessageRun } from '../../src/utils/conversationState';
 import { fillField, pressControl, renderApp } from './renderApp';
@@ -23,6 +24,17 @@ export async function renderConversation({ viewer, channelId, path }) {
     expect(getConversation(channelId).syncedRevision).not.toBeNull()
   );
   return services;
+}
+
+/** Restarts the app with what the device has stored. */
+export async function restartAtConversation({ path }) {
+  await waitForOutboxStorage();
+  screen.unmount();
+  await renderApp({ path });
+}
+
+export function waitForEmptyOutbox() {
+  return waitFor(() => expect(useOutboxStore.getState().items).toEqual([]));
 }
 
 /** Resolves once the device has stored the channel list and the channel's current messages. */

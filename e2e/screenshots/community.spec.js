@@ -1,6 +1,6 @@
 const {
   createChapterWithMembers,
-} = require('../../__tests__/support/communityData');
+} = require('../../__tests__/support/community');
 const { logInAs } = require('../../__tests__/support/testApi');
 const { findControl, findField, openApp, test } = require('../support/app');
 const { captureScreen, captureStates } = require('../support/capture');

@@ -1,4 +1,4 @@
-const { createConvention } = require('../../__tests__/support/conventionApi');
+const { createConvention } = require('../../__tests__/support/conventions');
 const { createAccount, logInAs } = require('../../__tests__/support/testApi');
 const {
   expect,

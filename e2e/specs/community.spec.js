@@ -2,7 +2,7 @@ const {
   createChapterWithMembers,
   createPost,
   createThread,
-} = require('../../__tests__/support/communityData');
+} = require('../../__tests__/support/community');
 const { createUniqueName } = require('../../__tests__/support/testApi');
 const {
   expect,

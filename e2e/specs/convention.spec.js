@@ -1,7 +1,7 @@
 const { readFile } = require('node:fs/promises');
 const jsQR = require('jsqr');
 const { PNG } = require('pngjs');
-const { createConvention } = require('../../__tests__/support/conventionApi');
+const { createConvention } = require('../../__tests__/support/conventions');
 const {
   expect,
   findControl,

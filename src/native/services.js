@@ -1,8 +1,17 @@
 import { Platform } from 'react-native';
-import { createConventionServices } from './conventionServices';
-import { createEventServices } from './eventServices';
-import { createMediaServices } from './mediaServices';
-import { createMeetingServices } from './meetingServices';
+import uploader from '../api/uploader';
+import audioRouting from './audioRouting';
+import browser from './browser';
+import clipboard from './clipboard';
+import DateTimeInput from './DateTimeInput';
+import documentPicker from './documentPicker';
+import files from './files';
+import imagePicker from './imagePicker';
+import localNotifications from './localNotifications';
+import permissions from './permissions';
+import scanner from './scanner';
+import sharing from './sharing';
+import webRtc from './webRtc';
 
 function getDeviceName() {
   if (Platform.OS === 'ios') {
@@ -15,9 +24,18 @@ export function createNativeServices(apiUrl) {
   return {
     apiUrl,
     deviceName: getDeviceName(),
-    ...createMediaServices(),
-    ...createMeetingServices(),
-    ...createEventServices(),
-    ...createConventionServices(),
+    audioRouting,
+    browser,
+    clipboard,
+    DateTimeInput,
+    documentPicker,
+    files,
+    imagePicker,
+    localNotifications,
+    permissions,
+    scanner,
+    sharing,
+    uploader,
+    webRtc,
   };
 }

@@ -7,7 +7,7 @@ import MeetingCall, {
 } from '../../../src/realtime/meetings/MeetingCall';
 import { MEDIA_TIMEOUT_MS } from '../../../src/realtime/meetings/PeerMesh';
 import { useMeetingStore } from '../../../src/stores/meeting';
-import { createFakeMeetingServices } from '../../support/fakes/meetingServices';
+import { createFakeAdapters } from '../../support/fakes/adapters';
 
 const MEETING_ID = randomUUID();
 const CHANNEL_ID = randomUUID();
@@ -83,7 +83,7 @@ function listTrackStates() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  services = createFakeMeetingServices();
+  services = createFakeAdapters();
   server = { requests: [] };
   onFailure = jest.fn();
   socket = {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createConvention } from '../../support/conventionApi';
+import { createConvention } from '../../support/conventions';
 import { setAirplaneMode } from '../../support/network';
 import {
   fillField,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createPickedFile } from '../../support/fakes/mediaServices';
+import { createPickedFile } from '../../support/fakes/pickedFile';
 import { pressControl, renderApp } from '../../support/renderApp';
 import {
   createAccount,

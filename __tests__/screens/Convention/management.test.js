@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createConvention } from '../../support/conventionApi';
+import { createConvention } from '../../support/conventions';
 import { fillField, pressControl, renderApp } from '../../support/renderApp';
 import { createAccount, createUniqueName } from '../../support/testApi';
 

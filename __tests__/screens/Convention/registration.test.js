@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { queryClient } from '../../../src/api/queryClient';
-import { createConvention } from '../../support/conventionApi';
+import { createConvention } from '../../support/conventions';
 import { setAirplaneMode } from '../../support/network';
 import { fillField, pressControl, renderApp } from '../../support/renderApp';
 import { waitForStoredText } from '../../support/waitForStoredText';

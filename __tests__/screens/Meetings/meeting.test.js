@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createFakeMeetingServices } from '../../support/fakes/meetingServices';
+import { createFakeAdapters } from '../../support/fakes/adapters';
 import {
   createMeetingMembers,
   enterMeeting,
@@ -70,7 +70,7 @@ function waitForTracksToEnd({ webRtc }) {
 }
 
 function createDenyingPermissions() {
-  const { permissions } = createFakeMeetingServices();
+  const { permissions } = createFakeAdapters();
   permissions.requestPermission.mockResolvedValue(false);
   return permissions;
 }

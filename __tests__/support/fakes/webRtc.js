@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import FakePeerConnection, { createFakeTrack } from './FakePeerConnection';
 
-function createFakeWebRtc() {
+export function createFakeWebRtc() {
   const connections = [];
   const capturedTracks = [];
   return {
@@ -22,33 +22,5 @@ function createFakeWebRtc() {
       track.readyState = 'ended';
     },
     countCameras: async () => 2,
-  };
-}
-
-function createFakeAudioRouting() {
-  const playingTracks = new Set();
-  return {
-    playingTracks,
-    hasEarpiece: true,
-    requestHeadsetAccess: jest.fn(async () => {}),
-    startSession: jest.fn(),
-    stopSession: jest.fn(),
-    setSpeakerOn: jest.fn(),
-    playTrack(track) {
-      playingTracks.add(track);
-      return () => playingTracks.delete(track);
-    },
-  };
-}
-
-export function createFakeMeetingServices() {
-  return {
-    webRtc: createFakeWebRtc(),
-    audioRouting: createFakeAudioRouting(),
-    permissions: {
-      checkPermission: jest.fn(async () => true),
-      requestPermission: jest.fn(async () => true),
-      openSettings: jest.fn(),
-    },
   };
 }

@@ -4,7 +4,12 @@ import moment from 'moment';
 const FORMATS_BY_MODE = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
 /** Takes typed text, so that a test sets it with `fillField('Starts, time', '19:00')`. */
-function FakeDateTimeInput({ mode, label, valueText, onChange }) {
+export default function FakeDateTimeInput({
+  mode,
+  label,
+  valueText,
+  onChange,
+}) {
   return (
     <TextInput
       aria-label={label}
@@ -14,8 +19,4 @@ function FakeDateTimeInput({ mode, label, valueText, onChange }) {
       }
     />
   );
-}
-
-export function createFakeEventServices() {
-  return { DateTimeInput: FakeDateTimeInput };
 }

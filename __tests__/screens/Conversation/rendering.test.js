@@ -1,24 +1,24 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import MessageBody from '../../src/components/Messages/MessageBody';
-import { buildMessageRows } from '../../src/utils/messageRows';
+import MessageBody from '../../../src/components/Messages/MessageBody';
+import { buildMessageRows } from '../../../src/utils/messageRows';
 import {
   createConversation,
   listNumberedTexts,
   sendMessages,
-} from '../support/conversations';
-import { fillField } from '../support/renderApp';
-import { renderConversation } from '../support/renderConversation';
+} from '../../support/conversations';
+import { fillField } from '../../support/renderApp';
+import { renderConversation } from '../../support/renderConversation';
 
 // A row renders its body each time, so the calls of this component count the renders of rows.
-jest.mock('../../src/components/Messages/MessageBody', () => ({
+jest.mock('../../../src/components/Messages/MessageBody', () => ({
   __esModule: true,
   default: jest.fn(
-    jest.requireActual('../../src/components/Messages/MessageBody').default
+    jest.requireActual('../../../src/components/Messages/MessageBody').default
   ),
 }));
-jest.mock('../../src/utils/messageRows', () => ({
+jest.mock('../../../src/utils/messageRows', () => ({
   buildMessageRows: jest.fn(
-    jest.requireActual('../../src/utils/messageRows').buildMessageRows
+    jest.requireActual('../../../src/utils/messageRows').buildMessageRows
   ),
 }));
 

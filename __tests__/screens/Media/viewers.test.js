@@ -1,8 +1,11 @@
 import { Image } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { navigationRef, openScreen } from '../../src/navigation/navigationRef';
-import { pressControl, renderApp } from '../support/renderApp';
-import { createAccount, createChapter } from '../support/testApi';
+import {
+  navigationRef,
+  openScreen,
+} from '../../../src/navigation/navigationRef';
+import { pressControl, renderApp } from '../../support/renderApp';
+import { createAccount, createChapter } from '../../support/testApi';
 
 let member;
 

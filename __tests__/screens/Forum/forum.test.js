@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   createChapterWithMembers,
   createThread,
-} from '../../support/communityData';
+} from '../../support/community';
 import {
   fillField,
   pressControl,

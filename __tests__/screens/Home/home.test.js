@@ -1,9 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/navigationRef';
-import {
-  createChapterWithMembers,
-  createPost,
-} from '../../support/communityData';
+import { createChapterWithMembers, createPost } from '../../support/community';
 import { setAirplaneMode } from '../../support/network';
 import {
   pressControl,

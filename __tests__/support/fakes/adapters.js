@@ -1,18 +1,12 @@
 import { View } from 'react-native';
-import { createPng } from '../uploads';
+import { createFakeAudioRouting } from './audioRouting';
+import FakeDateTimeInput from './FakeDateTimeInput';
+import { createPickedFile } from './pickedFile';
+import { createFakeWebRtc } from './webRtc';
 
-/** Returns what a picker resolves to. `content` is a string or a Buffer, a small PNG by default. */
-export function createPickedFile({
-  name = 'photo.png',
-  content = createPng(),
-} = {}) {
-  const formPart = new Blob([content]);
-  return {
-    uri: `file:///cache/${name}`,
-    name,
-    sizeBytes: formPart.size,
-    formPart,
-  };
+/** A test scans with `fireEvent(screen.getByTestId('scanner'), 'scan', code)`. */
+function FakeScannerView({ onScan }) {
+  return <View testID="scanner" onScan={onScan} />;
 }
 
 /** Uploads to the real server through Node's `fetch`, since Jest has no XMLHttpRequest. */
@@ -32,8 +26,10 @@ function createSubscriptionMock() {
   return jest.fn(() => () => {});
 }
 
-export function createFakeMediaServices() {
+/** Returns a fake for each adapter of src/native/. */
+export function createFakeAdapters() {
   return {
+    audioRouting: createFakeAudioRouting(),
     browser: {
       WebView: (props) => <View testID="web-view" {...props} />,
       canEmbedPages: createAsyncMock(true),
@@ -44,6 +40,7 @@ export function createFakeMediaServices() {
       copyText: createAsyncMock(),
       subscribeToPastedImages: createSubscriptionMock(),
     },
+    DateTimeInput: FakeDateTimeInput,
     documentPicker: {
       pickDocument: createAsyncMock(
         createPickedFile({ name: 'Bylaws.pdf', content: '%PDF-1.7' })
@@ -67,7 +64,14 @@ export function createFakeMediaServices() {
       startMeetingService: createAsyncMock(),
       stopMeetingService: createAsyncMock(),
     },
+    permissions: {
+      checkPermission: createAsyncMock(true),
+      requestPermission: createAsyncMock(true),
+      openSettings: jest.fn(),
+    },
+    scanner: { View: FakeScannerView, signalResult: jest.fn() },
     sharing: { isAvailable: true, shareText: createAsyncMock() },
     uploader: { postFile: jest.fn(postFile) },
+    webRtc: createFakeWebRtc(),
   };
 }

@@ -1,9 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { RESOURCE_FORM_SCHEMA } from '../../../src/components/Hub/resourceFormValues';
-import {
-  createChapterWithMembers,
-  createNote,
-} from '../../support/communityData';
+import { createChapterWithMembers, createNote } from '../../support/community';
 import { fillField, pressControl, renderApp } from '../../support/renderApp';
 import { createAccount, createChapter } from '../../support/testApi';
 import { uploadImage } from '../../support/uploads';

@@ -1,13 +1,13 @@
 import { Platform } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { emitEvent } from '../../src/realtime/events';
-import { navigationRef } from '../../src/navigation/navigationRef';
-import { useConnectionStore } from '../../src/stores/connection';
-import { endSession } from '../../src/stores/session';
-import { createFakeMediaServices } from '../support/fakes/mediaServices';
-import { setAirplaneMode } from '../support/network';
-import { pressControl, renderApp } from '../support/renderApp';
-import { createAccount, createChapter } from '../support/testApi';
+import { emitEvent } from '../../../src/realtime/events';
+import { navigationRef } from '../../../src/navigation/navigationRef';
+import { useConnectionStore } from '../../../src/stores/connection';
+import { endSession } from '../../../src/stores/session';
+import { createFakeAdapters } from '../../support/fakes/adapters';
+import { setAirplaneMode } from '../../support/network';
+import { pressControl, renderApp } from '../../support/renderApp';
+import { createAccount, createChapter } from '../../support/testApi';
 
 const ID = '6f1c2a52-7d0e-4c55-9a3b-0d6f3e1b8c47';
 const NEWS_EVENT = {
@@ -51,7 +51,7 @@ async function countUnread() {
 }
 
 function createDeniedServices() {
-  const { localNotifications } = createFakeMediaServices();
+  const { localNotifications } = createFakeAdapters();
   localNotifications.getPermission.mockResolvedValue('denied');
   localNotifications.requestPermission.mockResolvedValue('denied');
   return { localNotifications };

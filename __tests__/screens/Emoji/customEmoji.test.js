@@ -1,17 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createPickedFile } from '../support/fakes/mediaServices';
+import { createPickedFile } from '../../support/fakes/pickedFile';
 import {
   fillField,
   pressControl,
   renderApp,
   waitForAbsence,
-} from '../support/renderApp';
+} from '../../support/renderApp';
 import {
   createAccount,
   createChapter,
   createUniqueName,
-} from '../support/testApi';
-import { uploadImage } from '../support/uploads';
+} from '../../support/testApi';
+import { uploadImage } from '../../support/uploads';
 
 let officer;
 

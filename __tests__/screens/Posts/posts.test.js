@@ -1,9 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openScreen } from '../../../src/navigation/navigationRef';
-import {
-  createChapterWithMembers,
-  createPost,
-} from '../../support/communityData';
+import { createChapterWithMembers, createPost } from '../../support/community';
 import { setAirplaneMode } from '../../support/network';
 import {
   fillField,

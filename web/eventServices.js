@@ -1,5 +1,0 @@
-import DateTimeInput from './DateTimeInput';
-
-export function createEventServices() {
-  return { DateTimeInput };
-}
