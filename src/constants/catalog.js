@@ -164,6 +164,13 @@ export const CATALOG_SECTIONS = [
 // The rows below the sections of More, one card for each group.
 export const ROW_GROUPS = [
   ['notifications', 'support', 'announcements', 'myReports'],
-  ['agenda', 'checkIn', 'registrations', 'checkInStaff'],
-  ['joinCode', 'rosterImport', 'invitations'],
+  [
+    'agenda',
+    'checkIn',
+    'registrations',
+    'checkInStaff',
+    'joinCode',
+    'rosterImport',
+    'invitations',
+  ],
 ];

@@ -16,11 +16,14 @@ export function getCoverPalette(id) {
 }
 
 function drawTiles(pattern, palette, viewWidth) {
-  const columnCount = Math.ceil(viewWidth / TILE_SIZE) + 1;
-  return TILE_KINDS.flatMap((kinds, rowIndex) =>
-    Array.from({ length: columnCount }, (_, columnIndex) => {
-      const offset =
-        pattern === 'arches' && rowIndex === 1 ? -TILE_SIZE / 2 : 0;
+  // The columns are centered, and none is added for a remainder too narrow to show a shape.
+  const columnCount = Math.ceil(viewWidth / TILE_SIZE - 0.25);
+  const margin = (viewWidth - columnCount * TILE_SIZE) / 2;
+  return TILE_KINDS.flatMap((kinds, rowIndex) => {
+    const isStaggered = pattern === 'arches' && rowIndex === 1;
+    const offset = isStaggered ? margin - TILE_SIZE / 2 : margin;
+    const length = isStaggered ? columnCount + 1 : columnCount;
+    return Array.from({ length }, (_, columnIndex) => {
       return (
         <G
           key={`${rowIndex}-${columnIndex}`}
@@ -33,8 +36,8 @@ function drawTiles(pattern, palette, viewWidth) {
           )}
         </G>
       );
-    })
-  );
+    });
+  });
 }
 
 function drawRings(palette, viewWidth) {

@@ -13,7 +13,7 @@ import { listModeratorActions } from './channelActions';
 import ChannelIcon from './ChannelIcon';
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64, paddingRight: 8 },
+  row: { minHeight: 64, paddingRight: 8, paddingVertical: 10 },
   button: { minWidth: 68 },
   menu: { marginRight: -8 },
 });
@@ -51,7 +51,7 @@ function CatalogRow({ channel, isJoined }) {
       />
       {channel.canModerate && (
         <IconAction
-          icon="dots-vertical"
+          icon="dots-horizontal"
           size={32}
           color="onSurfaceVariant"
           label={translate('channelCatalog.manageNamed', { name })}

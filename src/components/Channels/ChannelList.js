@@ -1,33 +1,20 @@
-import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { useShallow } from 'zustand/react/shallow';
 import { useChannels } from '../../api/channels';
 import { useLiveMeetings } from '../../api/meetings';
-import { SCREEN_MARGIN } from '../../constants/layout';
-import { openScreen } from '../../navigation/navigationRef';
 import { useCollapsedSections } from '../../stores/channelSections';
 import { useOutboxStore } from '../../stores/outbox';
 import { buildChannelRows } from '../../utils/channels';
 import { formatCompactTime } from '../../utils/time';
 import { translate } from '../../utils/translation';
-import PillButton from '../Controls/PillButton';
 import EmptyState from '../Screens/EmptyState';
 import PagedList from '../Screens/PagedList';
 import ChannelRow from './ChannelRow';
 import ChannelSectionHeader from './ChannelSectionHeader';
+import MessageSearchButton from './MessageSearchButton';
 import UndeliverableMessages from './UndeliverableMessages';
-
-const styles = StyleSheet.create({
-  search: {
-    justifyContent: 'flex-start',
-    marginHorizontal: SCREEN_MARGIN,
-    marginTop: 4,
-  },
-});
 
 /** The viewer's conversations in collapsible sections. */
 function ChannelList({ selectedChannelId }) {
-  const { colors } = useTheme();
   const query = useChannels();
   const meetings = useLiveMeetings().data?.items ?? [];
   const collapsedKeys = useCollapsedSections();
@@ -64,14 +51,7 @@ function ChannelList({ selectedChannelId }) {
       getItemType={(row) => (row.isHeader ? 'header' : 'channel')}
       header={
         <>
-          <PillButton
-            isSmall
-            tone="quiet"
-            icon="magnify"
-            label={translate('channels.searchMessages')}
-            onPress={() => openScreen('MessageSearch')}
-            style={[styles.search, { backgroundColor: colors.surfaceVariant }]}
-          />
+          <MessageSearchButton />
           {query.data && <UndeliverableMessages channels={channels} />}
         </>
       }

@@ -55,6 +55,7 @@ function ChannelMemberList({ channel, header }) {
 
   return (
     <PagedList
+      isSection
       query={query}
       renderItem={renderMember}
       header={
@@ -68,6 +69,7 @@ function ChannelMemberList({ channel, header }) {
           {(channel.memberCount >= MIN_SEARCHABLE_COUNT ||
             searchText !== '') && (
             <SearchField
+              isOutlined
               value={searchText}
               onChangeText={setSearchText}
               placeholder={translate('channelDetails.searchMembers')}

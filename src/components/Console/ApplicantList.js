@@ -100,7 +100,7 @@ function ApplicantList() {
       {selectedIds && (
         <ScreenFooter>
           <PillButton
-            tone="neutral"
+            tone="tonal"
             label={translate('common.cancel')}
             onPress={() => setSelectedIds(null)}
             style={styles.button}

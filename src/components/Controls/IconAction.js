@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   disabled: { opacity: 0.4 },
-  badge: { position: 'absolute', top: 0, left: '52%' },
+  badge: { position: 'absolute', top: -1, left: '57%' },
 });
 
 /** An icon button. `label` is what screen readers announce; `color` and `fill` are theme color names. */

@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { RADII } from '../../constants/layout';
+import { MIN_TOUCH_SIZE, RADII } from '../../constants/layout';
 import { FONTS } from '../../constants/typography';
 import { translate } from '../../utils/translation';
 import GlyphIcon from '../Display/GlyphIcon';
@@ -10,7 +10,6 @@ const MAX_QUERY_LENGTH = 100;
 
 const styles = StyleSheet.create({
   field: {
-    minHeight: 44,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
@@ -18,21 +17,40 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     borderRadius: RADII.pill,
   },
+  outlined: { borderWidth: 1 },
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 44,
+    // The pill is 44 dp high; the input overlaps it to reach the minimum touch size.
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -2,
     padding: 0,
     fontFamily: FONTS.regular,
     fontSize: 16,
   },
 });
 
-function SearchField({ value, onChangeText, placeholder, style, ...props }) {
+/** `isOutlined` is for the theme's background color, on which the usual fill is too faint. */
+function SearchField({
+  value,
+  onChangeText,
+  placeholder,
+  isOutlined,
+  style,
+  ...props
+}) {
   const { colors } = useTheme();
   return (
     <View
-      style={[styles.field, { backgroundColor: colors.surfaceVariant }, style]}
+      style={[
+        styles.field,
+        isOutlined && styles.outlined,
+        {
+          backgroundColor: isOutlined ? colors.surface : colors.surfaceVariant,
+          borderColor: colors.outlineVariant,
+        },
+        style,
+      ]}
     >
       <GlyphIcon name="magnify" size={22} />
       <TextInput

@@ -24,10 +24,12 @@ function OptionSheet({
           role="radio"
           aria-checked={value === selectedValue}
           title={label}
-          subtitle={description}
+          subtitle={description !== label && description}
           trailing={
-            value === selectedValue && (
+            value === selectedValue ? (
               <GlyphIcon name="check-circle" size={22} color="primary" />
+            ) : (
+              <GlyphIcon name="circle-outline" size={22} color="outline" />
             )
           }
           onPress={() => selectOption(value)}

@@ -64,6 +64,7 @@ function DiscussionFrame({
       <PagedList
         ref={list}
         isCards
+        isSection
         query={responseQuery}
         renderItem={renderResponse}
         skeleton={<ListSkeleton isCards count={2} />}

@@ -1,11 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useNextEvents } from '../../api/events';
-import { CARD_GAP, RADII, SCREEN_MARGIN } from '../../constants/layout';
+import { CARD_GAP, SCREEN_MARGIN } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
 import { translate } from '../../utils/translation';
 import PillButton from '../Controls/PillButton';
 import NoticeBanner from '../Display/NoticeBanner';
 import SectionHeader from '../Display/SectionHeader';
+import SurfaceCard from '../Display/SurfaceCard';
 import SkeletonBlock from '../Screens/SkeletonBlock';
 import SkeletonPulse from '../Screens/SkeletonPulse';
 import NextUpCard, { CARD_WIDTH } from './NextUpCard';
@@ -20,15 +21,28 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
   },
   skeleton: { overflow: 'hidden' },
+  skeletonCard: { width: CARD_WIDTH },
+  skeletonLines: { gap: 10, paddingHorizontal: 12, paddingVertical: 14 },
   notice: { marginHorizontal: SCREEN_MARGIN },
 });
+
+function renderSkeletonCard(index) {
+  return (
+    <SurfaceCard key={index} isPadded={false} style={styles.skeletonCard}>
+      <SkeletonBlock height={72} radius={0} />
+      <View style={styles.skeletonLines}>
+        <SkeletonBlock width="75%" />
+        <SkeletonBlock width="55%" height={10} />
+      </View>
+    </SurfaceCard>
+  );
+}
 
 function renderContent({ items, isPending, data, refetch }) {
   if (isPending) {
     return (
       <SkeletonPulse style={[styles.row, styles.skeleton]}>
-        <SkeletonBlock width={CARD_WIDTH} height={134} radius={RADII.card} />
-        <SkeletonBlock width={CARD_WIDTH} height={134} radius={RADII.card} />
+        {[0, 1, 2].map(renderSkeletonCard)}
       </SkeletonPulse>
     );
   }

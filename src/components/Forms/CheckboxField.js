@@ -14,6 +14,7 @@ const styles = StyleSheet.create({
     gap: 10,
   },
   label: { flex: 1 },
+  message: { marginLeft: 18 },
 });
 
 function CheckboxField({ form, name, label, style }) {
@@ -30,7 +31,9 @@ function CheckboxField({ form, name, label, style }) {
         <CheckboxIcon isChecked={field.value} />
         <ThemedText style={styles.label}>{label}</ThemedText>
       </PressableSurface>
-      <FieldMessage error={fieldState.error} />
+      <View style={styles.message}>
+        <FieldMessage error={fieldState.error} />
+      </View>
     </View>
   );
 }

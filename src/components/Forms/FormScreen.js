@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { FORM_MAX_WIDTH, SCREEN_MARGIN } from '../../constants/layout';
 import { translate } from '../../utils/translation';
+import StateArt from '../Brand/StateArt';
 import PillButton from '../Controls/PillButton';
 import ThemedText from '../Display/ThemedText';
 import ScreenFrame from '../Screens/ScreenFrame';
@@ -15,18 +16,22 @@ const KEYBOARD_CLEARANCE = 96;
 
 const styles = StyleSheet.create({
   content: { gap: 16, padding: SCREEN_MARGIN, paddingBottom: 32 },
+  introduction: { alignItems: 'center', gap: 20, paddingBottom: 4 },
+  centered: { maxWidth: 360, textAlign: 'center' },
   actions: { gap: 12, marginTop: 8 },
 });
 
 /**
  * A screen with one `useApiForm` form: `description`, the fields (`children`), the form's error, the
  * submit button and `secondaryActions`. Leaving it with edits asks first, unless `confirmsDiscard` is false.
+ * `icon` illustrates the description of a short form.
  */
 function FormScreen({
   form,
   title,
   subtitle,
   description,
+  icon,
   submitLabel,
   secondaryActions,
   hasBackButton,
@@ -58,7 +63,15 @@ function FormScreen({
         contentContainerStyle={styles.content}
       >
         {description && (
-          <ThemedText color="onSurfaceVariant">{description}</ThemedText>
+          <View style={icon && styles.introduction}>
+            {icon && <StateArt icon={icon} width={200} />}
+            <ThemedText
+              color="onSurfaceVariant"
+              style={icon && styles.centered}
+            >
+              {description}
+            </ThemedText>
+          </View>
         )}
         {children}
         <View style={styles.actions}>

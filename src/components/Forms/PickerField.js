@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.input,
   },
+  invalid: { borderWidth: 2, paddingHorizontal: 14 },
   label: { position: 'absolute', top: -9, left: 11, paddingHorizontal: 4 },
   value: { flex: 1, fontSize: 16 },
 });
@@ -42,6 +43,7 @@ function PickerField({
         onPress={onPress}
         style={[
           styles.field,
+          error && styles.invalid,
           { borderColor: error ? colors.error : colors.outline },
         ]}
       >
@@ -49,6 +51,8 @@ function PickerField({
           <ThemedText
             variant="labelMedium"
             weight="regular"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
             color={labelColor}
             style={[styles.label, { backgroundColor: colors.surface }]}
           >

@@ -30,8 +30,11 @@ const INPUT_PROPS_BY_KIND = {
   integer: { inputMode: 'numeric' },
 };
 
+const LINE_HEIGHT = 22;
+
 const styles = StyleSheet.create({
-  singleLine: { height: 52 },
+  // Paper draws the outline 2 dp taller than this.
+  singleLine: { height: 50 },
   outline: { borderRadius: RADII.input },
 });
 
@@ -70,7 +73,13 @@ function TextField({
   const maxLength = lineCount && getMaxLength(form.schema.shape[name]);
   const length = countCharacters(text.trim());
   const layoutProps = lineCount
-    ? { multiline: true, contentStyle: { minHeight: lineCount * 21 + 30 } }
+    ? {
+        multiline: true,
+        contentStyle: {
+          minHeight: lineCount * LINE_HEIGHT + 30,
+          lineHeight: LINE_HEIGHT,
+        },
+      }
     : {
         enterKeyHint: nextName ? 'next' : 'done',
         submitBehavior: nextName ? 'submit' : 'blurAndSubmit',

@@ -37,6 +37,11 @@ function NoteCard({ note }) {
         <ThemedText variant="headlineSmall" color="onPrimaryContainer">
           {meetingDate.format('D')}
         </ThemedText>
+        {year && (
+          <ThemedText variant="labelMedium" weight="medium" color="primary">
+            {year}
+          </ThemedText>
+        )}
       </View>
       <View style={styles.text}>
         <ThemedText variant="titleMedium" weight="bold" numberOfLines={2}>
@@ -54,7 +59,7 @@ function NoteCard({ note }) {
           numberOfLines={1}
           style={styles.author}
         >
-          {[getDisplayName(note.author), year].filter(Boolean).join(' · ')}
+          {getDisplayName(note.author)}
         </ThemedText>
       </View>
     </SurfaceCard>

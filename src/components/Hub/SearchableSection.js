@@ -39,6 +39,7 @@ function SearchableSection({
   return (
     <>
       <SearchField
+        isOutlined
         value={searchText}
         onChangeText={onSearchTextChange}
         placeholder={translate(`${stringsKey}.search`)}

@@ -6,15 +6,23 @@ import SurfaceCard from '../Display/SurfaceCard';
 
 const styles = StyleSheet.create({
   divider: { height: 1, marginLeft: SCREEN_MARGIN },
+  // Starts under the title of a ListRow with an icon.
+  insetDivider: { marginLeft: SCREEN_MARGIN + 36 },
 });
 
 /** A card of rows with dividers between them. */
 function RowGroup({ children, style }) {
+  const rows = Children.toArray(children);
+  const hasIcons = rows.some((row) => row.props.icon);
   return (
     <SurfaceCard isPadded={false} style={style}>
-      {Children.toArray(children).map((row, index) => (
+      {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider style={styles.divider} />}
+          {index > 0 && (
+            <Divider
+              style={[styles.divider, hasIcons && styles.insetDivider]}
+            />
+          )}
           {row}
         </Fragment>
       ))}

@@ -21,7 +21,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
   },
   emptyFrame: { borderStyle: 'dashed' },
   besideFrame: { flex: 1, gap: 8 },
@@ -31,12 +30,21 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
+  placeholder: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  prompt: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADII.pill,
+  },
   pending: { opacity: 0.5 },
 });
 
 const frameStyles = StyleSheet.create({
   wide: { aspectRatio: 16 / 9 },
-  emptyWide: { minHeight: 96 },
+  emptyWide: { minHeight: 72 },
   banner: { aspectRatio: 3 },
   avatar: { width: 88, height: 88, borderRadius: RADII.pill },
   emoji: { width: 88, height: 88 },
@@ -60,8 +68,17 @@ function getPreviewUri(
  *
  * `shape` is 'wide', 'banner', 'avatar' or 'emoji'. `initialUrl` is the media URL of the saved image,
  * which shows until it is replaced or removed. A 'wide' or 'emoji' field also takes a pasted image.
+ * `placeholder` is the artwork that others see while there is no image.
  */
-function ImageField({ form, name, label, hint, shape = 'wide', initialUrl }) {
+function ImageField({
+  form,
+  name,
+  label,
+  hint,
+  shape = 'wide',
+  initialUrl,
+  placeholder,
+}) {
   const { colors } = useTheme();
   const field = useUploadField({
     form,
@@ -71,6 +88,7 @@ function ImageField({ form, name, label, hint, shape = 'wide', initialUrl }) {
   usePastedImage(field.start, shape === 'wide' || shape === 'emoji');
   const uri = getPreviewUri(field, initialUrl);
   const isSmall = shape === 'avatar' || shape === 'emoji';
+  const isBlank = !uri && !placeholder;
   const hasContent = Boolean(uri || field.file);
   const hasPrompt = !uri && !isSmall;
 
@@ -86,15 +104,15 @@ function ImageField({ form, name, label, hint, shape = 'wide', initialUrl }) {
           style={[
             styles.frame,
             frameStyles[shape === 'wide' && !uri ? 'emptyWide' : shape],
-            !uri && styles.emptyFrame,
+            isBlank && styles.emptyFrame,
             {
-              backgroundColor: colors.surfaceVariant,
-              borderColor: colors[uri ? 'outlineVariant' : 'outline'],
+              backgroundColor: colors.highlight,
+              borderColor: colors[isBlank ? 'outline' : 'outlineVariant'],
             },
             field.error && { borderColor: colors.error },
           ]}
         >
-          {uri ? (
+          {uri && (
             <Image
               source={{ uri }}
               resizeMode={
@@ -105,13 +123,25 @@ function ImageField({ form, name, label, hint, shape = 'wide', initialUrl }) {
                 field.file && !field.upload && styles.pending,
               ]}
             />
-          ) : (
+          )}
+          {!uri && placeholder && (
+            <View style={styles.placeholder}>{placeholder}</View>
+          )}
+          {isBlank && isSmall && (
             <GlyphIcon name="image-plus-outline" size={28} color="primary" />
           )}
           {hasPrompt && (
-            <ThemedText variant="labelLarge" color="primary">
-              {translate('media.chooseImage')}
-            </ThemedText>
+            <View
+              style={[
+                styles.prompt,
+                placeholder && { backgroundColor: colors.surface },
+              ]}
+            >
+              <GlyphIcon name="image-plus-outline" size={20} color="primary" />
+              <ThemedText variant="labelLarge" color="primary">
+                {translate('media.chooseImage')}
+              </ThemedText>
+            </View>
           )}
         </PressableSurface>
         {(isSmall || hasContent) && (

@@ -11,6 +11,7 @@ function ProfileFeedList({ profile, onRefresh, ...props }) {
   const isOwnFeed = useViewer().id === profile.id;
   return (
     <PostList
+      isSection
       query={query}
       onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])}
       emptyState={

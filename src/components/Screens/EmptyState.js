@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
-import HemicycleArt from '../Brand/HemicycleArt';
+import StateArt from '../Brand/StateArt';
 import PillButton from '../Controls/PillButton';
-import GlyphIcon from '../Display/GlyphIcon';
 import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
@@ -13,9 +11,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     paddingVertical: 32,
   },
-  icon: { position: 'absolute', bottom: 0, alignSelf: 'center' },
   title: { marginTop: 24, textAlign: 'center' },
-  message: { marginTop: 8, maxWidth: 320, textAlign: 'center' },
+  message: { marginTop: 8, maxWidth: 296, textAlign: 'center' },
   action: { marginTop: 20 },
 });
 
@@ -24,25 +21,9 @@ const styles = StyleSheet.create({
  * `icon` replaces the lectern. `isCompact` is for a section within a screen.
  */
 function EmptyState({ title, message, icon, action, isCompact }) {
-  const { dark } = useTheme();
-  const artWidth = isCompact ? 170 : 264;
   return (
     <View style={styles.state}>
-      <View>
-        <HemicycleArt
-          width={artWidth}
-          palette={dark ? 'dark' : 'light'}
-          hasMark={!icon}
-        />
-        {icon && (
-          <GlyphIcon
-            name={icon}
-            size={artWidth * 0.17}
-            color="primary"
-            style={styles.icon}
-          />
-        )}
-      </View>
+      <StateArt icon={icon} width={isCompact ? 170 : 264} />
       <ThemedText
         variant={isCompact ? 'titleLarge' : 'headlineSmall'}
         role="heading"

@@ -15,7 +15,8 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },
   footer: { minHeight: 32, alignItems: 'center', justifyContent: 'center' },
   floatingButtonSpace: { marginBottom: 56 },
-  placeholder: { minHeight: 400 },
+  // Lets the empty and failure states center themselves in the visible area.
+  emptyContent: { flexGrow: 1 },
 });
 
 /**
@@ -23,6 +24,7 @@ const styles = StyleSheet.create({
  *
  * `renderItem(item, index)` returns a row; `isCards` adds the margins of cards. `items` replaces
  * `query.items`, for example to add section rows. Rows are recycled, so they must not keep state.
+ * `isSection` marks a list that is one section below a tall header, whose failure state is compact.
  */
 function PagedList({
   query,
@@ -31,13 +33,16 @@ function PagedList({
   header,
   emptyState,
   isCards,
+  isSection,
   skeleton = <ListSkeleton isCards={isCards} />,
   hasFloatingButton,
   onRefresh = query.refetch,
+  contentContainerStyle,
   ...props
 }) {
   const { colors } = useTheme();
   const refreshControl = usePullToRefresh(onRefresh);
+  const data = hasUsableData(query) ? items : [];
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
@@ -47,17 +52,19 @@ function PagedList({
 
   return (
     <FlashList
-      data={hasUsableData(query) ? items : []}
+      data={data}
+      contentContainerStyle={[
+        data.length === 0 && styles.emptyContent,
+        contentContainerStyle,
+      ]}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         <View style={isCards && styles.card}>{renderItem(item, index)}</View>
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <RequestState query={query} skeleton={skeleton}>
-          {() => (
-            <View style={!header && styles.placeholder}>{emptyState}</View>
-          )}
+        <RequestState query={query} skeleton={skeleton} isCompact={isSection}>
+          {() => emptyState}
         </RequestState>
       }
       ListFooterComponent={

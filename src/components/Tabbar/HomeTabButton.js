@@ -9,15 +9,31 @@ import PressableSurface from '../Controls/PressableSurface';
 import TabLabel from './TabLabel';
 
 const RING_WIDTH = 5;
+const CIRCLE_SIZE = 56;
+const RING_SIZE = CIRCLE_SIZE + 2 * RING_WIDTH;
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', paddingBottom: 4 },
   raised: { marginTop: -HOME_BUTTON_RISE - RING_WIDTH },
   ring: { padding: RING_WIDTH, borderRadius: RADII.pill, marginBottom: -3 },
+  // Continues the bar's top border around the part of the ring above it.
+  outlineClip: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    height: HOME_BUTTON_RISE + RING_WIDTH,
+    overflow: 'hidden',
+  },
+  outline: {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+  },
   railRing: { paddingBottom: 6 },
   circle: {
-    width: 56,
-    height: 56,
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
     borderRadius: RADII.pill,
     alignItems: 'center',
     justifyContent: 'center',
@@ -61,6 +77,13 @@ function HomeTabButton({ isSelected, isOnRail, onPress }) {
             : [styles.ring, { backgroundColor: colors.surface }]
         }
       >
+        {!isOnRail && (
+          <View style={styles.outlineClip}>
+            <View
+              style={[styles.outline, { borderColor: colors.outlineVariant }]}
+            />
+          </View>
+        )}
         <Animated.View
           style={[
             styles.circle,

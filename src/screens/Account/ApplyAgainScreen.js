@@ -19,6 +19,7 @@ function ApplyAgainScreen() {
       form={form}
       title={translate('rejected.applyAgain')}
       description={translate('rejected.applyDescription')}
+      icon="school-outline"
       submitLabel={translate('signUp.submit')}
       confirmsDiscard={false}
     >

@@ -26,6 +26,7 @@ function ConfirmEmailScreen() {
       form={form}
       title={translate('confirmEmail.title')}
       description={translate('confirmEmail.description', { email })}
+      icon="email-open-outline"
       submitLabel={translate('confirmEmail.submit')}
       confirmsDiscard={false}
       secondaryActions={<ResendButton onResend={resendConfirmationCode} />}

@@ -1,5 +1,7 @@
 import { updateOwnProfile } from '../../api/accounts';
 import { zProfileUpdate } from '../../api/schemas.gen';
+import CoverArt from '../../components/Brand/CoverArt';
+import MemberAvatar from '../../components/Display/MemberAvatar';
 import FormScreen from '../../components/Forms/FormScreen';
 import TextField from '../../components/Forms/TextField';
 import { useApiForm } from '../../components/Forms/useApiForm';
@@ -10,7 +12,7 @@ import { useViewer } from '../../stores/session';
 import { translate } from '../../utils/translation';
 
 function EditProfileScreen() {
-  const { name, gradYear, bio, avatarUrl, bannerUrl } = useViewer();
+  const { id, name, gradYear, bio, avatarUrl, bannerUrl } = useViewer();
   const form = useApiForm({
     schema: zProfileUpdate,
     defaultValues: {
@@ -38,6 +40,7 @@ function EditProfileScreen() {
         shape="avatar"
         label={translate('profile.avatar')}
         initialUrl={avatarUrl}
+        placeholder={<MemberAvatar profile={{ id, name }} size={86} />}
       />
       <ImageField
         form={form}
@@ -45,6 +48,7 @@ function EditProfileScreen() {
         shape="banner"
         label={translate('profile.banner')}
         initialUrl={bannerUrl}
+        placeholder={<CoverArt id={id} pattern="rings" height={164} />}
       />
       <TextField
         form={form}

@@ -36,6 +36,7 @@ function EmailCodeScreen({ navigation, route }) {
       form={form}
       title={translate('emailCode.title')}
       description={translate('emailCode.description', { email })}
+      icon="email-open-outline"
       submitLabel={translate('common.continue')}
       confirmsDiscard={false}
       secondaryActions={

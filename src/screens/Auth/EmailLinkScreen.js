@@ -29,6 +29,7 @@ function EmailLinkScreen({ navigation, route }) {
       description={translate(
         resetPassword ? 'emailLink.resetDescription' : 'emailLink.description'
       )}
+      icon={resetPassword ? 'lock-reset' : 'email-fast-outline'}
       submitLabel={translate('emailLink.submit')}
       confirmsDiscard={false}
     >

@@ -34,6 +34,7 @@ function LinkPasswordScreen({ navigation }) {
       form={form}
       title={translate('linkPassword.title')}
       description={translate('linkPassword.description', { email })}
+      icon="lock-outline"
       submitLabel={translate('common.continue')}
       confirmsDiscard={false}
       secondaryActions={

@@ -25,6 +25,7 @@ function NewPasswordScreen() {
       form={form}
       title={translate('newPassword.title')}
       description={translate('newPassword.description')}
+      icon="lock-reset"
       submitLabel={translate('newPassword.submit')}
       hasBackButton={false}
       confirmsDiscard={false}

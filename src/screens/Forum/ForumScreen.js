@@ -89,6 +89,7 @@ function ForumScreen() {
     >
       {isSearching && (
         <SearchField
+          isOutlined
           autoFocus
           value={inputText}
           onChangeText={setInputText}

@@ -39,6 +39,7 @@ function HomeScreen() {
         <View style={styles.feed}>
           <PostList
             ref={list}
+            isSection
             query={query}
             onRefresh={() => refreshQueries({ type: 'active' })}
             header={<FeedHeader canPost={canPost} />}

@@ -51,6 +51,7 @@ function ChangeEmailScreen() {
         description={translate('confirmEmail.description', {
           email: sentRequest.email,
         })}
+        icon="email-open-outline"
         submitLabel={translate('confirmEmail.submit')}
         secondaryActions={
           <ResendButton onResend={() => requestEmailChange(sentRequest)} />
@@ -72,6 +73,7 @@ function ChangeEmailScreen() {
       form={addressForm}
       title={translate('settings.changeEmail')}
       description={translate('changeEmail.description', { email })}
+      icon="email-edit-outline"
       submitLabel={translate('changeEmail.submit')}
     >
       <TextField

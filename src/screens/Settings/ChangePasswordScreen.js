@@ -32,6 +32,7 @@ function ChangePasswordScreen() {
         hasPassword ? 'settings.changePassword' : 'settings.setPassword'
       )}
       description={translate('newPassword.description')}
+      icon="lock-outline"
       submitLabel={translate('newPassword.submit')}
     >
       {hasPassword && (
