@@ -44,8 +44,13 @@ const REQUIRED_TEXT_BY_FILE = {
     'NSMicrophoneUsageDescription',
     'NSPhotoLibraryUsageDescription',
     'MaterialDesignIcons.ttf',
+    '$(PRODUCT_MODULE_NAME).SceneDelegate',
   ],
-  [IOS_PROJECT]: ['PrivacyInfo.xcprivacy in Resources', 'checkApiUrl.mjs'],
+  [IOS_PROJECT]: [
+    'PrivacyInfo.xcprivacy in Resources',
+    'SceneDelegate.swift in Sources',
+    'checkApiUrl.mjs',
+  ],
   'ios/Rostrum/AppDelegate.swift': ['forBundleRoot: "dev/index"'],
 };
 
