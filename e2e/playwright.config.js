@@ -7,6 +7,7 @@ process.env.TEST_API_URL ??= `http://127.0.0.1:${findFreePort()}`;
 const { port } = new URL(process.env.TEST_API_URL);
 
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
+const SMALL_PHONE = { viewport: { width: 320, height: 640 }, hasTouch: true };
 const LAPTOP = { viewport: { width: 1440, height: 900 } };
 
 function createScreenshotProjects(deviceName, device) {
@@ -45,6 +46,11 @@ module.exports = defineConfig({
     { name: 'production', testDir: 'production', use: PHONE },
     ...createScreenshotProjects('phone', PHONE),
     ...createScreenshotProjects('laptop', LAPTOP),
+    {
+      name: 'screenshots-phone-large-text',
+      testDir: 'screenshots',
+      use: { ...SMALL_PHONE, fontScale: 2, reducedMotion: 'reduce' },
+    },
   ],
   webServer: {
     command: [

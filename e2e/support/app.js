@@ -1,4 +1,5 @@
 const { test: baseTest, expect } = require('@playwright/test');
+const { emulateFontScale } = require('./fontScale');
 
 // Chromium logs every refused request, which the tests of error states cause on purpose.
 const EXPECTED_CONSOLE_ERROR =
@@ -47,6 +48,13 @@ function findField(page, label) {
 
 /** Fails a test on any console error. `openDevice({actor, path})` returns the page of another device. */
 const test = baseTest.extend({
+  fontScale: [1, { option: true }],
+  async context({ context, fontScale }, use) {
+    if (fontScale !== 1) {
+      await emulateFontScale(context, fontScale);
+    }
+    await use(context);
+  },
   consoleErrors: [
     async ({ page }, use) => {
       const errors = [];

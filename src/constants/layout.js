@@ -2,6 +2,8 @@ export const SCREEN_MARGIN = 16;
 export const CARD_GAP = 12;
 export const MIN_TOUCH_SIZE = 48;
 
+// The window width divided by the font scale, below which rows stack their parts.
+export const LARGE_TEXT_MAX_WIDTH = 280;
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 export const DETAILS_PANEL_MIN_WIDTH = 1200;
 export const CONTENT_MAX_WIDTH = 720;

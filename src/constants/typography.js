@@ -6,6 +6,17 @@ export const FONTS = {
   display: 'BricolageGrotesque-Bold',
 };
 
+export const MAX_FONT_SCALE = 2;
+// For app bars and other text that stays on screen while the content scrolls.
+export const MAX_BAR_FONT_SCALE = 1.3;
+// Headings start large, so they grow less, as the systems' own do.
+export const MAX_FONT_SCALES_BY_VARIANT = {
+  displaySmall: 1.2,
+  headlineMedium: 1.3,
+  headlineSmall: 1.4,
+  titleLarge: 1.8,
+};
+
 // Each weight is its own family, so fontWeight stays normal.
 function createVariant(fontFamily, fontSize, lineHeight, letterSpacing = 0) {
   return { fontFamily, fontSize, lineHeight, letterSpacing, fontWeight: '400' };

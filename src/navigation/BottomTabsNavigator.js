@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import ErrorBoundary from '../components/Screens/ErrorBoundary';
 import BottomTabBar from '../components/Tabbar/BottomTabBar';
 import { useWideLayout } from '../utils/useWideLayout';
 import { TAB_ROUTES } from './routeTable';
+import TabScene from './TabScene';
 
 const Tab = createBottomTabNavigator();
 
@@ -13,7 +13,7 @@ function BottomTabsNavigator() {
       initialRouteName="Home"
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => (isWide ? null : <BottomTabBar {...props} />)}
     >
       {TAB_ROUTES.map(({ name, component }) => (

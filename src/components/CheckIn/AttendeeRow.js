@@ -14,7 +14,7 @@ function AttendeeRow({ attendee, onCheckIn }) {
     return (
       <ListRow
         {...rowProps}
-        trailing={
+        accessory={
           <PillButton
             isSmall
             tone="tonal"
@@ -38,7 +38,7 @@ function AttendeeRow({ attendee, onCheckIn }) {
   return (
     <ListRow
       {...rowProps}
-      trailing={<StatusTag {...tagProps} />}
+      accessory={<StatusTag {...tagProps} />}
       onPress={onCheckIn}
     />
   );

@@ -1,5 +1,6 @@
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { getHitSlop } from '../../constants/layout';
 import { FONTS } from '../../constants/typography';
 import { translate } from '../../utils/translation';
 import IconAction from '../Controls/IconAction';
@@ -70,6 +71,7 @@ function ComposerField({
       <View style={[styles.field, fieldFill, isWide && styles.wideField]}>
         <TextInput
           multiline
+          hitSlop={getHitSlop(44)}
           aria-label={translate('composer.label')}
           placeholder={getPlaceholder(title, dimensions)}
           placeholderTextColor={colors.onSurfaceVariant}

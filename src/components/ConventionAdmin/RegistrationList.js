@@ -56,7 +56,7 @@ function RegistrationList({ conventionId }) {
           <MemberRow
             profile={registration.profile}
             subtitle={describeRegistration(registration)}
-            trailing={<RegistrationTag registration={registration} />}
+            accessory={<RegistrationTag registration={registration} />}
             onPress={() => setOpenedRegistration(registration)}
           />
         )}

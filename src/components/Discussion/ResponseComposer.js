@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTheme } from 'react-native-paper';
 import { z } from 'zod';
-import { SCREEN_MARGIN } from '../../constants/layout';
+import { getHitSlop, SCREEN_MARGIN } from '../../constants/layout';
 import { FONTS } from '../../constants/typography';
 import { countCharacters } from '../../utils/text';
 import { translate } from '../../utils/translation';
@@ -90,6 +90,7 @@ function ResponseComposer({ placeholder, textSchema, closedMessage, onSend }) {
         <View style={styles.row}>
           <TextInput
             multiline
+            hitSlop={getHitSlop(44)}
             dataSet={{ autogrow: true }}
             aria-label={placeholder}
             placeholder={placeholder}

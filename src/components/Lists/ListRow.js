@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/layout';
+import { useLargeText } from '../../utils/useLargeText';
 import PressableSurface from '../Controls/PressableSurface';
 import CountBadge, { addCountToLabel } from '../Display/CountBadge';
 import GlyphIcon from '../Display/GlyphIcon';
@@ -15,12 +16,14 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   text: { flex: 1 },
+  accessoryLine: { alignItems: 'flex-start', marginTop: 2 },
   detail: { flexShrink: 1, maxWidth: '50%' },
 });
 
 /**
  * A row of a card, list or sheet. It starts with `icon` or a `leading` element, and ends with
- * `detail`, `badgeCount`, a `trailing` element or a chevron. With `onPress` the row is one button.
+ * `detail`, `badgeCount`, an `accessory` (a tag or text button), a `trailing` icon or a chevron. Large
+ * text moves `detail` and `accessory` below the title. With `onPress` the row is one button.
  */
 function ListRow({
   icon,
@@ -28,6 +31,7 @@ function ListRow({
   title,
   subtitle,
   detail,
+  accessory,
   badgeCount,
   trailing,
   hasChevron,
@@ -35,6 +39,17 @@ function ListRow({
   style,
   ...props
 }) {
+  const isTextLarge = useLargeText();
+  const detailText = Boolean(detail) && (
+    <ThemedText
+      variant="bodySmall"
+      color="onSurfaceVariant"
+      numberOfLines={1}
+      style={!isTextLarge && styles.detail}
+    >
+      {detail}
+    </ThemedText>
+  );
   const content = (
     <>
       {icon && (
@@ -65,18 +80,12 @@ function ListRow({
             {subtitle}
           </ThemedText>
         )}
+        {isTextLarge && detailText}
+        {isTextLarge && accessory && <View style={styles.accessoryLine}>{accessory}</View>}
       </View>
-      {Boolean(detail) && (
-        <ThemedText
-          variant="bodySmall"
-          color="onSurfaceVariant"
-          numberOfLines={1}
-          style={styles.detail}
-        >
-          {detail}
-        </ThemedText>
-      )}
+      {!isTextLarge && detailText}
       <CountBadge count={badgeCount} />
+      {!isTextLarge && accessory}
       {trailing}
       {hasChevron && <GlyphIcon name="chevron-right" size={20} />}
     </>

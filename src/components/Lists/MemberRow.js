@@ -6,13 +6,13 @@ import ListRow from './ListRow';
 
 const styles = StyleSheet.create({ row: { minHeight: 60 } });
 
-/** A ListRow for a member. It ends with the role tag unless `trailing` is given. */
+/** A ListRow for a member. It ends with the role tag unless `accessory` or `trailing` is given. */
 function MemberRow({ profile, style, ...props }) {
   return (
     <ListRow
       leading={<MemberAvatar profile={profile} />}
       title={getDisplayName(profile)}
-      trailing={<RoleTag role={profile?.role} />}
+      accessory={props.trailing === undefined && <RoleTag role={profile?.role} />}
       style={[styles.row, style]}
       {...props}
     />

@@ -1,9 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/layout';
+import { useLargeText } from '../../utils/useLargeText';
 
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1 },
+  stackedActions: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingBottom: 8,
+  },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -12,12 +18,17 @@ const styles = StyleSheet.create({
   },
 });
 
-/** Puts `actions` beside a pressable row, because a button must not contain another. */
+/** Puts `actions` beside a pressable row (below it with large text), because a button must not contain another. */
 function RowWithActions({ actions, style, children }) {
+  const isStacked = useLargeText();
   return (
-    <View style={[styles.container, style]}>
-      <View style={styles.row}>{children}</View>
-      {actions && <View style={styles.actions}>{actions}</View>}
+    <View style={[!isStacked && styles.container, style]}>
+      <View style={!isStacked && styles.row}>{children}</View>
+      {actions && (
+        <View style={[styles.actions, isStacked && styles.stackedActions]}>
+          {actions}
+        </View>
+      )}
     </View>
   );
 }

@@ -16,6 +16,7 @@ import IconAction from '../Controls/IconAction';
 import PressableSurface from '../Controls/PressableSurface';
 import IconTile from '../Display/IconTile';
 import ThemedText from '../Display/ThemedText';
+import PinnedBar from '../Screens/PinnedBar';
 import ElapsedTime from './ElapsedTime';
 import { useMeetingTitle } from './useMeetingTitle';
 
@@ -86,7 +87,7 @@ function ActiveCallBar({ isAboveTabBar }) {
   }
 
   return (
-    <View style={styles.frame}>
+    <PinnedBar style={styles.frame}>
       <View
         style={[
           styles.bar,
@@ -136,7 +137,7 @@ function ActiveCallBar({ isAboveTabBar }) {
           </ThemedText>
         </PressableSurface>
       </View>
-    </View>
+    </PinnedBar>
   );
 }
 

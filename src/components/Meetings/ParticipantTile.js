@@ -29,7 +29,6 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: 'transparent',
   },
-  connecting: { opacity: 0.5 },
   outline: { borderRadius: RADII.tile, borderWidth: 2 },
   footer: {
     position: 'absolute',
@@ -103,11 +102,7 @@ function ParticipantTile({
           <VideoView track={videoTrack} isMirrored={Boolean(isMirrored)} />
         ) : (
           <View style={[styles.ring, speakingBorder]}>
-            <MemberAvatar
-              profile={profile}
-              size={getAvatarSize(side)}
-              style={state === 'connecting' && styles.connecting}
-            />
+            <MemberAvatar profile={profile} size={getAvatarSize(side)} />
           </View>
         )}
         {hint && (

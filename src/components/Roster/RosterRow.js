@@ -34,20 +34,18 @@ function RosterRow({ member, showsChapter, isSelected, onToggle }) {
     <MemberRow
       profile={member}
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={
-        <>
-          {member.status === 'suspended' ? (
-            <StatusTag
-              tone="neutral"
-              icon="cancel"
-              label={translate('suspended.status')}
-            />
-          ) : (
-            <StandingTag standing={member.standing} />
-          )}
-          {onToggle && <CheckboxIcon isChecked={isSelected} />}
-        </>
+      accessory={
+        member.status === 'suspended' ? (
+          <StatusTag
+            tone="neutral"
+            icon="cancel"
+            label={translate('suspended.status')}
+          />
+        ) : (
+          <StandingTag standing={member.standing} />
+        )
       }
+      trailing={onToggle && <CheckboxIcon isChecked={isSelected} />}
       onPress={() => openScreen('RosterMember', { profileId: member.id })}
       {...selectionProps}
     />

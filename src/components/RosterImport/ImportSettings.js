@@ -32,7 +32,7 @@ function ImportSettings({ file, preview, options, onChange, onChooseFile }) {
         <ListRow
           leading={<IconTile icon="file-table-outline" tone="success" />}
           title={file.name}
-          trailing={
+          accessory={
             <PillButton
               isSmall
               tone="link"

@@ -5,6 +5,7 @@ import { useIsOffline } from '../../stores/connection';
 import { useViewer } from '../../stores/session';
 import { translate } from '../../utils/translation';
 import NoticeBanner from '../Display/NoticeBanner';
+import PinnedBar from './PinnedBar';
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: SCREEN_MARGIN, marginVertical: 6 },
@@ -18,25 +19,27 @@ function OfflineBanner({ message }) {
     return null;
   }
   return (
-    <NoticeBanner
-      icon="cloud-off-outline"
-      title={translate('states.offline.title')}
-      message={
-        message ??
-        translate(
-          viewer?.status === 'active'
-            ? 'states.offline.memberBanner'
-            : 'states.offline.banner'
-        )
-      }
-      action={
-        viewer && {
-          label: translate('common.retry'),
-          onPress: ensureConnection,
+    <PinnedBar>
+      <NoticeBanner
+        icon="cloud-off-outline"
+        title={translate('states.offline.title')}
+        message={
+          message ??
+          translate(
+            viewer?.status === 'active'
+              ? 'states.offline.memberBanner'
+              : 'states.offline.banner'
+          )
         }
-      }
-      style={styles.banner}
-    />
+        action={
+          viewer && {
+            label: translate('common.retry'),
+            onPress: ensureConnection,
+          }
+        }
+        style={styles.banner}
+      />
+    </PinnedBar>
   );
 }
 

@@ -9,6 +9,7 @@ import { CONTENT_MAX_WIDTH } from '../../constants/layout';
 import { useWideLayout } from '../../utils/useWideLayout';
 import CallBar from '../Meetings/CallBar';
 import OfflineBanner from './OfflineBanner';
+import PinnedBar from './PinnedBar';
 
 const MIN_TOP_INSET = 6;
 
@@ -76,14 +77,14 @@ function ScreenFrame({
           isHeaderRaised && [styles.raisedHeader, raisedSurface],
         ]}
       >
-        <View
+        <PinnedBar
           style={[
             column,
             header && isWide && !isHeaderRaised && styles.wideHeader,
           ]}
         >
           {header}
-        </View>
+        </PinnedBar>
       </View>
       <View style={[styles.fill, column]}>
         {!hasArtworkTop && <OfflineBanner message={offlineMessage} />}
@@ -97,7 +98,7 @@ function ScreenFrame({
           footer && [styles.footer, raisedSurface],
         ]}
       >
-        <View style={column}>{footer}</View>
+        <PinnedBar style={column}>{footer}</PinnedBar>
       </View>
     </KeyboardAvoidingView>
   );

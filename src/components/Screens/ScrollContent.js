@@ -17,6 +17,8 @@ function ScrollContent({ onRefresh, contentStyle, ...props }) {
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <ScrollView
+      // Lets a keyboard scroll content that holds no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, contentStyle]}

@@ -36,7 +36,7 @@ function DeviceCard({ device }) {
         }
         title={name}
         subtitle={formatDayAndTime(device.signedInAt)}
-        trailing={
+        accessory={
           device.isCurrent ? (
             <StatusTag tone="success" label={translate('devices.current')} />
           ) : (

@@ -51,7 +51,7 @@ function SupportTicketHeader({ ticket }) {
           <MemberRow
             profile={opener}
             subtitle={`${opener.chapter.name}\n${opener.email}`}
-            trailing={
+            accessory={
               opener.status !== 'active' && (
                 <StatusTag
                   tone="neutral"

@@ -36,7 +36,7 @@ function CheckInStaffScreen({ route }) {
       <MemberRow
         profile={profile}
         subtitle={profile.chapter?.name}
-        trailing={
+        accessory={
           <PillButton
             isSmall
             tone={isStaff ? 'neutral' : 'tonal'}

@@ -12,7 +12,7 @@ function renderMember(profile) {
   return (
     <MemberRow
       profile={profile}
-      trailing={
+      accessory={
         <AsyncButton
           key={profile.id}
           isSmall

@@ -56,7 +56,7 @@ function SettingsScreen({ navigation }) {
             subtitle={viewer.email}
             trailing={null}
             hasChevron
-            aria-label={translate('settings.editProfile')}
+            accessibilityHint={translate('settings.editProfile')}
             onPress={() => navigation.navigate('EditProfile')}
           />
         </RowGroup>
