@@ -13,7 +13,7 @@ import { listModeratorActions } from './channelActions';
 import ChannelIcon from './ChannelIcon';
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64, paddingRight: 8, paddingVertical: 10 },
+  row: { minHeight: 64, paddingRight: 8 },
   button: { minWidth: 68 },
   menu: { marginRight: -8 },
 });

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useShallow } from 'zustand/react/shallow';
-import { SCREEN_MARGIN } from '../../constants/layout';
+import { RADII, SCREEN_MARGIN } from '../../constants/layout';
 import { useOutboxStore } from '../../stores/outbox';
 import { getProfileSummary } from '../../stores/profiles';
 import { formatPlainText } from '../../utils/messageText';
@@ -9,10 +10,18 @@ import { translate } from '../../utils/translation';
 import ListRow from '../Lists/ListRow';
 import UnsentActionSheet from '../Messages/UnsentActionSheet';
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: SCREEN_MARGIN } });
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: SCREEN_MARGIN,
+    marginTop: 8,
+    paddingHorizontal: 14,
+    borderRadius: RADII.card,
+  },
+});
 
 /** Refused messages whose conversation is no longer among `channels`, so no other screen shows them. */
 function UndeliverableMessages({ channels }) {
+  const { colors } = useTheme();
   const [selectedItem, setSelectedItem] = useState(null);
   const refusedItems = useOutboxStore(
     useShallow(({ items }) =>
@@ -36,7 +45,7 @@ function UndeliverableMessages({ channels }) {
             translate('messages.photo')
           }
           onPress={() => setSelectedItem(item)}
-          style={styles.row}
+          style={[styles.row, { backgroundColor: colors.errorContainer }]}
         />
       ))}
       {selectedItem && (

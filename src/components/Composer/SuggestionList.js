@@ -10,8 +10,13 @@ import EmojiGlyph from '../Emoji/EmojiGlyph';
 
 const styles = StyleSheet.create({
   // Three and a half rows, which leaves room for the keyboard on a small phone.
-  list: { maxHeight: 168, flexGrow: 0 },
-  wideList: { maxHeight: 240 },
+  list: { maxHeight: 168, flexGrow: 0, marginBottom: 4, borderBottomWidth: 1 },
+  wideList: {
+    maxHeight: 250,
+    padding: 4,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+  },
   row: {
     minHeight: 48,
     flexDirection: 'row',
@@ -62,7 +67,11 @@ function SuggestionList({ suggestions, selectedIndex, isWide, onSelect }) {
       role="group"
       aria-label={translate('composer.suggestions')}
       keyboardShouldPersistTaps="always"
-      style={[styles.list, isWide && styles.wideList]}
+      style={[
+        styles.list,
+        isWide && styles.wideList,
+        { borderColor: colors.outlineVariant },
+      ]}
     >
       {suggestions.map(renderSuggestion)}
     </ScrollView>

@@ -31,6 +31,8 @@ const INPUT_PROPS_BY_KIND = {
 };
 
 const LINE_HEIGHT = 22;
+// A counter far from a high limit is noise.
+const COUNTER_REMAINING_COUNT = 500;
 
 const styles = StyleSheet.create({
   // Paper draws the outline 2 dp taller than this.
@@ -51,7 +53,7 @@ function parseInteger(text) {
  * The text input for the field `name` of a `useApiForm` form.
  *
  * `kind` is a key of INPUT_PROPS_BY_KIND; an 'integer' field holds a number or null. `lineCount` makes
- * it multiline, with a character counter. Return moves to the field `nextName`, or else submits.
+ * it multiline, with a counter near its limit. Return moves to the field `nextName`, or else submits.
  */
 function TextField({
   form,
@@ -124,7 +126,8 @@ function TextField({
         error={fieldState.error}
         hint={hint}
         counter={
-          maxLength && (
+          maxLength &&
+          maxLength - length <= COUNTER_REMAINING_COUNT && (
             <ThemedText
               variant="bodySmall"
               color={length > maxLength ? 'error' : 'onSurfaceVariant'}

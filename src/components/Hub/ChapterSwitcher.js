@@ -1,8 +1,11 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useChapterOverviews } from '../../api/administration';
 import { translate } from '../../utils/translation';
 import PillButton from '../Controls/PillButton';
 import OptionSheet from '../Dialogs/OptionSheet';
+
+const styles = StyleSheet.create({ button: { marginRight: 8 } });
 
 /** Lets a state officer pick the chapter whose hub is shown, inactive chapters included. */
 function ChapterSwitcher({ chapterId, onSelect }) {
@@ -18,6 +21,7 @@ function ChapterSwitcher({ chapterId, onSelect }) {
         aria-label={translate('hub.switchChapter')}
         disabled={chapters.length === 0}
         onPress={() => setIsOpen(true)}
+        style={styles.button}
       />
       <OptionSheet
         isVisible={isOpen}

@@ -2,11 +2,11 @@ import { useLiveMeetingQuery } from '../../api/meetings';
 import { openScreen } from '../../navigation/navigationRef';
 import { translate } from '../../utils/translation';
 import EmptyState from '../Screens/EmptyState';
-import ListSkeleton from '../Screens/ListSkeleton';
 import RequestState from '../Screens/RequestState';
 import ScreenFrame from '../Screens/ScreenFrame';
 import ScrollContent from '../Screens/ScrollContent';
 import LobbyCard from './LobbyCard';
+import LobbySkeleton from './LobbySkeleton';
 import MeetingHeader from './MeetingHeader';
 
 /** What a notification or link opens: who is in the meeting, or that it has ended. */
@@ -22,7 +22,7 @@ function MeetingLobby({ channelId }) {
         />
       }
     >
-      <RequestState query={query} skeleton={<ListSkeleton count={3} />}>
+      <RequestState query={query} skeleton={<LobbySkeleton />}>
         {(meeting) => (
           <ScrollContent>
             {meeting ? (

@@ -1,29 +1,29 @@
 import { StyleSheet } from 'react-native';
 import { useChannel } from '../../api/channels';
-import { SCREEN_MARGIN } from '../../constants/layout';
 import { openMessage } from '../../navigation/openMessage';
 import { getChannelLabel } from '../../utils/messageText';
 import { formatCompactTime } from '../../utils/time';
-import PressableSurface from '../Controls/PressableSurface';
+import { translate } from '../../utils/translation';
+import SurfaceCard from '../Display/SurfaceCard';
 import ThemedText from '../Display/ThemedText';
 import MessageSummary from './MessageSummary';
 
 const styles = StyleSheet.create({
-  row: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
+  card: { gap: 10 },
 });
 
 /** A search match or a pinned message, which opens in its conversation. */
 function MessageResultRow({ message, query, showsChannel }) {
   const channel = useChannel(message.channelId);
   return (
-    <PressableSurface
-      isRow
-      onPress={() => openMessage(message)}
-      style={styles.row}
-    >
+    <SurfaceCard onPress={() => openMessage(message)} style={styles.card}>
       {showsChannel && channel && (
         <ThemedText variant="labelMedium" color="primary" numberOfLines={1}>
-          {getChannelLabel(channel)}
+          {channel.kind === 'dm'
+            ? translate('messageSearch.directMessage', {
+                name: getChannelLabel(channel),
+              })
+            : getChannelLabel(channel)}
         </ThemedText>
       )}
       <MessageSummary
@@ -32,7 +32,7 @@ function MessageResultRow({ message, query, showsChannel }) {
         numberOfLines={4}
         formatSentAt={formatCompactTime}
       />
-    </PressableSurface>
+    </SurfaceCard>
   );
 }
 

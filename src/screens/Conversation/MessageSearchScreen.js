@@ -17,6 +17,7 @@ import { translate } from '../../utils/translation';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 
 const styles = StyleSheet.create({
+  results: { paddingTop: 8 },
   search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
 });
 
@@ -31,11 +32,11 @@ function MessageSearchScreen({ route }) {
 
   return (
     <ScreenFrame
-      background="surface"
       header={<ScreenHeader title={translate('messageSearch.title')} />}
     >
       <View style={styles.search}>
         <SearchField
+          isOutlined
           autoFocus
           value={text}
           onChangeText={setText}
@@ -66,6 +67,8 @@ function MessageSearchScreen({ route }) {
         </ScrollContent>
       ) : (
         <PagedList
+          isCards
+          contentContainerStyle={styles.results}
           query={results}
           renderItem={(message) => (
             <MessageResultRow

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useChannel } from '../../api/channels';
 import { usePinnedMessages } from '../../api/messages';
 import MessageResultRow from '../../components/Messages/MessageResultRow';
@@ -9,6 +10,8 @@ import { isPrivateChannel } from '../../utils/channels';
 import { getChannelLabel } from '../../utils/messageText';
 import { translate } from '../../utils/translation';
 
+const styles = StyleSheet.create({ list: { paddingTop: 8 } });
+
 function PinnedMessagesScreen({ route }) {
   const { channelId } = route.params;
   const channel = useChannel(channelId);
@@ -16,7 +19,6 @@ function PinnedMessagesScreen({ route }) {
   const canPin = channel && (channel.canModerate || isPrivateChannel(channel));
   return (
     <ScreenFrame
-      background="surface"
       header={
         <ScreenHeader
           title={translate('pinnedMessages.title')}
@@ -25,6 +27,8 @@ function PinnedMessagesScreen({ route }) {
       }
     >
       <PagedList
+        isCards
+        contentContainerStyle={styles.list}
         query={pins}
         renderItem={(message) => <MessageResultRow message={message} />}
         emptyState={

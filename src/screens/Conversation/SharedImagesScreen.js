@@ -20,7 +20,7 @@ const CELL_MARGIN = 2;
 const SKELETON_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7, 8];
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: SCREEN_MARGIN - CELL_MARGIN },
+  grid: { paddingHorizontal: SCREEN_MARGIN - CELL_MARGIN, paddingTop: 8 },
   cell: { padding: CELL_MARGIN },
   image: { aspectRatio: 1, borderRadius: RADII.thumbnail },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },

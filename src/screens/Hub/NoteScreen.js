@@ -11,6 +11,7 @@ import {
   useEntryActions,
 } from '../../components/Discussion/useEntryActions';
 import ThemedText from '../../components/Display/ThemedText';
+import NoteSkeleton from '../../components/Hub/NoteSkeleton';
 import { useChapterName } from '../../components/Hub/useChapterName';
 import LinkedText from '../../components/Media/LinkedText';
 import RequestState, {
@@ -72,7 +73,7 @@ function NoteScreen({ route }) {
         </ScreenHeader>
       }
     >
-      <RequestState query={query}>
+      <RequestState query={query} skeleton={<NoteSkeleton />}>
         {() => (
           <ScrollContent onRefresh={query.refetch}>
             <View style={styles.heading}>

@@ -3,6 +3,7 @@ import ThemedText from '../../components/Display/ThemedText';
 import RowGroup from '../../components/Lists/RowGroup';
 import PermissionBanner from '../../components/Notifications/PermissionBanner';
 import PreferenceRow from '../../components/Notifications/PreferenceRow';
+import ListSkeleton from '../../components/Screens/ListSkeleton';
 import RequestState from '../../components/Screens/RequestState';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
@@ -32,7 +33,7 @@ function NotificationSettingsScreen() {
     <ScreenFrame
       header={<ScreenHeader title={translate('notifications.settings')} />}
     >
-      <RequestState query={query}>
+      <RequestState query={query} skeleton={<ListSkeleton />}>
         {({ disabledCategories }) => (
           <ScrollContent>
             <PermissionBanner />
