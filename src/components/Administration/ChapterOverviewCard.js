@@ -5,6 +5,7 @@ import { translate } from '../../utils/translation';
 import GlyphIcon from '../Display/GlyphIcon';
 import IconTile from '../Display/IconTile';
 import MemberAvatar from '../Display/MemberAvatar';
+import RoleTag from '../Display/RoleTag';
 import StatusTag from '../Display/StatusTag';
 import SurfaceCard from '../Display/SurfaceCard';
 import ThemedText from '../Display/ThemedText';
@@ -15,6 +16,7 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   president: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1 },
+  name: { flexShrink: 1 },
 });
 
 function showChapterActions({ id: chapterId, name, active }) {
@@ -74,10 +76,11 @@ function ChapterOverviewCard({ chapter }) {
               <ThemedText
                 variant="labelLarge"
                 numberOfLines={1}
-                style={styles.fill}
+                style={styles.name}
               >
                 {president.name}
               </ThemedText>
+              <RoleTag role="chapter_president" />
             </>
           ) : (
             <StatusTag

@@ -38,12 +38,14 @@ function getSeatColor(row, rowIndex, seatIndex, palette) {
 }
 
 /** Returns the path data of the seats by color. One element for each seat is slow to mount. */
-function buildSeatPaths(palette, isCompact) {
+function buildSeatPaths(palette, isCompact, hasMark) {
   const seatRadius = isCompact ? 10 : 6.5;
   const halfCircle = `a${seatRadius} ${seatRadius} 0 0 0 0`;
   const circle = `${halfCircle} ${2 * seatRadius}${halfCircle} ${-2 * seatRadius}z`;
   const pathsByColor = {};
-  (isCompact ? COMPACT_ROWS : ROWS).forEach((row, rowIndex) => {
+  // The compact mark takes the space of the innermost row.
+  const rows = isCompact ? COMPACT_ROWS.slice(hasMark ? 1 : 0) : ROWS;
+  rows.forEach((row, rowIndex) => {
     for (let seatIndex = 0; seatIndex < row.seatCount; seatIndex += 1) {
       const angle = (Math.PI * seatIndex) / (row.seatCount - 1);
       const x = CENTER + row.radius * Math.cos(angle);
@@ -68,7 +70,7 @@ function HemicycleArt({
   return (
     <View style={{ width, height }} aria-hidden>
       <Svg width={width} height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        {Object.entries(buildSeatPaths(palette, isCompact)).map(
+        {Object.entries(buildSeatPaths(palette, isCompact, hasMark)).map(
           ([color, path]) => (
             <Path key={color} d={path} fill={color} />
           )
@@ -77,7 +79,7 @@ function HemicycleArt({
       {hasMark && (
         <View style={styles.mark}>
           <LogoMark
-            size={width * 0.19}
+            size={width * (isCompact ? 0.23 : 0.19)}
             color={palette.mark}
             microphoneColor={palette.microphone}
           />

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     gap: 8,
     marginTop: 12,
   },
-  button: { flex: 1 },
+  nextButton: { flex: 1 },
 });
 
 function explainResult({ result, attendee, isOffline }) {
@@ -102,14 +102,13 @@ function ScanResultCard({ scan, onUndo, onDismiss }) {
                 icon="undo"
                 label={translate('checkIn.undo')}
                 onPress={onUndo}
-                style={styles.button}
               />
             )}
             <PillButton
               tone="neutral"
               label={translate('checkIn.next')}
               onPress={onDismiss}
-              style={styles.button}
+              style={styles.nextButton}
             />
           </View>
         )}

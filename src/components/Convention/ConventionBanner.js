@@ -10,17 +10,21 @@ import HemicycleArt from '../Brand/HemicycleArt';
 import PressableSurface from '../Controls/PressableSurface';
 import ThemedText from '../Display/ThemedText';
 
-const NARROW_WIDTH = 360;
+// The first entry whose `minWidth` the window reaches applies.
+const SIZES = [
+  { minWidth: 600, artWidth: 140, title: { fontSize: 28, lineHeight: 32 } },
+  { minWidth: 360, artWidth: 100, title: { fontSize: 20, lineHeight: 24 } },
+  { minWidth: 0, artWidth: 88, title: { fontSize: 18, lineHeight: 22 } },
+];
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: 8,
+    gap: 4,
     paddingHorizontal: 16,
     paddingVertical: 14,
     borderRadius: RADII.card,
   },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   text: { flex: 1, alignItems: 'flex-start', gap: 4 },
   action: {
     marginTop: 6,
@@ -44,7 +48,8 @@ function getActionKey(convention, viewer) {
 /** Opens the current convention. Renders nothing while none is announced. */
 function ConventionBanner({ style }) {
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const { width } = useWindowDimensions();
+  const size = SIZES.find(({ minWidth }) => width >= minWidth);
   const viewer = useViewer();
   const { data: convention } = useConvention();
   if (!convention || convention.cancelled) {
@@ -55,24 +60,29 @@ function ConventionBanner({ style }) {
       onPress={() => openScreen('Convention')}
       style={[styles.banner, { backgroundColor: colors.brand }, style]}
     >
-      <View style={styles.text}>
-        <ThemedText variant="labelSmall" color="gold" numberOfLines={1}>
-          {formatDateRange(convention)}
-        </ThemedText>
-        <ThemedText
-          variant={isNarrow ? 'titleLarge' : 'headlineSmall'}
-          color="onBrand"
-          numberOfLines={2}
-        >
-          {convention.title}
-        </ThemedText>
-        <View style={[styles.action, { backgroundColor: colors.gold }]}>
-          <ThemedText variant="labelLarge" color="onGold">
-            {translate(`convention.banner.${getActionKey(convention, viewer)}`)}
+      <ThemedText variant="labelSmall" color="gold" numberOfLines={1}>
+        {`${formatDateRange(convention)} · ${convention.location}`}
+      </ThemedText>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <ThemedText
+            variant="headlineSmall"
+            color="onBrand"
+            numberOfLines={2}
+            style={size.title}
+          >
+            {convention.title}
           </ThemedText>
+          <View style={[styles.action, { backgroundColor: colors.gold }]}>
+            <ThemedText variant="labelLarge" color="onGold">
+              {translate(
+                `convention.banner.${getActionKey(convention, viewer)}`
+              )}
+            </ThemedText>
+          </View>
         </View>
+        <HemicycleArt width={size.artWidth} hasMark={false} />
       </View>
-      <HemicycleArt width={isNarrow ? 88 : 116} hasMark={false} />
     </PressableSurface>
   );
 }

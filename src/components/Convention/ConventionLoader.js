@@ -8,7 +8,7 @@ import ScreenFrame from '../Screens/ScreenFrame';
 import ScreenHeader from '../Screens/ScreenHeader';
 
 /** Renders the screen `children(convention)`, or a screen named `title` until `query` has one. */
-function ConventionLoader({ query, title, children }) {
+function ConventionLoader({ query, title, skeleton, children }) {
   const viewer = useViewer();
   if (hasUsableData(query) && query.data) {
     return children(query.data);
@@ -20,7 +20,7 @@ function ConventionLoader({ query, title, children }) {
   };
   return (
     <ScreenFrame header={<ScreenHeader title={title} />}>
-      <RequestState query={query}>
+      <RequestState query={query} skeleton={skeleton}>
         {() => (
           <EmptyState
             title={translate('convention.none.title')}

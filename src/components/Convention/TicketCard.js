@@ -35,8 +35,15 @@ const styles = StyleSheet.create({
   },
   titleRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   title: { flex: 1 },
-  fields: { gap: 14, paddingHorizontal: 20, paddingTop: 20, paddingBottom: 12 },
-  fieldRow: { flexDirection: 'row', gap: 12 },
+  fields: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 14,
+    paddingLeft: 20,
+    paddingRight: 8,
+    paddingTop: 20,
+    paddingBottom: 12,
+  },
   perforation: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -95,31 +102,27 @@ function TicketCard({ convention }) {
             >
               {convention.title}
             </ThemedText>
-            <HemicycleArt width={88} palette="gold" />
+            <HemicycleArt width={104} palette="gold" />
           </View>
         </View>
         <View style={styles.fields}>
-          <View style={styles.fieldRow}>
-            <TicketField
-              label={translate('ticket.attendee')}
-              value={viewer.name}
-            />
-            <TicketField
-              label={translate('ticket.chapter')}
-              value={viewer.chapter.name}
-            />
-          </View>
-          <View style={styles.fieldRow}>
-            <TicketField
-              label={translate('ticket.type')}
-              value={registration.ticketName}
-            />
-            <TicketField
-              label={translate('ticket.total')}
-              value={formatMoney(registration.priceCents)}
-              tag={<RegistrationTag registration={registration} />}
-            />
-          </View>
+          <TicketField
+            label={translate('ticket.attendee')}
+            value={viewer.name}
+          />
+          <TicketField
+            label={translate('ticket.chapter')}
+            value={viewer.chapter.name}
+          />
+          <TicketField
+            label={translate('ticket.type')}
+            value={registration.ticketName}
+          />
+          <TicketField
+            label={translate('ticket.total')}
+            value={formatMoney(registration.priceCents)}
+            tag={<RegistrationTag registration={registration} />}
+          />
         </View>
         <View aria-hidden style={styles.perforation}>
           <View style={styles.notch} />

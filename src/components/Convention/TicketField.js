@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
-  field: { flex: 1, minWidth: 0, gap: 3 },
+  // Half a row, or as much of it as a long value needs.
+  field: { minWidth: '50%', maxWidth: '100%', gap: 3, paddingRight: 12 },
   value: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,18 +1,28 @@
 import { StyleSheet, View } from 'react-native';
+import { RADII } from '../../constants/layout';
 import { formatDateRangeWithYear } from '../../utils/convention';
 import GlyphIcon from '../Display/GlyphIcon';
 import SurfaceCard from '../Display/SurfaceCard';
 import ThemedText from '../Display/ThemedText';
+import EventCover from '../Events/EventCover';
 import ConventionStatusTag from './ConventionStatusTag';
+
+const COVER_SIZE = 64;
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  cover: { width: COVER_SIZE, borderRadius: RADII.thumbnail },
   text: { flex: 1, alignItems: 'flex-start', gap: 4 },
 });
 
 function ConventionCard({ convention, icon = 'chevron-right', onPress }) {
   return (
     <SurfaceCard onPress={onPress} style={styles.card}>
+      <EventCover
+        event={{ id: convention.id, kind: 'convention' }}
+        height={COVER_SIZE}
+        style={styles.cover}
+      />
       <View style={styles.text}>
         <ConventionStatusTag convention={convention} />
         <ThemedText variant="titleLarge">{convention.title}</ThemedText>

@@ -1,6 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { recordPayment } from '../../api/registrations';
 import { zRecordedPayment } from '../../api/schemas.gen';
+import { RADII } from '../../constants/layout';
 import { showSnackbar } from '../../stores/overlays';
 import { formatMoney, formatTicketCode } from '../../utils/convention';
 import { getDisplayName } from '../../utils/members';
@@ -17,7 +19,7 @@ import RecordPaymentForm from './RecordPaymentForm';
 const styles = StyleSheet.create({
   content: { gap: 12, padding: 24, paddingBottom: 12 },
   heading: { alignItems: 'flex-start', gap: 4 },
-  facts: { gap: 6 },
+  facts: { gap: 6, padding: 12, borderRadius: RADII.input },
   fact: { flexDirection: 'row', gap: 16 },
   value: { flex: 1, textAlign: 'right' },
 });
@@ -46,6 +48,7 @@ function listFacts(registration) {
 
 /** One registration's details, with Record payment or Refund. */
 function RegistrationDialog({ registration, onClose }) {
+  const { colors } = useTheme();
   const name = getDisplayName(registration.profile);
   const isUnpaid =
     registration.status === 'pending_payment' || registration.expired;
@@ -85,7 +88,9 @@ function RegistrationDialog({ registration, onClose }) {
             </ThemedText>
           )}
         </View>
-        <View style={styles.facts}>
+        <View
+          style={[styles.facts, { backgroundColor: colors.surfaceVariant }]}
+        >
           {listFacts(registration).map(([key, value]) => (
             <View key={key} accessible style={styles.fact}>
               <ThemedText variant="bodyMedium" color="onSurfaceVariant">

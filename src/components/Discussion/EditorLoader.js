@@ -1,21 +1,6 @@
 import { Fragment, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { RADII, SCREEN_MARGIN } from '../../constants/layout';
+import FormSkeleton from '../Screens/FormSkeleton';
 import LoadedScreen from '../Screens/LoadedScreen';
-import SkeletonBlock from '../Screens/SkeletonBlock';
-import SkeletonPulse from '../Screens/SkeletonPulse';
-
-const styles = StyleSheet.create({
-  skeleton: { gap: 16, padding: SCREEN_MARGIN },
-});
-
-const FORM_SKELETON = (
-  <SkeletonPulse style={styles.skeleton}>
-    <SkeletonBlock height={56} radius={RADII.input} />
-    <SkeletonBlock height={168} radius={RADII.input} />
-    <SkeletonBlock height={48} radius={RADII.pill} />
-  </SkeletonPulse>
-);
 
 /**
  * Renders the form `children(item)` once `query` has a current item that the viewer can edit. A form
@@ -38,7 +23,7 @@ function EditorLoader({ query, title, children }) {
     <LoadedScreen
       query={{ ...query, data }}
       title={title}
-      skeleton={FORM_SKELETON}
+      skeleton={<FormSkeleton />}
     />
   );
 }

@@ -40,7 +40,13 @@ const styles = StyleSheet.create({
  * The footer that writes a comment or reply of `textSchema` and passes it to `onSend`.
  * `closedMessage` replaces the field, unless that would discard typed text.
  */
-function ResponseComposer({ placeholder, textSchema, closedMessage, onSend }) {
+function ResponseComposer({
+  placeholder,
+  sendLabel = translate('discussion.send'),
+  textSchema,
+  closedMessage,
+  onSend,
+}) {
   const { colors } = useTheme();
   const sentText = useRef('');
   const form = useApiForm({
@@ -115,7 +121,7 @@ function ResponseComposer({ placeholder, textSchema, closedMessage, onSend }) {
           ) : (
             <IconAction
               icon="arrow-up"
-              label={translate('discussion.send')}
+              label={sendLabel}
               color={canSend ? 'onPrimary' : 'onSurfaceVariant'}
               fill={canSend ? 'primary' : 'surfaceVariant'}
               disabled={!canSend}

@@ -14,7 +14,7 @@ function EventFilterRow({ filter, chapterId, onChange }) {
   const selectedChapter = chapters.find(({ id }) => id === chapterId);
   return (
     <>
-      <ChipRow>
+      <ChipRow showsEnd={filter === FILTERS.at(-1)}>
         {chapterId && (
           <FilterChip
             hasMenu

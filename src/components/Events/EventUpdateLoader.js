@@ -1,5 +1,6 @@
 import { useEvent } from '../../api/events';
 import { translate } from '../../utils/translation';
+import FormSkeleton from '../Screens/FormSkeleton';
 import RequestState, { hasUsableData } from '../Screens/RequestState';
 import ScreenFrame from '../Screens/ScreenFrame';
 import ScreenHeader from '../Screens/ScreenHeader';
@@ -14,7 +15,7 @@ function EventUpdateLoader({ eventId }) {
     <ScreenFrame
       header={<ScreenHeader title={translate('events.detail.edit')} />}
     >
-      <RequestState query={query} />
+      <RequestState query={query} skeleton={<FormSkeleton />} />
     </ScreenFrame>
   );
 }

@@ -1,9 +1,12 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import moment from 'moment';
 import { useController } from 'react-hook-form';
 import DateTimeBox from './DateTimeBox';
 import DateTimeRow from './DateTimeRow';
 import FieldMessage from './FieldMessage';
+
+// Paper's outlined input reserves this space for its label.
+const styles = StyleSheet.create({ field: { marginTop: 6 } });
 
 /**
  * The field `name` of a `useApiForm` form, in the device's zone. It holds an ISO timestamp, or with
@@ -38,7 +41,7 @@ function DateTimeField({
     onChange: changeValue,
   };
   return (
-    <View style={style}>
+    <View style={[styles.field, style]}>
       {mode ? (
         <DateTimeBox mode={mode} {...inputProps} />
       ) : (

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: 24, textAlign: 'center' },
   message: { marginTop: 8, maxWidth: 296, textAlign: 'center' },
-  action: { marginTop: 20 },
+  action: { minWidth: 140, marginTop: 20 },
 });
 
 /**

@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
  *
  * `background` is a theme color name. `isHeaderRaised` puts the header on a bordered surface.
  * `hasArtworkTop` lets the content extend under a light status bar; it then handles the top inset.
+ * Outside the wide layout such a screen fills the width, so that its artwork reaches both edges.
  */
 function ScreenFrame({
   header,
@@ -47,7 +48,8 @@ function ScreenFrame({
   const isAboveTabBar =
     useContext(BottomTabBarHeightContext) !== undefined && !isWide;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
-  const column = [styles.column, { maxWidth }];
+  const isFullBleed = hasArtworkTop && !isWide;
+  const column = [styles.column, !isFullBleed && { maxWidth }];
   const raisedSurface = {
     backgroundColor: colors.surface,
     borderColor: colors.outlineVariant,

@@ -1,5 +1,6 @@
 import { useChapterOverview } from '../../api/administration';
 import ChapterForm from '../../components/Administration/ChapterForm';
+import FormSkeleton from '../../components/Screens/FormSkeleton';
 import LoadedScreen from '../../components/Screens/LoadedScreen';
 import { translate } from '../../utils/translation';
 
@@ -11,7 +12,11 @@ function ChapterEditorScreen({ route }) {
     return <ChapterForm />;
   }
   return (
-    <LoadedScreen query={query} title={translate('chapterEditor.edit.title')}>
+    <LoadedScreen
+      query={query}
+      skeleton={<FormSkeleton />}
+      title={translate('chapterEditor.edit.title')}
+    >
       {(chapter) => <ChapterForm chapter={chapter} />}
     </LoadedScreen>
   );

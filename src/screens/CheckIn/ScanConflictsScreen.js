@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useDismissConflict, useScanConflicts } from '../../api/checkIn';
 import ConflictCard from '../../components/CheckIn/ConflictCard';
 import EmptyState from '../../components/Screens/EmptyState';
@@ -6,6 +7,8 @@ import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import { showErrorSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
+
+const styles = StyleSheet.create({ list: { paddingTop: 8 } });
 
 function ScanConflictsScreen({ route }) {
   const { conventionId } = route.params;
@@ -23,6 +26,7 @@ function ScanConflictsScreen({ route }) {
       <PagedList
         isCards
         query={query}
+        contentContainerStyle={styles.list}
         renderItem={(conflict) => (
           <ConflictCard
             conflict={conflict}

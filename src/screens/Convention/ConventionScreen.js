@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useConvention } from '../../api/conventions';
 import ConventionDetails from '../../components/Convention/ConventionDetails';
 import ConventionLoader from '../../components/Convention/ConventionLoader';
+import DetailSkeleton from '../../components/Screens/DetailSkeleton';
 import { translate } from '../../utils/translation';
 
 // The server announces a sell-out but not each sale, which would make every open app refetch.
@@ -14,7 +15,11 @@ function ConventionScreen({ route }) {
     refetchInterval: isFocused && SEAT_REFRESH_INTERVAL_MS,
   });
   return (
-    <ConventionLoader query={query} title={translate('convention.title')}>
+    <ConventionLoader
+      query={query}
+      skeleton={<DetailSkeleton />}
+      title={translate('convention.title')}
+    >
       {(convention) => (
         <ConventionDetails convention={convention} onRefresh={query.refetch} />
       )}

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { useConvention } from '../../api/conventions';
 import IconAction from '../../components/Controls/IconAction';
 import PillButton from '../../components/Controls/PillButton';
@@ -6,10 +7,12 @@ import { confirmWithdrawal } from '../../components/Convention/confirmWithdrawal
 import ConventionLoader from '../../components/Convention/ConventionLoader';
 import TicketCard from '../../components/Convention/TicketCard';
 import EmptyState from '../../components/Screens/EmptyState';
+import QrCodeSkeleton from '../../components/Screens/QrCodeSkeleton';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import ScrollContent from '../../components/Screens/ScrollContent';
 import { openScreen } from '../../navigation/navigationRef';
+import { LIGHT_THEME } from '../../utils/themes';
 import { translate } from '../../utils/translation';
 
 const TICKET_MAX_WIDTH = 440;
@@ -62,12 +65,16 @@ function renderTicket(convention) {
     >
       <ScrollContent contentStyle={styles.content}>
         <TicketCard convention={convention} />
-        <PillButton
-          tone="gold"
-          icon="calendar-text-outline"
-          label={translate('ticket.viewAgenda')}
-          onPress={() => openScreen('Agenda', { conventionId: convention.id })}
-        />
+        <ThemeProvider theme={LIGHT_THEME}>
+          <PillButton
+            tone="tonal"
+            icon="calendar-text-outline"
+            label={translate('ticket.viewAgenda')}
+            onPress={() =>
+              openScreen('Agenda', { conventionId: convention.id })
+            }
+          />
+        </ThemeProvider>
       </ScrollContent>
     </ScreenFrame>
   );
@@ -76,7 +83,11 @@ function renderTicket(convention) {
 function MyTicketScreen({ route }) {
   const query = useConvention(route.params);
   return (
-    <ConventionLoader query={query} title={translate('ticket.title')}>
+    <ConventionLoader
+      query={query}
+      skeleton={<QrCodeSkeleton />}
+      title={translate('ticket.title')}
+    >
       {(convention) =>
         ['paid', 'refunded'].includes(convention.registration?.status)
           ? renderTicket(convention)

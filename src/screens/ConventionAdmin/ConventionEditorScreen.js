@@ -1,6 +1,7 @@
 import { useConvention } from '../../api/conventions';
 import ConventionLoader from '../../components/Convention/ConventionLoader';
 import ConventionForm from '../../components/ConventionAdmin/ConventionForm';
+import FormSkeleton from '../../components/Screens/FormSkeleton';
 import { translate } from '../../utils/translation';
 
 function ConventionEditorScreen({ route }) {
@@ -11,6 +12,7 @@ function ConventionEditorScreen({ route }) {
   ) : (
     <ConventionLoader
       query={query}
+      skeleton={<FormSkeleton />}
       title={translate('conventionAdmin.edit.title')}
     >
       {(convention) => <ConventionForm convention={convention} />}

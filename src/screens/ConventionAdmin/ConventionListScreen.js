@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useConventionList } from '../../api/conventions';
 import FloatingButton from '../../components/Controls/FloatingButton';
 import ConventionCard from '../../components/ConventionAdmin/ConventionCard';
@@ -7,6 +8,8 @@ import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import { openScreen } from '../../navigation/navigationRef';
 import { translate } from '../../utils/translation';
+
+const styles = StyleSheet.create({ list: { paddingTop: 8 } });
 
 function ConventionListScreen() {
   const query = useConventionList();
@@ -18,6 +21,7 @@ function ConventionListScreen() {
         isCards
         hasFloatingButton
         query={query}
+        contentContainerStyle={styles.list}
         renderItem={(convention) => (
           <ConventionCard
             convention={convention}

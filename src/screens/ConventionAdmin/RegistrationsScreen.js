@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useConvention } from '../../api/conventions';
 import { fetchRegistrationExport } from '../../api/registrations';
 import PillButton from '../../components/Controls/PillButton';
@@ -13,6 +14,8 @@ import { showErrorSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
 
 const TAB_KEYS = ['people', 'totals'];
+
+const styles = StyleSheet.create({ exportButton: { marginRight: 8 } });
 
 function RegistrationsScreen({ route }) {
   const { conventionId } = route.params;
@@ -41,6 +44,7 @@ function RegistrationsScreen({ route }) {
               label={translate('registrations.export')}
               isBusy={csvExport.isPending}
               onPress={() => csvExport.mutate()}
+              style={styles.exportButton}
             />
           </ScreenHeader>
           <SectionTabs

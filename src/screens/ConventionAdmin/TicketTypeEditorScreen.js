@@ -1,12 +1,17 @@
 import { useConvention } from '../../api/conventions';
 import ConventionLoader from '../../components/Convention/ConventionLoader';
 import TicketTypeForm from '../../components/ConventionAdmin/TicketTypeForm';
+import FormSkeleton from '../../components/Screens/FormSkeleton';
 import { translate } from '../../utils/translation';
 
 function TicketTypeEditorScreen({ route }) {
   const query = useConvention(route.params);
   return (
-    <ConventionLoader query={query} title={translate('convention.tickets')}>
+    <ConventionLoader
+      query={query}
+      skeleton={<FormSkeleton />}
+      title={translate('convention.tickets')}
+    >
       {(convention) => (
         <TicketTypeForm
           convention={convention}

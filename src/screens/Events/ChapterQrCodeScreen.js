@@ -1,5 +1,6 @@
 import { useJoinLink } from '../../api/events';
 import JoinPoster from '../../components/Events/JoinPoster';
+import QrCodeSkeleton from '../../components/Screens/QrCodeSkeleton';
 import RequestState, {
   hasUsableData,
 } from '../../components/Screens/RequestState';
@@ -25,7 +26,7 @@ function ChapterQrCodeScreen({ route }) {
         />
       }
     >
-      <RequestState query={query}>
+      <RequestState query={query} skeleton={<QrCodeSkeleton />}>
         {(link) => <JoinPoster link={link} />}
       </RequestState>
     </ScreenFrame>

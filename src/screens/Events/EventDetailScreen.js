@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useEvent } from '../../api/events';
 import EventOverview from '../../components/Events/EventOverview';
+import DetailSkeleton from '../../components/Screens/DetailSkeleton';
 import RequestState, {
   hasUsableData,
 } from '../../components/Screens/RequestState';
@@ -25,9 +26,12 @@ function EventDetailScreen({ navigation, route }) {
   }
   return (
     <ScreenFrame
+      background="surface"
       header={<ScreenHeader title={translate('events.detail.title')} />}
     >
-      <RequestState query={query}>{() => null}</RequestState>
+      <RequestState query={query} skeleton={<DetailSkeleton />}>
+        {() => null}
+      </RequestState>
     </ScreenFrame>
   );
 }

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useOwnReports } from '../../api/reports';
 import OwnReportCard from '../../components/Moderation/OwnReportCard';
 import EmptyState from '../../components/Screens/EmptyState';
@@ -5,6 +6,8 @@ import PagedList from '../../components/Screens/PagedList';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import { translate } from '../../utils/translation';
+
+const styles = StyleSheet.create({ list: { paddingTop: 8 } });
 
 function MyReportsScreen() {
   const query = useOwnReports();
@@ -15,6 +18,7 @@ function MyReportsScreen() {
       <PagedList
         isCards
         query={query}
+        contentContainerStyle={styles.list}
         renderItem={(report) => <OwnReportCard report={report} />}
         emptyState={
           <EmptyState

@@ -1,10 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { zSupportReplyCreate } from '../../api/schemas.gen';
 import {
   useCloseSupportTicket,
+  useCreateSupportReply,
   useSupportReplies,
   useSupportTicket,
 } from '../../api/support';
 import AsyncButton from '../../components/Controls/AsyncButton';
+import ResponseComposer from '../../components/Discussion/ResponseComposer';
 import ListSkeleton from '../../components/Screens/ListSkeleton';
 import PagedList from '../../components/Screens/PagedList';
 import RequestState, {
@@ -13,11 +17,12 @@ import RequestState, {
 import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import SupportMessage from '../../components/Support/SupportMessage';
-import SupportReplyForm from '../../components/Support/SupportReplyForm';
 import SupportTicketHeader from '../../components/Support/SupportTicketHeader';
 import { showSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
 import { useReducedMotion } from '../../utils/useReducedMotion';
+
+const styles = StyleSheet.create({ closeButton: { marginRight: 8 } });
 
 /** One ticket with its replies, for its opener and the state officers. */
 function SupportTicketScreen({ route }) {
@@ -25,6 +30,7 @@ function SupportTicketScreen({ route }) {
   const ticketQuery = useSupportTicket(ticketId);
   const replies = useSupportReplies(ticketId);
   const closing = useCloseSupportTicket(ticketId);
+  const creation = useCreateSupportReply(ticketId);
   const hasTicket = hasUsableData(ticketQuery);
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
@@ -55,13 +61,19 @@ function SupportTicketScreen({ route }) {
               icon="check"
               label={translate('support.close')}
               onPress={closeTicket}
+              style={styles.closeButton}
             />
           )}
         </ScreenHeader>
       }
       footer={
         hasTicket && (
-          <SupportReplyForm ticketId={ticketId} onSent={setSentReply} />
+          <ResponseComposer
+            placeholder={translate('support.reply')}
+            sendLabel={translate('support.sendReply')}
+            textSchema={zSupportReplyCreate.shape.text}
+            onSend={(text) => creation.mutateAsync({ text }).then(setSentReply)}
+          />
         )
       }
     >
