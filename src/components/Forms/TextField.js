@@ -77,6 +77,7 @@ function TextField({
   const layoutProps = lineCount
     ? {
         multiline: true,
+        dataSet: { autogrow: true },
         contentStyle: {
           minHeight: lineCount * LINE_HEIGHT + 30,
           lineHeight: LINE_HEIGHT,

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadTotal } from '../../api/channels';
@@ -10,23 +10,26 @@ import HomeTabButton from './HomeTabButton';
 import TabButton from './TabButton';
 
 const styles = StyleSheet.create({
-  rail: { width: 88, justifyContent: 'space-between' },
+  rail: { flexGrow: 0, flexShrink: 0 },
+  content: { width: 88, flexGrow: 1, justifyContent: 'space-between', gap: 20 },
   tabs: { gap: 20 },
   account: { alignItems: 'center', gap: 16 },
 });
 
-/** The wide layout's replacement for the tab bar. */
+/** The wide layout's replacement for the tab bar. It scrolls on a phone in landscape. */
 function NavigationRail({ selectedTabName }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const unreadTotal = useUnreadTotal();
   return (
-    <View
+    <ScrollView
       role="navigation"
-      style={[
-        styles.rail,
+      showsVerticalScrollIndicator={false}
+      style={[styles.rail, { backgroundColor: colors.brand }]}
+      contentContainerStyle={[
+        styles.content,
         {
-          backgroundColor: colors.brand,
+          marginLeft: insets.left,
           paddingTop: insets.top + 16,
           paddingBottom: insets.bottom + 20,
         },
@@ -53,7 +56,7 @@ function NavigationRail({ selectedTabName }) {
         <NotificationBell isOnRail />
         <OwnProfileButton />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
