@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { RADII, SCREEN_MARGIN } from '../../constants/layout';
+import { RADII } from '../../constants/layout';
 import { formatDateRange } from '../../utils/convention';
 import { useWideLayout } from '../../utils/useWideLayout';
 import HemicycleArt from '../Brand/HemicycleArt';
@@ -17,13 +17,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     paddingBottom: RADII.sheet + 22,
   },
-  wideHero: {
-    marginTop: 16,
-    marginHorizontal: SCREEN_MARGIN,
-    paddingTop: 28,
-    paddingBottom: 28,
-    borderRadius: RADII.sheet,
-  },
+  wideHero: { paddingTop: 28, paddingBottom: 28 },
   title: { marginTop: 16, textAlign: 'center' },
   details: { marginTop: 6, textAlign: 'center' },
 });

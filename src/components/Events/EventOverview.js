@@ -17,6 +17,7 @@ import RowGroup from '../Lists/RowGroup';
 import LinkedText from '../Media/LinkedText';
 import ScreenFrame from '../Screens/ScreenFrame';
 import { usePullToRefresh } from '../Screens/usePullToRefresh';
+import WideDetailScreen from '../Screens/WideDetailScreen';
 import EventCover, { getEventArtwork } from './EventCover';
 import EventFacts from './EventFacts';
 import EventToolbar from './EventToolbar';
@@ -24,24 +25,13 @@ import RsvpFooter from './RsvpFooter';
 import ShiftSection from './ShiftSection';
 
 const COVER_HEIGHT = 112;
+const WIDE_COVER_HEIGHT = 152;
 const SHEET_OVERLAP = RADII.sheet;
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   coverMargin: { paddingBottom: SHEET_OVERLAP + 6 },
-  wideToolbar: {
-    marginTop: 16,
-    marginHorizontal: SCREEN_MARGIN,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-  },
-  wideCover: {
-    marginHorizontal: SCREEN_MARGIN,
-    marginBottom: SHEET_OVERLAP,
-    borderBottomLeftRadius: RADII.sheet,
-    borderBottomRightRadius: RADII.sheet,
-    overflow: 'hidden',
-  },
+  wideCover: { paddingTop: 64, paddingBottom: 8 },
   sheet: {
     flexGrow: 1,
     gap: 16,
@@ -55,6 +45,54 @@ const styles = StyleSheet.create({
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chapterTag: { flexShrink: 1 },
 });
+
+function renderHeading(event) {
+  return (
+    <View style={styles.heading}>
+      <View style={styles.tags}>
+        <StatusTag label={translate(`events.kinds.${event.kind}`)} />
+        <StatusTag
+          tone="neutral"
+          label={event.chapterName ?? translate('events.tags.statewide')}
+          style={styles.chapterTag}
+        />
+        {event.seriesId && (
+          <StatusTag
+            tone="neutral"
+            icon="repeat"
+            label={translate('events.tags.weekly')}
+          />
+        )}
+      </View>
+      <ThemedText variant="headlineMedium" role="heading">
+        {event.title}
+      </ThemedText>
+    </View>
+  );
+}
+
+function renderDetails(event) {
+  const isTabling = event.kind === 'tabling';
+  return (
+    <>
+      {event.description !== '' && <LinkedText text={event.description} />}
+      {isTabling && <ShiftSection event={event} />}
+      {isTabling && isOpenToJoin(event) && (
+        <RowGroup>
+          <ListRow
+            hasChevron
+            leading={<IconTile icon="qrcode" />}
+            title={translate('events.detail.qrTitle')}
+            subtitle={translate('events.detail.qrMessage')}
+            onPress={() =>
+              openScreen('ChapterQrCode', { chapterId: event.chapterId })
+            }
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
 
 function renderNotice(event) {
   if (event.cancelled) {
@@ -85,8 +123,26 @@ function EventOverview({ event, onRefresh }) {
   const isFocused = useIsFocused();
   const { palette } = getEventArtwork(event);
   const coverFill = { backgroundColor: COVER_PALETTES[palette].background };
-  const isTabling = event.kind === 'tabling';
 
+  if (isWide) {
+    return (
+      <WideDetailScreen
+        hero={
+          <View style={[coverFill, styles.wideCover]}>
+            <EventCover event={event} height={WIDE_COVER_HEIGHT} />
+          </View>
+        }
+        toolbar={<EventToolbar event={event} />}
+        summary={<EventFacts event={event} />}
+        footer={<RsvpFooter event={event} />}
+        onRefresh={onRefresh}
+      >
+        {renderHeading(event)}
+        {renderNotice(event)}
+        {renderDetails(event)}
+      </WideDetailScreen>
+    );
+  }
   return (
     <ScreenFrame
       hasArtworkTop
@@ -96,62 +152,21 @@ function EventOverview({ event, onRefresh }) {
       {isFocused && palette === 'amber' && (
         <StatusBar barStyle="dark-content" />
       )}
-      <View
-        style={[
-          coverFill,
-          { paddingTop: insets.top },
-          isWide && styles.wideToolbar,
-        ]}
-      >
+      <View style={[coverFill, { paddingTop: insets.top }]}>
         <EventToolbar event={event} />
       </View>
       <ScrollView
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       >
-        <View
-          style={[coverFill, isWide ? styles.wideCover : styles.coverMargin]}
-        >
+        <View style={[coverFill, styles.coverMargin]}>
           <EventCover event={event} height={COVER_HEIGHT} />
         </View>
         <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
-          <View style={styles.heading}>
-            <View style={styles.tags}>
-              <StatusTag label={translate(`events.kinds.${event.kind}`)} />
-              <StatusTag
-                tone="neutral"
-                label={event.chapterName ?? translate('events.tags.statewide')}
-                style={styles.chapterTag}
-              />
-              {event.seriesId && (
-                <StatusTag
-                  tone="neutral"
-                  icon="repeat"
-                  label={translate('events.tags.weekly')}
-                />
-              )}
-            </View>
-            <ThemedText variant="headlineMedium" role="heading">
-              {event.title}
-            </ThemedText>
-          </View>
+          {renderHeading(event)}
           {renderNotice(event)}
           <EventFacts event={event} />
-          {event.description !== '' && <LinkedText text={event.description} />}
-          {isTabling && <ShiftSection event={event} />}
-          {isTabling && isOpenToJoin(event) && (
-            <RowGroup>
-              <ListRow
-                hasChevron
-                leading={<IconTile icon="qrcode" />}
-                title={translate('events.detail.qrTitle')}
-                subtitle={translate('events.detail.qrMessage')}
-                onPress={() =>
-                  openScreen('ChapterQrCode', { chapterId: event.chapterId })
-                }
-              />
-            </RowGroup>
-          )}
+          {renderDetails(event)}
         </View>
       </ScrollView>
     </ScreenFrame>
