@@ -890,7 +890,8 @@ def upgrade() -> None:
         "notification",
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
-        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=True),
+        sa.Column("excluded_ids", sa.ARRAY(sa.Uuid()), nullable=True),
         sa.Column(
             "type",
             sa.Enum(
@@ -1273,6 +1274,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_volunteer_profile_id"), "volunteer", ["profile_id"], unique=False)
     op.create_table(
+        "broadcast_receipt",
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notification.id"],
+            name=op.f("fk_broadcast_receipt_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profile.id"],
+            name=op.f("fk_broadcast_receipt_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("profile_id", "notification_id", name=op.f("pk_broadcast_receipt")),
+    )
+    op.create_index(
+        op.f("ix_broadcast_receipt_notification_id"),
+        "broadcast_receipt",
+        ["notification_id"],
+        unique=False,
+    )
+    op.create_table(
         "comment",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1351,7 +1376,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "to_tsvector('simple', regexp_replace(normalize_search_text(text), '<@[0-9a-f-]{36}>|[!-/:-@[-`{-~]', ' ', 'g'))",
+                "to_tsvector('simple', regexp_replace(normalize_search_text(text), '<@[0-9a-f-]{36}>|[!-/:-@[-`{-~]', ' ', 'g')) || array_to_tsvector(array_remove(string_to_array(regexp_replace(text, '<(@[0-9a-f-]{36})>|[^<]+|<', '\\1 ', 'g'), ' '), ''))",
                 persisted=True,
             ),
             nullable=False,

@@ -12,10 +12,16 @@ from rostrum.database import Model
 WORD_SEPARATORS = "[!-/:-@[-`{-~]"
 
 # Mentions are left out, so that a search for "face" does not match inside a profile id.
-SEARCH_VECTOR = (
+WORD_VECTOR = (
     "to_tsvector('simple', regexp_replace(normalize_search_text(text), "
     f"'<@[0-9a-f-]{{36}}>|{WORD_SEPARATORS}', ' ', 'g'))"
 )
+# One lexeme `@<profile id>` per mention. No searched word can match it, since "@" is a separator.
+MENTION_VECTOR = (
+    "array_to_tsvector(array_remove(string_to_array("
+    r"regexp_replace(text, '<(@[0-9a-f-]{36})>|[^<]+|<', '\1 ', 'g'), ' '), ''))"
+)
+SEARCH_VECTOR = f"{WORD_VECTOR} || {MENTION_VECTOR}"
 
 
 def create_partial_index(name: str, column_name: str, *index_columns: str) -> Index:

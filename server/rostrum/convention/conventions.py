@@ -24,8 +24,8 @@ from rostrum.errors import ConflictError
 from rostrum.events.announcements import get_federation_zone
 from rostrum.events.models import Event, EventKind
 from rostrum.mail.service import queue_email
-from rostrum.members.filters import IS_ACTIVE
 from rostrum.members.models import Profile
+from rostrum.notifications.broadcasts import broadcast_notification
 from rostrum.notifications.delivery import notify_profiles
 from rostrum.notifications.models import NotificationKind
 from rostrum.pagination import Page, PageRequest, fetch_page
@@ -137,9 +137,8 @@ async def publish_convention(
             raise ConflictError("convention_ended", f"endsAt {convention.ends_at} is in the past")
         convention.published = True
         record_action(context, officer, "convention_published", None, convention.title)
-        await notify_profiles(
+        await broadcast_notification(
             context,
-            IS_ACTIVE,
             NotificationKind.CONVENTION_PUBLISHED,
             ref_id=convention.id,
             actor=officer,

@@ -13,6 +13,7 @@ from rostrum.federation.service import get_federation
 from rostrum.mail.service import queue_email
 from rostrum.members.filters import IS_ACTIVE, match_chapter_members
 from rostrum.members.models import Profile
+from rostrum.notifications.broadcasts import broadcast_notification
 from rostrum.notifications.delivery import notify_profiles
 from rostrum.notifications.models import NotificationKind
 from rostrum.realtime import topics
@@ -73,7 +74,13 @@ async def announce_new_event(context: Context, leader: Profile, event: Event) ->
         recipients = match_chapter_members(event.chapter_id)
         await notify_about_event(context, leader, event, recipients, NotificationKind.CHAPTER_EVENT)
     else:
-        await notify_about_event(context, leader, event, IS_ACTIVE, NotificationKind.STATE_EVENT)
+        await broadcast_notification(
+            context,
+            NotificationKind.STATE_EVENT,
+            ref_id=event.id,
+            actor=leader,
+            subject=event.title,
+        )
 
 
 async def email_members(

@@ -163,9 +163,13 @@ async def notify_profiles(
     await deliver_notifications(context, statement, [draft])
 
 
-async def publish_inbox_change(context: Context, profile_ids: Iterable[UUID]) -> None:
-    profile_topics = [topics.get_profile_topic(profile_id) for profile_id in set(profile_ids)]
-    await publish_invalidation(context, profile_topics, "notifications")
+async def publish_inbox_change(context: Context, profile_ids: Iterable[UUID | None]) -> None:
+    """`profile_ids` are those of the changed rows, so None stands for a broadcast."""
+    topic_names = [
+        topics.get_profile_topic(profile_id) if profile_id else topics.ACTIVE_MEMBERS
+        for profile_id in set(profile_ids)
+    ]
+    await publish_invalidation(context, topic_names, "notifications")
 
 
 async def delete_matching_notifications(context: Context, *conditions: ColumnElement[bool]) -> None:

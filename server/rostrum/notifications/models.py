@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, func, text
+from sqlalchemy import ARRAY, ForeignKey, Index, Uuid, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rostrum.database import Model, Record
@@ -61,13 +61,17 @@ class Notification(Record):
         Index(None, "profile_id", "channel_id", postgresql_where=text("NOT read")),
         Index(None, "profile_id", "ref_id", unique=True, postgresql_where=IS_DIRECT_MESSAGE),
         Index(None, "created_at"),
-        # Partial, so that an announcement to every member does not write to them.
+        # Partial, so that a notification to a whole chapter does not write to them.
         Index(None, "channel_id", postgresql_where=text("channel_id IS NOT NULL")),
         Index(None, "source_id", postgresql_where=text("source_id IS NOT NULL")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
-    profile_id: Mapped[UUID] = mapped_column(ForeignKey("profile.id", ondelete="CASCADE"))
+    # Null in a broadcast, which is for the members approved by `created_at`, except `excluded_ids`.
+    profile_id: Mapped[UUID | None] = mapped_column(ForeignKey("profile.id", ondelete="CASCADE"))
+    excluded_ids: Mapped[list[UUID] | None] = mapped_column(
+        ARRAY(Uuid), deferred=True, deferred_raiseload=True
+    )
     type: Mapped[NotificationKind]
     # The id of what the notification opens; its table depends on `type`.
     ref_id: Mapped[UUID] = mapped_column(index=True)
@@ -82,6 +86,19 @@ class Notification(Record):
     # How many direct messages share this row.
     item_count: Mapped[int] = mapped_column(server_default="1")
     read: Mapped[bool] = mapped_column(default=False)
+
+
+class BroadcastReceipt(Model):
+    """Records that a member has read a broadcast."""
+
+    __tablename__ = "broadcast_receipt"
+
+    profile_id: Mapped[UUID] = mapped_column(
+        ForeignKey("profile.id", ondelete="CASCADE"), primary_key=True
+    )
+    notification_id: Mapped[UUID] = mapped_column(
+        ForeignKey("notification.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
 
 
 class DisabledCategory(Model):

@@ -1,12 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import any_, delete, literal, select
+from sqlalchemy import ColumnElement, all_, any_, delete, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from rostrum.accounts.authentication import Caller
 from rostrum.accounts.models import AuthSession
-from rostrum.context import Context
+from rostrum.context import Context, Runtime
+from rostrum.members.filters import IS_ACTIVE
+from rostrum.members.models import Profile
 from rostrum.notifications.models import PushToken
 from rostrum.notifications.schemas import NotificationEvent, PushTokenUpdate
 
@@ -25,16 +27,39 @@ async def register_push_token(context: Context, caller: Caller, update: PushToke
     )
 
 
+def build_id_array(profile_ids: Sequence[UUID]) -> ColumnElement[Sequence[UUID]]:
+    """Return one array parameter, because an IN list is limited to 32,767 parameters."""
+    return literal(profile_ids, ARRAY(Profile.id.type))
+
+
+async def list_push_tokens(context: Context, recipients: ColumnElement[bool]) -> Sequence[str]:
+    statement = select(PushToken.token).join(AuthSession).join(Profile).where(recipients)
+    return (await context.session.scalars(statement)).all()
+
+
 async def queue_push(
     context: Context, profile_ids: Sequence[UUID], event: NotificationEvent
 ) -> None:
     push_sender = context.runtime.services.push_sender
     if push_sender is None:
         return
-    # One array parameter, because an IN list is limited to 32,767 parameters.
-    id_array = literal(profile_ids, ARRAY(AuthSession.profile_id.type))
-    result = await context.session.scalars(
-        select(PushToken.token).join(AuthSession).where(AuthSession.profile_id == any_(id_array))
-    )
-    if tokens := result.all():
+    if tokens := await list_push_tokens(context, Profile.id == any_(build_id_array(profile_ids))):
         context.run_after_commit(lambda _runtime: push_sender.send_push(tokens, event))
+
+
+def queue_broadcast_push(
+    context: Context, excluded_ids: Sequence[UUID], event: NotificationEvent
+) -> None:
+    """Push to every other active member. Their tokens are read after the commit."""
+    push_sender = context.runtime.services.push_sender
+    if push_sender is None:
+        return
+
+    async def send_broadcast_push(runtime: Runtime) -> None:
+        recipients = IS_ACTIVE & (Profile.id != all_(build_id_array(excluded_ids)))
+        async with runtime.open_context() as push_context:
+            tokens = await list_push_tokens(push_context, recipients)
+        if tokens:
+            await push_sender.send_push(tokens, event)
+
+    context.run_after_commit(send_broadcast_push)

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from rostrum.accounts.authentication import ActiveMember, SignedInCaller, SignedInProfile
 from rostrum.context import RequestContext
-from rostrum.notifications import delivery, inbox, preferences, push
+from rostrum.notifications import inbox, preferences, push
 from rostrum.notifications.models import Notification, NotificationCategory
 from rostrum.notifications.schemas import (
     NotificationCountRead,
@@ -38,7 +38,7 @@ async def mark_notifications_read(
 ) -> None:
     """Mark the notifications whose `refId` is `ref`, or all of them."""
     conditions = [Notification.ref_id == ref] if ref else []
-    await delivery.mark_notifications_read(context, member.id, *conditions)
+    await inbox.mark_inbox_read(context, member, *conditions)
 
 
 @open_router.post("/notifications/{notification_id}/read", status_code=204)

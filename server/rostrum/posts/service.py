@@ -9,8 +9,9 @@ from rostrum.clock import get_current_time
 from rostrum.context import Context
 from rostrum.errors import ForbiddenError
 from rostrum.media.references import get_own_image
-from rostrum.members.filters import IS_ACTIVE, match_chapter_members
+from rostrum.members.filters import match_chapter_members
 from rostrum.members.models import Profile
+from rostrum.notifications.broadcasts import broadcast_notification
 from rostrum.notifications.delivery import (
     delete_matching_notifications,
     delete_notifications,
@@ -46,14 +47,24 @@ async def publish_post_change(context: Context, post: Post) -> None:
 
 
 async def announce_post(context: Context, author: Profile, post: Post) -> None:
-    await notify_profiles(
-        context,
-        match_chapter_members(post.chapter_id) if post.chapter_id else IS_ACTIVE,
-        NotificationKind.CHAPTER_NEWS if post.chapter_id else NotificationKind.STATE_ANNOUNCEMENT,
-        ref_id=post.id,
-        actor=author,
-        subject=build_excerpt(post.text),
-    )
+    subject = build_excerpt(post.text)
+    if post.chapter_id:
+        await notify_profiles(
+            context,
+            match_chapter_members(post.chapter_id),
+            NotificationKind.CHAPTER_NEWS,
+            ref_id=post.id,
+            actor=author,
+            subject=subject,
+        )
+    else:
+        await broadcast_notification(
+            context,
+            NotificationKind.STATE_ANNOUNCEMENT,
+            ref_id=post.id,
+            actor=author,
+            subject=subject,
+        )
     await publish_post_change(context, post)
 
 

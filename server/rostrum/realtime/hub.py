@@ -33,8 +33,11 @@ class Hub:
 
     def dispatch_payload(self, payload: str) -> None:
         header, _, argument = payload.partition("\n")
-        action, topics = orjson.loads(header)
-        for subscriber in self.find_subscribers(topics):
+        action, topics, excluded_topics = orjson.loads(header)
+        subscribers = self.find_subscribers(topics)
+        if excluded_topics:
+            subscribers -= self.find_subscribers(excluded_topics)
+        for subscriber in subscribers:
             if action == Action.SEND:
                 subscriber.queue_event(argument)
             elif action == Action.CLOSE:

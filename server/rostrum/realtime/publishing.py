@@ -28,9 +28,11 @@ STORED_PAYLOAD_LIFETIME = timedelta(minutes=1)
 NOTIFY_STATEMENT = text(f"SELECT pg_notify('{NOTIFY_CHANNEL}', unnest(CAST(:payloads AS text[])))")
 
 
-def encode_payload(topic_names: Sequence[str], action: Action, argument: str) -> str:
+def encode_payload(
+    topic_names: Sequence[str], action: Action, argument: str, excluded_topics: Sequence[str] = ()
+) -> str:
     """Return a JSON header line followed by `argument`, which is not encoded again."""
-    return f"{orjson.dumps([action, topic_names]).decode()}\n{argument}"
+    return f"{orjson.dumps([action, topic_names, excluded_topics]).decode()}\n{argument}"
 
 
 async def store_payload(context: Context, payload: str) -> str:
@@ -71,6 +73,14 @@ async def publish_events(
 
 async def publish_event(context: Context, topic_names: Sequence[str], event: Schema) -> None:
     await publish_events(context, [(topic_names, event)])
+
+
+async def publish_event_excluding(
+    context: Context, topic_name: str, excluded_topics: Sequence[str], event: Schema
+) -> None:
+    """Publish to the subscribers of `topic_name` that subscribe to none of `excluded_topics`."""
+    payload = encode_payload([topic_name], Action.SEND, event.model_dump_json(), excluded_topics)
+    await publish_payloads(context, [payload])
 
 
 async def publish_invalidation(
