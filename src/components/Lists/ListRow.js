@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 8,
+    paddingVertical: 10,
   },
   text: { flex: 1 },
   accessoryLine: { alignItems: 'flex-start', marginTop: 2 },
@@ -81,7 +81,9 @@ function ListRow({
           </ThemedText>
         )}
         {isTextLarge && detailText}
-        {isTextLarge && accessory && <View style={styles.accessoryLine}>{accessory}</View>}
+        {isTextLarge && accessory && (
+          <View style={styles.accessoryLine}>{accessory}</View>
+        )}
       </View>
       {!isTextLarge && detailText}
       <CountBadge count={badgeCount} />

@@ -34,6 +34,8 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     ...FLOATING_SHADOW,
   },
+  // Tab screens end in 32 dp of padding, so their content can scroll under the top half of the bar.
+  overlappingFrame: { marginTop: -36 },
   aboveTabBar: { marginBottom: HOME_BUTTON_RISE + 14 },
   summary: {
     flex: 1,
@@ -76,7 +78,7 @@ function ActiveCallBar({ isAboveTabBar }) {
   const state = useMeetingStore();
   const { call, channelId, meeting, microphoneOn } = state;
   const { title } = useMeetingTitle(channelId, meeting);
-  const detailProps = { variant: 'bodySmall', color: 'inversePrimary' };
+  const detailProps = { variant: 'bodySmall', color: 'onCallBarVariant' };
 
   async function toggleMicrophone() {
     await call.localMedia.setMicrophoneOn(!microphoneOn);
@@ -87,12 +89,15 @@ function ActiveCallBar({ isAboveTabBar }) {
   }
 
   return (
-    <PinnedBar style={styles.frame}>
+    <PinnedBar
+      pointerEvents="box-none"
+      style={[styles.frame, isAboveTabBar && styles.overlappingFrame]}
+    >
       <View
         style={[
           styles.bar,
           isAboveTabBar && styles.aboveTabBar,
-          { backgroundColor: colors.inverseSurface },
+          { backgroundColor: colors.callBar },
         ]}
       >
         <PressableSurface
@@ -104,7 +109,7 @@ function ActiveCallBar({ isAboveTabBar }) {
             <ThemedText
               aria-label={translate('meetings.returnToNamed', { title })}
               variant="labelLarge"
-              color="inverseOnSurface"
+              color="onCallBar"
               numberOfLines={1}
             >
               {title}
@@ -124,7 +129,7 @@ function ActiveCallBar({ isAboveTabBar }) {
         <IconAction
           icon={microphoneOn ? 'microphone' : 'microphone-off'}
           label={translate(microphoneOn ? 'meetings.mute' : 'meetings.unmute')}
-          color="inverseOnSurface"
+          color="onCallBar"
           onPress={toggleMicrophone}
         />
         <PressableSurface
