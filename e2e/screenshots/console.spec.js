@@ -96,6 +96,31 @@ for (const [name, email, path] of [
   });
 }
 
+test('chapter editor', async ({ page }) => {
+  const actor = await logInAs(STATE_OFFICER);
+  await captureStates(page, 'chapter-editor', {
+    actor,
+    path: `administration/chapter/${actor.profile.chapterId}`,
+    requests: /^\/administration\/chapters/,
+    emptyBody: null,
+  });
+  await openApp(page, { actor, path: 'administration/chapters' });
+  await findText(page, 'Alder State').click();
+  await captureScreen(page, 'chapters-menu');
+});
+
+test('roster menu and search', async ({ page }) => {
+  await openApp(page, {
+    actor: await logInAs(PRESIDENT),
+    path: 'console/roster',
+  });
+  await page.getByRole('searchbox').fill('Zebedee');
+  await expect(findText(page, 'Ava Kessler')).toHaveCount(0);
+  await captureScreen(page, 'roster-no-match');
+  await findControl(page, 'Import and export').click();
+  await captureScreen(page, 'roster-menu');
+});
+
 test('roster selection', async ({ page }) => {
   const actor = await logInAs(PRESIDENT);
   await openApp(page, { actor, path: 'console/roster' });

@@ -76,6 +76,16 @@ test('event editor', async ({ page }) => {
   await captureScreen(page, 'event-editor-split');
 });
 
+test('event editor of an existing event', async ({ page }) => {
+  const { id } = await findEvent(maya, 'Debate night');
+  await captureStates(page, 'event-update', {
+    actor: maya,
+    path: `event-editor/${id}`,
+    requests: /^\/events\//,
+    emptyBody: null,
+  });
+});
+
 test('chapter QR code', async ({ page }) => {
   await captureStates(page, 'chapter-code', {
     actor: maya,
