@@ -5,7 +5,11 @@ const { createAccount, createChapter } = require('./testApi');
  * Resolves to a published convention with one ticket type, its `officer` and a `member`. It is years
  * away, so that the seeded convention stays the current one. `memberOptions` go to `createAccount`.
  */
-async function createConvention({ ticketType, memberOptions } = {}) {
+async function createConvention({
+  convention,
+  ticketType,
+  memberOptions,
+} = {}) {
   const chapter = await createChapter();
   const officer = await createAccount(chapter, {
     name: 'Olive Marsh',
@@ -20,6 +24,7 @@ async function createConvention({ ticketType, memberOptions } = {}) {
     location: 'Harbor Hall',
     startsAt: '2098-04-10T14:00:00Z',
     endsAt: '2098-04-12T20:00:00Z',
+    ...convention,
   });
   const path = `/conventions/${id}`;
   const { ticketTypes } = await officer.call('POST', `${path}/ticket-types`, {
