@@ -6,6 +6,8 @@ const SHARED_COLORS = {
   onBrandVariant: '#D9C4EC',
   brandIndicator: '#D5B0F6',
   logo: '#5C2482',
+  onCallBar: '#F6F1FA',
+  onCallBarVariant: '#D5B0F6',
 };
 
 export const LIGHT_COLORS = {
@@ -43,6 +45,7 @@ export const LIGHT_COLORS = {
   outline: '#8D8497',
   outlineVariant: '#E7E2EC',
   homeButton: '#5C2482',
+  callBar: '#261B30',
   backdrop: 'rgba(17, 8, 26, 0.56)',
   highlight: 'rgba(92, 36, 130, 0.06)',
 };
@@ -82,6 +85,7 @@ export const DARK_COLORS = {
   outline: '#7C7288',
   outlineVariant: '#312A3A',
   homeButton: '#7437A3',
+  callBar: '#3B2152',
   backdrop: 'rgba(0, 0, 0, 0.72)',
   highlight: 'rgba(213, 176, 246, 0.08)',
 };
