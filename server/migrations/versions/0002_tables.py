@@ -215,6 +215,7 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
+    op.create_index(op.f("ix_profile_standing"), "profile", ["standing"], unique=False)
     op.create_index(
         op.f("ix_profile_status_applied_at_id"),
         "profile",
@@ -688,6 +689,9 @@ def upgrade() -> None:
             ["profile_id"], ["profile.id"], name=op.f("fk_rsvp_profile_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("event_id", "profile_id", name=op.f("pk_rsvp")),
+    )
+    op.create_index(
+        op.f("ix_rsvp_event_id_created_at"), "rsvp", ["event_id", "created_at"], unique=False
     )
     op.create_index(op.f("ix_rsvp_profile_id"), "rsvp", ["profile_id"], unique=False)
     op.create_table(

@@ -1,6 +1,6 @@
 from typing import Literal
 
-from sqlalchemy import ColumnElement, and_, or_, select, true
+from sqlalchemy import ColumnElement, and_, or_, select, true, union_all
 from sqlalchemy.orm import aliased
 
 from rostrum.audit.models import AuditEntry
@@ -53,6 +53,19 @@ async def list_audit_entries(
     )
 
 
+def match_participant_name(query: str) -> ColumnElement[bool]:
+    # Unlike an OR, a union lets the planner start from either the entries or the names.
+    participants = union_all(
+        select(AuditEntry.id, AuditEntry.actor_id.label("profile_id")),
+        select(AuditEntry.id, AuditEntry.subject_id),
+    ).subquery()
+    return AuditEntry.id.in_(
+        select(participants.c.id)
+        .join(Profile, Profile.id == participants.c.profile_id)
+        .where(match_name(query))
+    )
+
+
 async def search_audit_log(
     context: Context, query: str, category: AuditCategory | None, page_request: PageRequest
 ) -> Page[AuditEntryRead]:
@@ -62,8 +75,5 @@ async def search_audit_log(
         prefixes = ACTION_PREFIXES[category]
         conditions.append(or_(*(AuditEntry.action.startswith(prefix) for prefix in prefixes)))
     if query.strip():
-        profile_ids = select(Profile.id).where(match_name(query))
-        conditions.append(
-            or_(AuditEntry.actor_id.in_(profile_ids), AuditEntry.subject_id.in_(profile_ids))
-        )
+        conditions.append(match_participant_name(query))
     return await list_audit_entries(context, and_(true(), *conditions), page_request)

@@ -11,8 +11,10 @@ from rostrum.pagination import Page
 
 async def list_active_chapters(context: Context) -> Page[ChapterRead]:
     """Return every active chapter as one page: a state has at most a few hundred campuses."""
-    chapters = await context.session.scalars(
-        select(Chapter).where(Chapter.active).order_by(Chapter.name)
+    chapters = await context.session.execute(
+        select(Chapter.id, Chapter.name, Chapter.campus)
+        .where(Chapter.active)
+        .order_by(Chapter.name)
     )
     return Page(
         items=[ChapterRead.model_validate(chapter) for chapter in chapters], next_cursor=None

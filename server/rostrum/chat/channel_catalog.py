@@ -17,11 +17,14 @@ from rostrum.members.models import Profile
 from rostrum.pagination import Page, PageRequest, fetch_page
 from rostrum.text_search import match_words
 
+# IN can use the index on `kind`, whereas NOT IN would read every DM.
+CATALOG_KINDS = [kind for kind in ChannelKind if kind not in PRIVATE_KINDS]
+
 
 def match_catalog_channels(viewer: Profile) -> ColumnElement[bool]:
     """Match public channels and readable chapters' channels; archived ones for moderators only."""
     if viewer.is_state_officer:
-        return Channel.kind.not_in(PRIVATE_KINDS)
+        return Channel.kind.in_(CATALOG_KINDS)
     is_own_chapter = Channel.chapter_id == viewer.chapter_id
     is_open = or_(Channel.public, is_own_chapter) & ~Channel.archived
     return is_open | is_own_chapter if viewer.is_leader else is_open

@@ -8,6 +8,12 @@ from sqlalchemy.orm import aliased
 from rostrum.clock import get_current_time
 from rostrum.context import Context
 from rostrum.convention.access import require_check_in_access, select_registrations_for_update
+from rostrum.convention.attendees import (
+    SELECT_ATTENDEES,
+    AttendeeRow,
+    build_attendee,
+    load_attendee,
+)
 from rostrum.convention.filters import (
     IS_ADMISSION_OF_REGISTRATION,
     IS_CONFLICT,
@@ -15,8 +21,7 @@ from rostrum.convention.filters import (
     IS_PAID,
     IS_REFUNDED,
 )
-from rostrum.convention.models import Registration, RegistrationStatus, Scan, ScanResult
-from rostrum.convention.presentation import select_registrations_with_admission
+from rostrum.convention.models import Registration, Scan, ScanResult
 from rostrum.convention.publishing import publish_check_in_change
 from rostrum.convention.schemas import (
     AdmissionRead,
@@ -27,44 +32,10 @@ from rostrum.convention.schemas import (
     ScanRead,
 )
 from rostrum.errors import ConflictError, NotFoundError
-from rostrum.members.models import Profile, Status
+from rostrum.members.models import Profile
 from rostrum.pagination import Page, PageRequest, fetch_page
 
 ATTENDEE_PAGE_SIZE = 500
-
-
-def find_refusal(registration: Registration) -> ScanResult | None:
-    if registration.status == RegistrationStatus.REFUNDED:
-        return ScanResult.REFUNDED
-    if registration.status != RegistrationStatus.PAID:
-        return ScanResult.UNPAID
-    if registration.profile and registration.profile.status == Status.SUSPENDED:
-        return ScanResult.SUSPENDED
-    return None
-
-
-def build_admission(scan: Scan) -> AdmissionRead:
-    staff_name = scan.staff.name if scan.staff else None
-    return AdmissionRead(scan_id=scan.id, scanned_at=scan.scanned_at, staff_name=staff_name)
-
-
-def build_attendee(registration: Registration, admission: Scan | None) -> AttendeeRead:
-    profile = registration.profile
-    return AttendeeRead(
-        id=registration.id,
-        name=profile.name if profile else None,
-        chapter_name=profile.chapter.name if profile else None,
-        ticket_name=registration.ticket_type.name,
-        refusal=find_refusal(registration),
-        admission=build_admission(admission) if admission else None,
-    )
-
-
-async def load_attendee(context: Context, registration_id: UUID) -> AttendeeRead:
-    result = await context.session.execute(
-        select_registrations_with_admission().where(Registration.id == registration_id)
-    )
-    return build_attendee(*result.one())
 
 
 async def list_attendees(
@@ -73,9 +44,7 @@ async def list_attendees(
     await require_check_in_access(context, staff, convention_id)
     return await fetch_page(
         context.session,
-        select_registrations_with_admission().where(
-            Registration.event_id == convention_id, or_(IS_OPEN, IS_REFUNDED)
-        ),
+        SELECT_ATTENDEES.where(Registration.event_id == convention_id, or_(IS_OPEN, IS_REFUNDED)),
         PageRequest(cursor, ATTENDEE_PAGE_SIZE),
         sort_columns=[Registration.created_at, Registration.id],
         build_item=build_attendee,
@@ -127,7 +96,9 @@ async def record_scan(
     context.session.add(scan)
     await publish_check_in_change(context, registration)
     if result == ScanResult.ADMITTED:
-        attendee.admission = build_admission(scan)
+        attendee.admission = AdmissionRead(
+            scan_id=scan.id, scanned_at=scan.scanned_at, staff_name=staff.name
+        )
     return ScanRead(result=result, attendee=attendee)
 
 
@@ -155,20 +126,19 @@ async def list_conflicts(
     conflict_staff = aliased(Profile)
 
     def build_conflict(
-        registration: Registration, admission: Scan | None, scan: Scan, staff_name: str | None
+        attendee_row: AttendeeRow, scan: Scan, staff_name: str | None
     ) -> ScanConflictRead:
         return ScanConflictRead(
             id=scan.id,
             result=scan.result,
             scanned_at=scan.scanned_at,
             staff_name=staff_name,
-            attendee=build_attendee(registration, admission),
+            attendee=build_attendee(attendee_row),
         )
 
     return await fetch_page(
         context.session,
-        select_registrations_with_admission()
-        .add_columns(conflict, conflict_staff.name)
+        SELECT_ATTENDEES.add_columns(conflict, conflict_staff.name)
         .join(conflict, conflict.registration_id == Registration.id)
         .outerjoin(conflict_staff, conflict_staff.id == conflict.staff_id),
         page_request,

@@ -55,7 +55,7 @@ def match_search(query: str) -> ColumnElement[bool]:
     return or_(
         Registration.profile_id.in_(select(Profile.id).where(is_member_match)),
         Registration.payment_ref.icontains(query, autoescape=True),
-        cast(Registration.id, Text).istartswith(query, autoescape=True),
+        cast(Registration.id, Text).startswith(query.lower(), autoescape=True),
     )
 
 

@@ -47,6 +47,7 @@ class Event(Record):
 
 class Rsvp(Model):
     __tablename__ = "rsvp"
+    __table_args__ = (Index(None, "event_id", "created_at"),)
 
     event_id: Mapped[UUID] = mapped_column(
         ForeignKey("event.id", ondelete="CASCADE"), primary_key=True

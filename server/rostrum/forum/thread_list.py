@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, union
+from sqlalchemy import ColumnElement, Select, func, select, union_all
 
 from rostrum.context import Context
 from rostrum.errors import NotFoundError
@@ -72,15 +72,15 @@ async def load_thread(context: Context, viewer: Profile, thread_id: UUID) -> Thr
 
 def match_search(viewer: Profile, query: str) -> ColumnElement[bool]:
     """Match threads whose own text, or one visible reply, contains every word of `query`."""
+    # With the conditions outside the union, the planner can either walk the newest threads, for
+    # frequent words, or start from the text indexes.
+    entries = union_all(
+        select(ForumThread.id, ForumThread.id.label("thread_id"), ForumThread.search_text),
+        select(ForumReply.id, ForumReply.thread_id, ForumReply.search_text),
+    ).subquery()
     return ForumThread.id.in_(
-        union(
-            select(ForumThread.id)
-            .where(match_words(ForumThread.search_text, query))
-            .correlate(None),
-            select(ForumReply.thread_id).where(
-                match_words(ForumReply.search_text, query),
-                match_visible_to(viewer.id, ForumReply.id),
-            ),
+        select(entries.c.thread_id).where(
+            match_words(entries.c.search_text, query), match_visible_to(viewer.id, entries.c.id)
         )
     )
 

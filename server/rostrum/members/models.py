@@ -73,7 +73,7 @@ class Profile(Record):
     status: Mapped[Status] = mapped_column(default=Status.PENDING)
     # The leader's reason for a rejection or suspension.
     status_reason: Mapped[str | None]
-    standing: Mapped[Standing] = mapped_column(default=Standing.GOOD)
+    standing: Mapped[Standing] = mapped_column(default=Standing.GOOD, index=True)
     # Null only for the officer that `bootstrap` creates.
     grad_year: Mapped[int | None]
     bio: Mapped[str] = mapped_column(default="")
