@@ -7,7 +7,13 @@ import ThemedText from '../Display/ThemedText';
 import SkeletonBlock from '../Screens/SkeletonBlock';
 
 const styles = StyleSheet.create({
-  header: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  header: {
+    minHeight: 22,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
   name: { flexShrink: 1 },
   time: { flexShrink: 0 },
 });
