@@ -26,13 +26,9 @@ function NavigationShell({ state, hasRail, children }) {
   const { colors } = useTheme();
   const areScreensHidden = useAreScreensHidden();
   const topRoute = state.routes[state.index];
-  const tabName = getSelectedTabName(state);
-  const isChat =
-    topRoute.name === 'Tabs'
-      ? tabName === 'Chat'
-      : STACK_ROUTES.some(
-          (route) => route.name === topRoute.name && route.showsChannelList
-        );
+  const topEntry = STACK_ROUTES.find(({ name }) => name === topRoute.name);
+  const tabName = topEntry?.tabName ?? getSelectedTabName(state);
+  const isChat = topEntry ? topEntry.showsChannelList : tabName === 'Chat';
 
   return (
     <View

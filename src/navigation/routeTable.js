@@ -1,8 +1,9 @@
 /**
- * Every screen, as `{name, component, path, parse, access, options, getId, showsChannelList}`.
+ * Every screen, as `{name, component, path, parse, access, options, getId, showsChannelList, tabName}`.
  *
  * `path` serves both `rostrum://` links and laptop URLs. `access` defaults to an active member.
  * With `getId`, opening another item from its screen pushes a screen instead of replacing the params.
+ * `tabName` is the tab that the rail selects for the screen, instead of the one it was opened from.
  * A route named after a tab becomes that tab. The first accessible route is the start screen.
  */
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
@@ -16,13 +17,17 @@ import { MEETING_ROUTES } from './routes/meetingRoutes';
 import { MEMBER_ROUTES } from './routes/memberRoutes';
 import { isTabName } from './tabs';
 
+function addTabName(tabName, routes) {
+  return routes.map((route) => ({ tabName, ...route }));
+}
+
 const ROUTES = [
   ...ACCOUNT_ROUTES,
   ...COMMUNITY_ROUTES,
-  ...CONSOLE_ROUTES,
-  ...CONVENTION_ROUTES,
+  ...addTabName('More', CONSOLE_ROUTES),
+  ...addTabName('Events', CONVENTION_ROUTES),
   ...CONVERSATION_ROUTES,
-  ...EVENT_ROUTES,
+  ...addTabName('Events', EVENT_ROUTES),
   ...MEDIA_ROUTES,
   ...MEETING_ROUTES,
   ...MEMBER_ROUTES,

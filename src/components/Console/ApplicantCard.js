@@ -24,7 +24,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1 },
   email: { flexShrink: 1 },
-  button: { flex: 1, minHeight: 40 },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: 8 },
+  button: { flex: 1, maxWidth: 190, minHeight: 40 },
 });
 
 /** An application with Reject and Approve, or with `onToggle` a checkbox of a selection. */
@@ -113,7 +114,7 @@ function ApplicantCard({ applicant, isSelected, onToggle }) {
         />
       </View>
       {!onToggle && (
-        <View style={styles.row}>
+        <View style={styles.buttons}>
           <PillButton
             isSmall
             tone="neutral"

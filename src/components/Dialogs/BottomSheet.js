@@ -10,7 +10,7 @@ import DialogFrame from './DialogFrame';
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
-  dialog: { paddingVertical: 16 },
+  dialog: { paddingHorizontal: 8, paddingVertical: 20 },
 });
 
 /** A sheet from the bottom of a phone, or a centered dialog in the wide layout. Its content scrolls. */

@@ -17,8 +17,13 @@ const MENU_ICONS_BY_ACTION = {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  button: { flex: 1, minHeight: 40 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 8,
+  },
+  button: { flex: 1, maxWidth: 190, minHeight: 40 },
 });
 
 /** Dismiss and Remove, and a menu with the other actions that the server allows the viewer. */

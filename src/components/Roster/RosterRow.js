@@ -7,6 +7,7 @@ import CheckboxIcon from '../Controls/CheckboxIcon';
 import StandingTag from '../Display/StandingTag';
 import StatusTag from '../Display/StatusTag';
 import MemberRow from '../Lists/MemberRow';
+import RowColumns from '../Lists/RowColumns';
 import { describeMembership } from '../Members/memberText';
 
 const styles = StyleSheet.create({ disabled: { opacity: 0.5 } });
@@ -20,8 +21,17 @@ function RosterRow({ member, showsChapter, isSelected, onToggle }) {
       ? describeMembership(member)
       : member.gradYear &&
         translate('members.classOf', { year: member.gradYear }),
-    isWide && member.email,
   ];
+  const tag =
+    member.status === 'suspended' ? (
+      <StatusTag
+        tone="neutral"
+        icon="cancel"
+        label={translate('suspended.status')}
+      />
+    ) : (
+      <StandingTag standing={member.standing} />
+    );
   const selectionProps = onToggle && {
     'role': 'checkbox',
     'aria-checked': isSelected,
@@ -35,15 +45,7 @@ function RosterRow({ member, showsChapter, isSelected, onToggle }) {
       profile={member}
       subtitle={details.filter(Boolean).join(' · ')}
       accessory={
-        member.status === 'suspended' ? (
-          <StatusTag
-            tone="neutral"
-            icon="cancel"
-            label={translate('suspended.status')}
-          />
-        ) : (
-          <StandingTag standing={member.standing} />
-        )
+        isWide ? <RowColumns text={member.email}>{tag}</RowColumns> : tag
       }
       trailing={onToggle && <CheckboxIcon isChecked={isSelected} />}
       onPress={() => openScreen('RosterMember', { profileId: member.id })}

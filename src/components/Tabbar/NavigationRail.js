@@ -10,8 +10,9 @@ import HomeTabButton from './HomeTabButton';
 import TabButton from './TabButton';
 
 const styles = StyleSheet.create({
-  rail: { flexGrow: 0, flexShrink: 0 },
-  content: { width: 88, flexGrow: 1, justifyContent: 'space-between', gap: 20 },
+  // The border separates the rail from screens that share its color.
+  rail: { flexGrow: 0, flexShrink: 0, borderRightWidth: 1 },
+  content: { width: 87, flexGrow: 1, justifyContent: 'space-between', gap: 20 },
   tabs: { gap: 20 },
   account: { alignItems: 'center', gap: 16 },
 });
@@ -25,7 +26,10 @@ function NavigationRail({ selectedTabName }) {
     <ScrollView
       role="navigation"
       showsVerticalScrollIndicator={false}
-      style={[styles.rail, { backgroundColor: colors.brand }]}
+      style={[
+        styles.rail,
+        { backgroundColor: colors.brand, borderColor: colors.logo },
+      ]}
       contentContainerStyle={[
         styles.content,
         {

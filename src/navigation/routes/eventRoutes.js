@@ -30,11 +30,17 @@ export const EVENT_ROUTES = [
     component: ChapterQrCodeScreen,
     path: 'chapter-code/:chapterId?',
   },
-  { name: 'MyReports', component: MyReportsScreen, path: 'me/reports' },
+  {
+    name: 'MyReports',
+    component: MyReportsScreen,
+    path: 'me/reports',
+    tabName: 'More',
+  },
   {
     name: 'ReportCase',
     component: ReportCaseScreen,
     path: 'reports/:caseId',
+    tabName: 'More',
     access: ACCESS.leader,
   },
 ];

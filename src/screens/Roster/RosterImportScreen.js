@@ -14,8 +14,12 @@ import { useServices } from '../../context/servicesContext';
 import { closeScreen } from '../../navigation/navigationRef';
 import { showErrorSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
+import { useWideLayout } from '../../utils/useWideLayout';
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  wideButton: { alignSelf: 'flex-start', marginTop: 12 },
+});
 
 function describeResult(result) {
   return Object.entries(result)
@@ -27,6 +31,7 @@ function describeResult(result) {
 /** Imports a roster in three steps: choose a file, review it, read the result. */
 function RosterImportScreen({ route }) {
   const { documentPicker } = useServices();
+  const isWide = useWideLayout();
   const [file, setFile] = useState(null);
   const [result, setResult] = useState(null);
   const header = <ScreenHeader title={translate('rosterImport.title')} />;
@@ -70,22 +75,22 @@ function RosterImportScreen({ route }) {
       />
     );
   }
+  const chooseButton = (
+    <PillButton
+      icon="file-upload-outline"
+      label={translate('rosterImport.chooseFile')}
+      onPress={chooseFile}
+      style={isWide ? styles.wideButton : styles.button}
+    />
+  );
   return (
     <ScreenFrame
       header={header}
-      footer={
-        <ScreenFooter>
-          <PillButton
-            icon="file-upload-outline"
-            label={translate('rosterImport.chooseFile')}
-            onPress={chooseFile}
-            style={styles.button}
-          />
-        </ScreenFooter>
-      }
+      footer={!isWide && <ScreenFooter>{chooseButton}</ScreenFooter>}
     >
       <ScrollContent>
         <ImportGuide />
+        {isWide && chooseButton}
       </ScrollContent>
     </ScreenFrame>
   );
