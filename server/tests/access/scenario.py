@@ -165,11 +165,14 @@ class Scenario:
         report = {"targetType": "profile", "targetId": self.values["profile_id"], "reason": "spam"}
         await self.factory.officer.post_json("/reports", report)
         await upload_file(president, "/roster/import", ROSTER_FILE)
+        # A broadcast would belong to every member, not only to the owner.
+        inbox = await owner.list_items("/notifications")
+        own_notification = next(item for item in inbox if item["type"] == "chapter_event")
         self.values |= {
             "case_id": (await president.list_items("/report-cases"))[0]["id"],
             "invitation_id": (await president.list_items("/roster/invitations"))[0]["id"],
             "device_id": (await owner.list_items("/me/devices"))[0]["id"],
-            "notification_id": (await owner.list_items("/notifications"))[0]["id"],
+            "notification_id": own_notification["id"],
             "category": next(iter(NotificationCategory)),
         }
 
