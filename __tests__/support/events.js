@@ -1,9 +1,12 @@
 /** Creates events through the API. Jest and Playwright share it. */
 const moment = require('moment');
 
+// Computed once, so that a test that runs across midnight uses one day.
+const EVENT_DAY = moment().add(3, 'days').startOf('day');
+
 /** Returns `hour` o'clock three days from now, in the local zone. */
 function getTime(hour) {
-  return moment().add(3, 'days').startOf('day').hour(hour).toISOString();
+  return EVENT_DAY.clone().hour(hour).toISOString();
 }
 
 function buildSlot(startHour, endHour, maxVolunteers = 2) {

@@ -10,6 +10,7 @@ import {
 import App from '../../App';
 import { addFakeServices } from '../../dev/fakeServices';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { useConnectionStore } from '../../src/stores/connection';
 import { useSessionStore } from '../../src/stores/session';
 import { createFakeAdapters } from './fakes/adapters';
 
@@ -39,6 +40,12 @@ export async function renderApp({ actor, path, services: overrides } = {}) {
   render(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   return services;
+}
+
+export function waitForSocket(status = 'connected') {
+  return waitFor(() =>
+    expect(useConnectionStore.getState().socketStatus).toBe(status)
+  );
 }
 
 export async function pressControl(name, role = 'button') {

@@ -1,19 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useConnectionStore } from '../../src/stores/connection';
 import { getConversation } from '../../src/stores/messages';
 import { useOutboxStore, waitForOutboxStorage } from '../../src/stores/outbox';
 import { readCache } from '../../src/utils/accountStorage';
 import { listMessageRun } from '../../src/utils/conversationState';
-import { fillField, pressControl, renderApp } from './renderApp';
+import { fillField, pressControl, renderApp, waitForSocket } from './renderApp';
 
 export function listLoadedTexts(channelId) {
   return listMessageRun(getConversation(channelId)).map(({ text }) => text);
-}
-
-export function waitForSocket() {
-  return waitFor(() =>
-    expect(useConnectionStore.getState().socketStatus).toBe('connected')
-  );
 }
 
 /** Opens the conversation of `createConversation`, and resolves to the services once it is live. */

@@ -1,9 +1,13 @@
-/** Acts on the test server as other people. Jest and Playwright share it. */
-const { randomUUID } = require('node:crypto');
+/** Acts on the test server as other members. Jest and Playwright share it. */
+const { randomInt, randomUUID } = require('node:crypto');
 const { once } = require('node:events');
 const WebSocket = require('ws');
 
 const PASSWORD = 'rostrum-demo';
+// Consonants form no word and no number, so a search treats every suffix as one plain term.
+const SUFFIX_ALPHABET = 'bcdfghjkmnpqrtvwxz';
+// A run creates about 1,000 chapters, whose names collide with a probability below 1 in 100,000.
+const SUFFIX_LENGTH = 9;
 
 // Captured on load, so that a test can take the app offline without affecting these helpers.
 const { fetch } = globalThis;
@@ -26,6 +30,7 @@ async function callApi(method, path, { body, token } = {}) {
 
 /** Sends `events` in order on a new socket, and resolves to their results. */
 async function sendSocketEvents(token, events) {
+  await callApi('POST', '/dev/event-delivery');
   const socket = new WebSocket(
     `${process.env.TEST_API_URL.replace('http', 'ws')}/ws`
   );
@@ -73,7 +78,11 @@ function createActor({ token, profile }) {
 
 /** Tests share one database, so each makes its names unique. */
 function createUniqueName(prefix) {
-  return `${prefix} ${randomUUID().slice(0, 6)}`;
+  const letters = Array.from(
+    { length: SUFFIX_LENGTH },
+    () => SUFFIX_ALPHABET[randomInt(SUFFIX_ALPHABET.length)]
+  );
+  return `${prefix} ${letters.join('')}`;
 }
 
 function createUniqueEmail() {

@@ -12,6 +12,7 @@ const {
   openApp,
   test,
 } = require('../support/app');
+const { chooseFile } = require('../support/files');
 
 let president, member;
 
@@ -56,6 +57,7 @@ test('a comment is counted in the feed after going back', async ({ page }) => {
   await findField(page, 'Add a comment').fill('Count me in');
   await findControl(page, 'Send').click();
   await expect(findControl(page, 'Comment options')).toBeVisible();
+  await expect(findField(page, 'Add a comment')).toHaveValue('');
 
   await findControl(page, 'Back').click();
 
@@ -83,13 +85,8 @@ test('a leader’s PDF reaches a member’s open Resources', async ({
   await openApp(page, { actor: president, path: 'hub/resources' });
   await findControl(page, 'New resource').click();
   await findField(page, 'Title').fill('Chapter bylaws');
-  const fileChooser = page.waitForEvent('filechooser');
-  await findControl(page, 'Choose a file').click();
-  await (
-    await fileChooser
-  ).setFiles({
+  await chooseFile(findControl(page, 'Choose a file'), {
     name: 'bylaws.pdf',
-    mimeType: 'application/pdf',
     buffer: Buffer.from('%PDF-1.7'),
   });
   await expect(findText(page, 'PDF · 1 KB')).toBeVisible();

@@ -30,9 +30,14 @@ test.beforeEach(async () => {
   ({ viewer, other, channelId, path } = await createConversation());
 });
 
+/** Resolves once the result is painted, so that a slow machine cannot scroll past a message. */
 async function scrollMessages(page, deltaY) {
   await page.getByLabel('Messages', { exact: true }).hover();
   await page.mouse.wheel(0, deltaY);
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
 }
 
 async function scrollUntilVisible(page, text, deltaY) {

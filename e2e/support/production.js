@@ -58,6 +58,9 @@ const test = appTest.extend({
   /* eslint-enable no-empty-pattern */
   serverUrl: [
     async ({ databaseUrl, smtpSink }, use, testInfo) => {
+      execFileSync('npm', ['run', 'build:web', '--', '--logLevel', 'error'], {
+        cwd: ROOT_DIRECTORY,
+      });
       const port = findFreePort();
       const url = `http://127.0.0.1:${port}`;
       const env = {
@@ -69,9 +72,6 @@ const test = appTest.extend({
         SMTP_URL: smtpSink.url,
         MAIL_FROM: 'Rostrum <rostrum@federation.example>',
       };
-      execFileSync('npm', ['run', 'build:web', '--', '--logLevel', 'error'], {
-        cwd: ROOT_DIRECTORY,
-      });
       runBootstrap(env);
       const server = spawn(
         PYTHON_PATH,

@@ -1,14 +1,10 @@
 const { findControl } = require('./app');
+const { chooseFile } = require('./files');
 
 /** Picks a CSV file with `content` on the Import roster screen. */
-async function chooseRosterFile(page, content) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await findControl(page, 'Choose a file').click();
-  await (
-    await fileChooser
-  ).setFiles({
+function chooseRosterFile(page, content) {
+  return chooseFile(findControl(page, 'Choose a file'), {
     name: 'Spring roster.csv',
-    mimeType: 'text/csv',
     buffer: Buffer.from(content),
   });
 }

@@ -1,6 +1,5 @@
 from fastapi import FastAPI
 
-from dev.convention_router import convention_router
 from dev.fake_web import FakeWebClient
 from dev.fakes import FakeMailer, FakePaymentGateway, FakePushSender
 from dev.router import create_dev_router
@@ -19,5 +18,4 @@ def create_dev_app(settings: Settings, mailer: FakeMailer) -> FastAPI:
     )
     app = create_app(settings, services)
     app.include_router(create_dev_router(mailer, push_sender))
-    app.include_router(convention_router)
     return app

@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 // The default network mode pauses offline requests, which would send a write later and unasked.
-// Socket events and reconnection invalidate queries, so `staleTime` is only a backstop.
+// Socket events and reconnection invalidate queries, so `staleTime` is only a fallback.
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: { networkMode: 'always', retry: false, staleTime: 60_000 },

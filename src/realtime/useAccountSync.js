@@ -45,7 +45,7 @@ function handleProfileUpdated({ profileId, profile }) {
   });
 }
 
-/** Runs the socket, and keeps queries and the viewer's profile in step with the server. */
+/** Runs the socket, and keeps queries and the viewer's profile synchronized with the server. */
 export function useAccountSync() {
   const token = useSessionStore((state) => state.token);
   const accountId = useSessionStore((state) => state.profile?.id);

@@ -83,7 +83,7 @@ async function synchronizeChannels(accountId, channels) {
   }
 }
 
-/** Keeps the message store in step with the server, and sends the outbox. */
+/** Keeps the message store synchronized with the server, and sends the outbox. */
 export function useMessageSync() {
   const accountId = useViewer()?.id;
   const isRestored = useMessageStore((state) => state.isRestored);

@@ -1,15 +1,9 @@
 /** The rules of check-in that run on the device, against its downloaded attendee list. */
+import { normalizeText } from './text';
 
 // Shorter runs of hexadecimal digits are also the starts of names, such as "Bea".
 const CODE_PREFIX_PATTERN = /^[0-9a-f]{6}[0-9a-f-]*$/;
 const TICKET_CODE_PATTERN = /^[0-9a-f]{8}$/;
-
-function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 /** Returns `attendees` in name order, each with the `searchName` that `searchAttendees` reads. */
 export function indexAttendees(attendees) {

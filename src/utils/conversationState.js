@@ -5,7 +5,7 @@
  * All of it is correct as of `syncedRevision`, which only a fetch or a contiguous event advances.
  */
 
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
 // A longer quoted message is fetched again, which keeps a stored conversation within its size limit.
 const MAX_RETAINED_QUOTE_LENGTH = 500;

@@ -1,11 +1,8 @@
+import { normalizeText } from './text';
+
 const WORD_PATTERN = /([\p{L}\p{M}\p{N}]+)/u;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
 // Words and the separators between them each count as a part.
 const MAX_LEADING_PART_COUNT = 16;
-
-function normalizeText(text) {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
-}
 
 /** True if `name` contains every word of `query`, ignoring case and accents. */
 export function matchesName(name, query) {

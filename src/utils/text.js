@@ -1,6 +1,13 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
 /** Counts Unicode code points, as the server's length limits do. */
 export function countCharacters(text) {
   return Array.from(text).length;
+}
+
+/** Removes accents and case, for comparison in a search. */
+export function normalizeText(text) {
+  return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
 }
 
 export function getFirstName(name) {

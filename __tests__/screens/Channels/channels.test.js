@@ -81,6 +81,7 @@ test('deleting the last unread message clears the unread count', async () => {
 test('the list opens from the cache after an offline restart', async () => {
   await other.sendMessage(channel.id, 'Flyers are ready');
   await renderApp({ actor: member, path: 'chat' });
+  await screen.findByText('Noor: Flyers are ready');
   await waitFor(async () =>
     expect((await AsyncStorage.getAllKeys()).join()).toContain('"/channels"')
   );
@@ -154,7 +155,7 @@ test('the details of a group become unavailable on removal', async () => {
   await other.call('DELETE', `/groups/${group.id}/members/${member.id}`);
 
   await waitForAbsence('Leave group');
-  expect(screen.getByText('No longer available')).toBeOnTheScreen();
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
 });
 
 test('a taken channel name is shown and the form keeps its text', async () => {

@@ -6,22 +6,20 @@ import {
   listParticipants,
 } from '../../support/meetings';
 import { dropSockets, setAirplaneMode } from '../../support/network';
-import { fillField, pressControl, renderApp } from '../../support/renderApp';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  waitForSocket,
+} from '../../support/renderApp';
 import { createAccount } from '../../support/testApi';
 import { openScreen } from '../../../src/navigation/navigationRef';
-import { useConnectionStore } from '../../../src/stores/connection';
 import { getCurrentCall } from '../../../src/stores/meeting';
 
 let sam;
 let priya;
 let chapter;
 let channelId;
-
-function waitForSocket(status = 'connected') {
-  return waitFor(() =>
-    expect(useConnectionStore.getState().socketStatus).toBe(status)
-  );
-}
 
 function openConversation(overrides) {
   return renderApp({

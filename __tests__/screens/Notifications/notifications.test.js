@@ -2,11 +2,14 @@ import { Platform } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { emitEvent } from '../../../src/realtime/events';
 import { navigationRef } from '../../../src/navigation/navigationRef';
-import { useConnectionStore } from '../../../src/stores/connection';
 import { endSession } from '../../../src/stores/session';
 import { createFakeAdapters } from '../../support/fakes/adapters';
 import { setAirplaneMode } from '../../support/network';
-import { pressControl, renderApp } from '../../support/renderApp';
+import {
+  pressControl,
+  renderApp,
+  waitForSocket,
+} from '../../support/renderApp';
 import { createAccount, createChapter } from '../../support/testApi';
 
 const ID = '6f1c2a52-7d0e-4c55-9a3b-0d6f3e1b8c47';
@@ -30,9 +33,7 @@ async function renderConnectedApp(options) {
     path: 'notifications',
     ...options,
   });
-  await waitFor(() =>
-    expect(useConnectionStore.getState().socketStatus).toBe('connected')
-  );
+  await waitForSocket();
   return services;
 }
 

@@ -147,6 +147,13 @@ describe('likes', () => {
 });
 
 describe('comments', () => {
+  /** The list can be refetched before the response that clears the field arrives. */
+  function waitForEmptyCommentField() {
+    return waitFor(() =>
+      expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('')
+    );
+  }
+
   test('a sent comment moves from the field to the list', async () => {
     await openPost(member);
     await fillField('Add a comment', 'Count me in');
@@ -154,7 +161,7 @@ describe('comments', () => {
     await pressControl('Send');
 
     await screen.findByText('Count me in');
-    expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+    await waitForEmptyCommentField();
   });
 
   test('a third member’s comment raises the count of a profile post', async () => {
@@ -188,6 +195,7 @@ describe('comments', () => {
     await fillField('Add a comment', 'Count me in');
     await pressControl('Send');
     await screen.findByText('Count me in');
+    await waitForEmptyCommentField();
     await fillField('Add a comment', 'And a friend');
 
     await pressControl('Back');

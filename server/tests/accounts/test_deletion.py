@@ -38,7 +38,7 @@ async def invite_member(president):
     (await president.post("/roster/import", files=files)).raise_for_status()
 
 
-async def upload_image(client):
+async def upload_named_image(client):
     return (await upload_file(client, name=f"{NAME}.png"))["id"]
 
 
@@ -48,7 +48,9 @@ async def use_chat(member, president, officer):
     mention = await leader.send_message(f"Welcome <@{member.id}>")
     reaction = await sender.change_message("react", mention, emoji="🎉")
     assert reaction["type"] == "ack"
-    message = await sender.send_message(f"Hi <@{president.id}>", imageId=await upload_image(member))
+    message = await sender.send_message(
+        f"Hi <@{president.id}>", imageId=await upload_named_image(member)
+    )
     await leader.send_message("Nice photo", replyToId=message["id"])
     await sender.switch_channel(await open_dm(member, president)).send_message()
     await sender.switch_channel(await create_group(member, president, officer)).send_message()
@@ -57,9 +59,9 @@ async def use_chat(member, president, officer):
 
 
 async def use_profile_and_forum(member, president):
-    values = {"bio": f"I am {NAME}, at {EMAIL}", "avatarId": await upload_image(member)}
+    values = {"bio": f"I am {NAME}, at {EMAIL}", "avatarId": await upload_named_image(member)}
     (await member.patch("/me", json=values)).raise_for_status()
-    post = await create_post(member, "profile", imageId=await upload_image(member))
+    post = await create_post(member, "profile", imageId=await upload_named_image(member))
     await create_comment(president, post)
     await create_comment(member, await create_post(president))
     await create_reply(member, await create_thread(president))

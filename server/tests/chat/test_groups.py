@@ -54,7 +54,7 @@ async def test_outsider_cannot_add_themselves(group, officer):
     assert get_error(await add_member(officer, group, officer)) == (404, "not_found")
 
 
-async def test_nobody_can_be_added_to_a_dm(member, president, guest):
+async def test_dm_accepts_no_further_member(member, president, guest):
     channel = await open_dm(member, president)
 
     assert get_error(await add_member(member, channel, guest)) == (404, "not_found")

@@ -116,7 +116,7 @@ async def test_detail_query_count_does_not_grow(president, member, count_queries
     assert await count_queries(member.get(f"/events/{large['id']}")) == small_count
 
 
-async def test_shift_stands_in_for_its_event_among_commitments(president, member):
+async def test_shift_replaces_its_event_among_commitments(president, member):
     event = await create_tabling(president, build_slot(12, 14))
     await add_rsvp(member, event)
     await sign_up(member, event)

@@ -4,9 +4,9 @@ import pytest
 
 from rostrum.members.models import Role
 from tests.support.clients import get_error
-from tests.support.community import upload_file, wait_for_invalidation
+from tests.support.community import wait_for_invalidation
+from tests.support.uploads import PDF_CONTENT, upload_file
 
-PDF_CONTENT = b"%PDF-1.4\n%%EOF\n"
 NOTE = {"title": "General meeting", "meetingDate": "2027-02-04", "body": "The motion carried."}
 LINK = {"title": "Checklist", "linkUrl": "https://campusvotes.example/checklist"}
 ITEM_ROUTES = [
@@ -34,7 +34,7 @@ async def create_note(client, **fields):
 
 
 async def create_file_resource(client):
-    values = {"title": "Bylaws", "fileId": await upload_file(client, PDF_CONTENT)}
+    values = {"title": "Bylaws", "fileId": (await upload_file(client, PDF_CONTENT))["id"]}
     return await client.post_json(get_hub_path(client, "resources"), values)
 
 

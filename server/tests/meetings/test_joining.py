@@ -154,7 +154,7 @@ async def test_private_call_notifies_the_others(factory, runtime, member, presid
 
 
 @pytest.mark.usefixtures("president", "host")
-async def test_channel_meeting_notifies_nobody(factory):
+async def test_channel_meeting_creates_no_notification(factory):
     assert await factory.list_rows(Notification, Notification.type == NotificationKind.CALL) == []
 
 

@@ -34,7 +34,7 @@ async def mute_channels(runtime, participant):
         await context.session.execute(update(ChannelMember).where(is_own_row).values(muted=True))
 
 
-async def test_plain_channel_message_notifies_nobody(list_notifications, reader, message):
+async def test_plain_channel_message_creates_no_notification(list_notifications, reader, message):
     assert await list_notifications(reader) == []
 
 
@@ -46,7 +46,9 @@ async def test_mention_passes_a_mute(runtime, list_notifications, sender, reader
     assert await list_notifications(reader) == ["mention"]
 
 
-async def test_mention_outside_the_channel_notifies_nobody(list_notifications, sender, outsider):
+async def test_mention_outside_the_channel_creates_no_notification(
+    list_notifications, sender, outsider
+):
     await sender.send_message(f"<@{outsider.client.id}> hello")
 
     assert await list_notifications(outsider) == []

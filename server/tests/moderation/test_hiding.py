@@ -14,8 +14,8 @@ from tests.support.reports import (
     decide_only_case,
     get_only_case,
     report_three_times,
-    upload_image,
 )
+from tests.support.uploads import upload_image
 
 
 async def list_exposing_paths(reader, author, target):

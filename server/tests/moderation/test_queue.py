@@ -18,8 +18,8 @@ from tests.support.reports import (
     decide_only_case,
     get_only_case,
     post_report,
-    upload_image,
 )
+from tests.support.uploads import upload_image
 
 
 async def list_notifications(client, notification_type):

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.clients import get_error
-from tests.support.community import create_comment, create_post, hide_target, upload_file
+from tests.support.community import create_comment, create_post, hide_target
+from tests.support.uploads import upload_image
 
 
 @pytest.fixture
@@ -112,7 +113,7 @@ async def test_feed_query_count_does_not_grow(officer, count_queries, scope):
     await create_post(officer, scope)
     initial_count = await count_queries(officer.get(f"/posts?scope={scope}"))
     for _ in range(4):
-        post = await create_post(officer, scope, imageId=await upload_file(officer))
+        post = await create_post(officer, scope, imageId=await upload_image(officer))
         await create_comment(officer, post)
 
     assert await count_queries(officer.get(f"/posts?scope={scope}")) == initial_count

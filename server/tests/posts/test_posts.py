@@ -6,9 +6,9 @@ from tests.support.clients import get_error
 from tests.support.community import (
     create_post,
     list_notification_subjects,
-    upload_file,
     wait_for_invalidation,
 )
+from tests.support.uploads import upload_image
 
 
 async def test_member_reads_a_leaders_post(president, member):
@@ -57,20 +57,20 @@ async def test_text_limit_counts_code_points(member):
 
 
 async def test_post_may_be_only_an_image(member):
-    post = await create_post(member, "profile", "", imageId=await upload_file(member))
+    post = await create_post(member, "profile", "", imageId=await upload_image(member))
 
     assert (await member.get(post["image"]["url"])).headers["content-type"] == "image/jpeg"
 
 
 async def test_another_members_upload_cannot_be_attached(member, president):
-    values = {"scope": "profile", "text": "Mine", "imageId": await upload_file(president)}
+    values = {"scope": "profile", "text": "Mine", "imageId": await upload_image(president)}
 
     assert get_error(await member.post("/posts", json=values)) == (422, "upload_not_found")
 
 
 async def test_leader_edits_another_leaders_post_and_keeps_its_image(factory, president):
     secretary = await factory.create_member(role=Role.CHAPTER_OFFICER)
-    image_id = await upload_file(president)
+    image_id = await upload_image(president)
     post = await create_post(president, imageId=image_id)
 
     values = {"text": "Moved to Friday", "imageId": image_id}
@@ -81,7 +81,7 @@ async def test_leader_edits_another_leaders_post_and_keeps_its_image(factory, pr
 
 
 async def test_edit_removes_the_image(president):
-    post = await create_post(president, imageId=await upload_file(president))
+    post = await create_post(president, imageId=await upload_image(president))
 
     response = await president.put(f"/posts/{post['id']}", json={"text": "No image"})
 
@@ -114,7 +114,7 @@ async def test_deleted_post_is_not_found(president):
 
 
 async def test_deleted_posts_image_is_no_longer_served(president):
-    post = await create_post(president, imageId=await upload_file(president))
+    post = await create_post(president, imageId=await upload_image(president))
 
     await president.delete(f"/posts/{post['id']}")
 

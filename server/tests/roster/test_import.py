@@ -227,7 +227,7 @@ async def test_invitation_does_not_approve_an_application_to_another_chapter(fac
     assert (await confirm_address(factory, client))["status"] == "pending"
 
 
-async def test_revoked_invitation_approves_nobody(factory, chapter, president, invitation):
+async def test_revoked_invitation_approves_no_applicant(factory, chapter, president, invitation):
     await president.delete(f"/roster/invitations/{invitation['id']}")
 
     profile = await confirm_address(factory, await sign_up_as_dana(factory, chapter))

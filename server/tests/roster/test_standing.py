@@ -47,7 +47,7 @@ async def test_open_app_of_the_member_is_refreshed(president, member):
     assert event["type"] == "invalidate"
 
 
-async def test_nobody_sets_their_own_standing(officer):
+async def test_officer_cannot_set_their_own_standing(officer):
     response = await set_standing(officer, "lapsed", profileIds=[officer.id])
 
     assert get_error(response) == (403, "own_account")

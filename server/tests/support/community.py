@@ -2,14 +2,7 @@
 
 from uuid import UUID
 
-from dev.artwork import draw_poster
 from rostrum.moderation.models import ReportCase
-
-
-async def upload_file(client, content=None):
-    """Upload `content`, or a small image, and return the media id."""
-    files = {"file": ("upload", content or draw_poster("teal", column_count=1, row_count=1))}
-    return (await client.post("/media", files=files)).raise_for_status().json()["id"]
 
 
 async def create_post(client, scope="chapter", text="Meeting on Thursday", **fields):

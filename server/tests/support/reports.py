@@ -1,16 +1,10 @@
 """Creates each type of reportable content, and calls the report routes."""
 
-from dev.artwork import draw_poster
 from tests.support.messages import connect_participant
 
 # Appears in the reported content and nowhere else.
 MARKER = "zanzibar"
 TARGET_TYPES = ["message", "post", "comment", "thread", "reply", "profile"]
-
-
-async def upload_image(client):
-    response = await client.post("/media", files={"file": ("poster.png", draw_poster("teal"))})
-    return response.raise_for_status().json()["id"]
 
 
 async def create_post(author, text=MARKER, **fields):

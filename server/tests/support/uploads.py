@@ -25,5 +25,10 @@ async def upload_file(client, content=None, **params):
     return (await post_file(client, content or create_png(), **params)).raise_for_status().json()
 
 
+async def upload_image(client, **params):
+    """Upload a small image, and return its media id."""
+    return (await upload_file(client, **params))["id"]
+
+
 async def download_image(client, url):
     return Image.open(io.BytesIO((await client.get(url)).raise_for_status().content))

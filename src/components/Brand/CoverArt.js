@@ -11,7 +11,7 @@ const RING_SPACING = 24.6;
 
 const styles = StyleSheet.create({ cover: { overflow: 'hidden' } });
 
-export function getCoverPalette(id) {
+function getCoverPalette(id) {
   return pickByHash(id.slice(1), Object.values(COVER_PALETTES));
 }
 

@@ -14,7 +14,7 @@ const ICONS_BY_STANDING = {
 };
 
 /** `subject` names the members to the user; `selection` holds the request fields that select them. */
-export function confirmStanding({ standing, subject, selection, onDone }) {
+function confirmStanding({ standing, subject, selection, onDone }) {
   confirmAction({
     title: translate(`standingChange.titles.${standing}`, { subject }),
     message: translate(`standingChange.messages.${standing}`),
