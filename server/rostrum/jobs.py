@@ -1,5 +1,8 @@
 """Periodic jobs. Every server process runs all of them, so each must tolerate concurrent runs."""
 
+import asyncio
+from contextlib import suppress
+
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from rostrum.accounts.challenges import delete_expired_challenges
@@ -27,8 +30,10 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
 
 
 async def run_job(runtime: Runtime, job: Job) -> None:
-    async with runtime.open_context() as context:
-        await job(context)
+    # Shutdown cancels a running job, which the scheduler would log as an error. It only rolls back.
+    with suppress(asyncio.CancelledError):
+        async with runtime.open_context() as context:
+            await job(context)
 
 
 def create_scheduler(runtime: Runtime) -> AsyncIOScheduler:

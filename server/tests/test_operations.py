@@ -1,3 +1,4 @@
+import asyncio
 import json
 from uuid import uuid4
 
@@ -6,6 +7,7 @@ import time_machine
 from structlog.testing import capture_logs
 
 from rostrum.errors import RateLimitError
+from rostrum.jobs import run_job
 from rostrum.logs import summarize_exception
 from rostrum.throttle import MAX_CALLS_PER_WINDOW, WINDOW_SECONDS, Throttle
 
@@ -29,6 +31,21 @@ def test_logged_exception_omits_its_message():
     event = summarize_exception(None, "error", {"exc_info": ValueError("private text")})
 
     assert event == {"error": "ValueError", "sqlstate": None, "stack": []}
+
+
+async def test_job_cancelled_by_shutdown_raises_no_error(runtime):
+    started = asyncio.Event()
+
+    async def wait_forever(_context):
+        started.set()
+        await asyncio.Future()
+
+    task = asyncio.create_task(run_job(runtime, wait_forever))
+    await started.wait()
+
+    task.cancel()
+
+    assert await task is None
 
 
 @pytest.fixture
