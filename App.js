@@ -10,6 +10,7 @@ import { startRevocationRetries } from './src/api/revocations';
 import { ServicesContext } from './src/context/servicesContext';
 import RootNavigator from './src/navigation/RootNavigator';
 import { watchAccessibility } from './src/stores/accessibility';
+import { watchColorScheme } from './src/stores/appearance';
 import { watchNetwork } from './src/stores/connection';
 import { restoreSession, useSessionStore } from './src/stores/session';
 
@@ -25,6 +26,7 @@ function App({ services }) {
     const stopFunctions = [
       watchNetwork(services.apiUrl),
       watchAccessibility(),
+      watchColorScheme(services.appearance),
       startRevocationRetries(),
     ];
     return () => stopFunctions.forEach((stop) => stop());

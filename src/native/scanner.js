@@ -1,11 +1,15 @@
-import { Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 import CodeScannerView from './CodeScannerView';
 
-const ADMITTED_PATTERN_MS = [0, 60];
-const REFUSED_PATTERN_MS = [0, 200, 120, 200];
+// Android alternates delays and durations. An iOS vibration lasts 400 ms, so each element is a delay.
+const PATTERNS_MS = Platform.select({
+  android: { admitted: [0, 60], refused: [0, 200, 120, 200] },
+  ios: { admitted: [0], refused: [0, 600] },
+});
 
+/** Vibrates once for an admission and twice for a refusal. */
 function signalResult(isAdmitted) {
-  Vibration.vibrate(isAdmitted ? ADMITTED_PATTERN_MS : REFUSED_PATTERN_MS);
+  Vibration.vibrate(isAdmitted ? PATTERNS_MS.admitted : PATTERNS_MS.refused);
 }
 
 export default { View: CodeScannerView, signalResult };

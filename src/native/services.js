@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import uploader from '../api/uploader';
+import appearance from './appearance';
 import audioRouting from './audioRouting';
 import browser from './browser';
 import clipboard from './clipboard';
@@ -24,6 +25,7 @@ export function createNativeServices(apiUrl) {
   return {
     apiUrl,
     deviceName: getDeviceName(),
+    appearance,
     audioRouting,
     browser,
     clipboard,

@@ -13,3 +13,11 @@ export const useAppearanceStore = create(
 export function setColorScheme(colorScheme) {
   useAppearanceStore.setState({ colorScheme });
 }
+
+/** Passes the chosen scheme to the phone's `appearance` adapter, and returns the function that stops. */
+export function watchColorScheme(appearance) {
+  const applyState = ({ colorScheme }) =>
+    appearance?.applyColorScheme(colorScheme);
+  applyState(useAppearanceStore.getState());
+  return useAppearanceStore.subscribe(applyState);
+}

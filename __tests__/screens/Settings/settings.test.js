@@ -188,6 +188,15 @@ test('a wrong current password keeps the member signed in', async () => {
   );
 });
 
+test('the chosen appearance also applies to the keyboard and pickers', async () => {
+  const { appearance } = await renderApp({ actor: member, path: 'settings' });
+  await pressControl(/Appearance/);
+
+  await pressControl('Light', 'radio');
+
+  expect(appearance.applyColorScheme).toHaveBeenLastCalledWith('light');
+});
+
 test('Dark overrides the system appearance', async () => {
   await renderApp({ actor: member, path: 'settings' });
   await pressControl(/Appearance/);

@@ -29,6 +29,7 @@ function createSubscriptionMock() {
 /** Returns a fake for each adapter of src/native/. */
 export function createFakeAdapters() {
   return {
+    appearance: { applyColorScheme: jest.fn() },
     audioRouting: createFakeAudioRouting(),
     browser: {
       WebView: (props) => <View testID="web-view" {...props} />,

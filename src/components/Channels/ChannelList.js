@@ -14,7 +14,7 @@ import MessageSearchButton from './MessageSearchButton';
 import UndeliverableMessages from './UndeliverableMessages';
 
 /** The viewer's conversations in collapsible sections. */
-function ChannelList({ selectedChannelId }) {
+function ChannelList({ ref, selectedChannelId }) {
   const query = useChannels();
   const meetings = useLiveMeetings().data?.items ?? [];
   const collapsedKeys = useCollapsedSections();
@@ -43,6 +43,7 @@ function ChannelList({ selectedChannelId }) {
 
   return (
     <PagedList
+      ref={ref}
       query={query}
       items={rows}
       // Each refetch formats the times again, which change at midnight.

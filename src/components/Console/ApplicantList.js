@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useApplicants, useApproveApplicants } from '../../api/applicants';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
+import { useBackPress } from '../../navigation/useBackPress';
 import { showErrorSnackbar, showSnackbar } from '../../stores/overlays';
 import { translate } from '../../utils/translation';
 import SetupChecklist from '../Administration/SetupChecklist';
@@ -31,6 +32,7 @@ function ApplicantList() {
   const approvableIds = listedIds
     .filter((id) => selectedIds?.includes(id))
     .slice(0, MAX_SELECTION_SIZE);
+  useBackPress(() => setSelectedIds(null), selectedIds !== null);
 
   function toggleApplicant(id) {
     setSelectedIds(

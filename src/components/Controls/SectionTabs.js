@@ -58,6 +58,7 @@ function SectionTabs({ tabs, selectedKey, onSelect }) {
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       onContentSizeChange={scrollToSelectedTab}
       style={styles.row}
       contentContainerStyle={styles.content}

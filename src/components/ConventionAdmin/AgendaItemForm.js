@@ -73,6 +73,8 @@ function AgendaItemForm({ convention, itemId }) {
         form={form}
         name="room"
         label={translate('conventionAdmin.fields.room')}
+        // The times follow, so Done only closes the keyboard.
+        onSubmitEditing={undefined}
       />
       <TimeRangeFields form={form} />
     </FormScreen>

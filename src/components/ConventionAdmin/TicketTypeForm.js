@@ -81,6 +81,8 @@ function TicketTypeForm({ convention, ticketTypeId }) {
         form={form}
         name="quantity"
         kind="integer"
+        // The end of sales follows, so Done only closes the keyboard.
+        onSubmitEditing={undefined}
         label={translate('conventionAdmin.fields.quantity')}
         hint={
           takenCount > 0

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '../../constants/layout';
 import { useModalRegistration } from '../../stores/accessibility';
 import { translate } from '../../utils/translation';
@@ -21,6 +22,7 @@ const styles = StyleSheet.create({
 /** A centered modal that stays above the keyboard. The backdrop and Back call `onDismiss`. */
 function DialogFrame({ label, onDismiss, style, children }) {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const dismissDialog = useEffectEvent(() => onDismiss?.());
   useModalRegistration();
 
@@ -46,7 +48,7 @@ function DialogFrame({ label, onDismiss, style, children }) {
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
-        style={styles.container}
+        style={[styles.container, { paddingTop: insets.top }]}
       >
         <View
           role="dialog"

@@ -51,7 +51,13 @@ function ResourceForm({ resource, chapterId }) {
       subtitle={useChapterName(chapterId)}
       submitLabel={translate('common.save')}
     >
-      <TextField form={form} name="title" label={translate('hub.titleField')} />
+      <TextField
+        form={form}
+        name="title"
+        label={translate('hub.titleField')}
+        // The file, photo or link follows, so Done only closes the keyboard.
+        onSubmitEditing={undefined}
+      />
       <View
         role="radiogroup"
         aria-label={translate('hub.resources.kindField')}

@@ -47,6 +47,8 @@ function ModalizeSheet({ isVisible, label, header, onClosed, children }) {
       // On Android, Modalize omits the header from its measurement and locks content that overflows.
       disableScrollIfPossible={false}
       panGestureComponentEnabled
+      // This gesture serves only snap points, and on Android it cancels presses on the content.
+      tapGestureEnabled={false}
       // An edge-to-edge Android window is not resized for the keyboard.
       avoidKeyboardLikeIOS
       handlePosition="inside"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRoster, useRosterSummary } from '../../api/roster';
 import { SCREEN_MARGIN } from '../../constants/layout';
+import { useBackPress } from '../../navigation/useBackPress';
 import { useViewer } from '../../stores/session';
 import { isStateOfficer } from '../../utils/members';
 import { translate } from '../../utils/translation';
@@ -53,6 +54,7 @@ function RosterPanel({ chapterId, initialChapterId }) {
   const summaryQuery = useRosterSummary(filter);
   const summary = summaryQuery.data;
   const selection = useRosterSelection(filter, summary?.manageable ?? 0);
+  useBackPress(selection.endSelection, selection.isActive);
 
   function setSelectedStanding() {
     chooseStanding({

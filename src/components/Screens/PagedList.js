@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { useTheme } from 'react-native-paper';
 import { CARD_GAP, SCREEN_MARGIN } from '../../constants/layout';
@@ -95,6 +95,8 @@ function PagedList({
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      // In a browser, keyboardDismissMode would also blur the field when code scrolls the list.
+      onScrollBeginDrag={Keyboard.dismiss}
       {...props}
     />
   );

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
 import ChannelList from '../../components/Channels/ChannelList';
 import ChannelListHeader from '../../components/Channels/ChannelListHeader';
 import EmptyState from '../../components/Screens/EmptyState';
@@ -8,6 +10,9 @@ import { useWideLayout } from '../../utils/useWideLayout';
 
 /** The Chat tab. In the wide layout the shell shows the list, and this fills the space beside it. */
 function ChatScreen() {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
   if (useWideLayout()) {
     return (
       <ScreenFrame background="surface">
@@ -25,7 +30,7 @@ function ChatScreen() {
   }
   return (
     <ScreenFrame background="surface" header={<ChannelListHeader />}>
-      <ChannelList />
+      <ChannelList ref={listRef} />
     </ScreenFrame>
   );
 }

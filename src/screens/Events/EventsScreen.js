@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
 import { useEvents } from '../../api/events';
 import IconAction from '../../components/Controls/IconAction';
 import PillButton from '../../components/Controls/PillButton';
@@ -35,6 +37,8 @@ function EventsScreen({ navigation, route: { params = {} } }) {
     (isStateOfficer(viewer) && params.chapterId) || viewer.chapterId;
   const past = filter === 'past';
   const query = useEvents({ filter: past ? 'all' : filter, past, chapterId });
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   const rows = addDayRows(query.items);
   const endsWithPastLink =
@@ -97,6 +101,7 @@ function EventsScreen({ navigation, route: { params = {} } }) {
     >
       <PagedList
         key={`${filter}:${chapterId}`}
+        ref={listRef}
         query={query}
         items={endsWithPastLink ? [...rows, PAST_LINK_ROW] : rows}
         getItemType={(row) => row.type}

@@ -13,6 +13,7 @@ import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
+import { useBackPress } from '../../navigation/useBackPress';
 import { useViewer } from '../../stores/session';
 import { isStateOfficer } from '../../utils/members';
 import { translate } from '../../utils/translation';
@@ -62,6 +63,8 @@ function ForumScreen() {
     setIsSearching(!isSearching);
     setInputText('');
   }
+
+  useBackPress(toggleSearch, isSearching);
 
   return (
     <ScreenFrame

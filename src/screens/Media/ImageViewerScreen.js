@@ -1,11 +1,5 @@
-import { useCallback, useState } from 'react';
-import {
-  ActivityIndicator,
-  BackHandler,
-  Image,
-  StyleSheet,
-} from 'react-native';
-import { useFocusEffect } from '@react-navigation/native';
+import { useState } from 'react';
+import { ActivityIndicator, Image, StyleSheet } from 'react-native';
 import { useQuery } from '@tanstack/react-query';
 import { ThemeProvider } from 'react-native-paper';
 import { buildApiUrl } from '../../api/client';
@@ -16,6 +10,7 @@ import EmptyState from '../../components/Screens/EmptyState';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import { closeScreen } from '../../navigation/navigationRef';
+import { useBackPress } from '../../navigation/useBackPress';
 import { DARK_THEME } from '../../utils/themes';
 import { translate } from '../../utils/translation';
 
@@ -31,15 +26,6 @@ function fetchAspectRatio(uri) {
   });
 }
 
-/** Escape on the laptop arrives as a back press, which the navigator handles only on Android. */
-function subscribeToBackPress() {
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    closeScreen();
-    return true;
-  });
-  return () => subscription.remove();
-}
-
 /** Shows the media URL `url` at full size, always on a dark background. */
 function ImageViewerScreen({ route }) {
   const { url, name } = route.params;
@@ -50,7 +36,8 @@ function ImageViewerScreen({ route }) {
     queryKey: ['imageAspectRatio', uri],
     queryFn: () => fetchAspectRatio(uri),
   });
-  useFocusEffect(useCallback(() => subscribeToBackPress(), []));
+  // For Escape on the laptop, since the navigator handles a back press only on Android.
+  useBackPress(closeScreen);
 
   async function runTransfer(transferFile) {
     setIsTransferring(true);

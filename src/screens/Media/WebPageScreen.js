@@ -1,6 +1,5 @@
-import { useCallback, useRef, useState } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
-import { useFocusEffect } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import IconAction from '../../components/Controls/IconAction';
 import { showLinkFailure } from '../../components/Media/useOpenLink';
@@ -9,6 +8,7 @@ import EmptyState from '../../components/Screens/EmptyState';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
 import ScreenHeader from '../../components/Screens/ScreenHeader';
 import { useServices } from '../../context/servicesContext';
+import { useBackPress } from '../../navigation/useBackPress';
 import { showActionSheet } from '../../stores/overlays';
 import { getDisplayHost, isWebUrl } from '../../utils/links';
 import { translate } from '../../utils/translation';
@@ -40,20 +40,7 @@ function WebPageScreen({ route, navigation }) {
   const url = isWebUrl(page.url) ? page.url : route.params.url;
   const reloadPage = () => webViewRef.current.reload();
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          if (page.canGoBack) {
-            webViewRef.current.goBack();
-          }
-          return page.canGoBack;
-        }
-      );
-      return () => subscription.remove();
-    }, [page.canGoBack])
-  );
+  useBackPress(() => webViewRef.current.goBack(), page.canGoBack);
 
   /** Android would load a new window in a second WebView, which skips `isAllowedRequest`. */
   function openWindow({ nativeEvent: { targetUrl } }) {

@@ -76,7 +76,6 @@ function DirectoryScreen({ navigation, route }) {
         key={[searchQuery, chapterId, role].join()}
         ref={list}
         query={query}
-        keyboardDismissMode="on-drag"
         renderItem={(member, index) => (
           <DirectoryRow
             member={member}

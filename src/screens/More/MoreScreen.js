@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
 import { useChapters } from '../../api/federation';
 import { refreshQueries } from '../../api/queryClient';
 import AccountRow from '../../components/Catalog/AccountRow';
@@ -44,6 +46,8 @@ function MoreScreen() {
   const viewer = useViewer();
   const chapters = useChapters().data?.items;
   const listEntries = useCatalog();
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
   const sections = CATALOG_SECTIONS.map((section) => ({
     ...section,
     entries: listEntries(section.entryKeys).slice(0, SECTION_ENTRY_COUNT),
@@ -70,7 +74,10 @@ function MoreScreen() {
         </ScreenHeader>
       }
     >
-      <ScrollContent onRefresh={() => refreshQueries({ type: 'active' })}>
+      <ScrollContent
+        ref={scrollRef}
+        onRefresh={() => refreshQueries({ type: 'active' })}
+      >
         <AccountRow />
         {sections.map(({ key, tone, entries, screenName, params }) => (
           <CatalogSection
