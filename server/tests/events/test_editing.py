@@ -89,7 +89,7 @@ async def test_new_location_notifies_only_those_who_joined(factory, president, m
     assert await list_recipients(factory, NotificationKind.EVENT_CHANGED) == [member.uuid]
 
 
-async def test_new_description_notifies_nobody(factory, president, member):
+async def test_new_description_creates_no_notification(factory, president, member):
     event = await create_event(president)
     await add_rsvp(member, event)
 

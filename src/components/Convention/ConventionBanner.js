@@ -46,7 +46,7 @@ function getActionKey(convention, viewer) {
 }
 
 /** Opens the current convention. Renders nothing while none is announced. */
-function ConventionBanner({ style }) {
+function ConventionBanner() {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const size = SIZES.find(({ minWidth }) => width >= minWidth);
@@ -58,7 +58,7 @@ function ConventionBanner({ style }) {
   return (
     <PressableSurface
       onPress={() => openScreen('Convention')}
-      style={[styles.banner, { backgroundColor: colors.brand }, style]}
+      style={[styles.banner, { backgroundColor: colors.brand }]}
     >
       <ThemedText variant="labelSmall" color="gold" numberOfLines={1}>
         {`${formatDateRange(convention)} · ${convention.location}`}

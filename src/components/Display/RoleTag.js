@@ -8,10 +8,10 @@ const TAG_PROPS_BY_ROLE = {
 };
 
 /** A leader's role. Plain members carry no tag. */
-function RoleTag({ role, style }) {
+function RoleTag({ role }) {
   const tagProps = TAG_PROPS_BY_ROLE[role];
   return tagProps ? (
-    <StatusTag label={translate(`roles.${role}`)} style={style} {...tagProps} />
+    <StatusTag label={translate(`roles.${role}`)} {...tagProps} />
   ) : null;
 }
 

@@ -7,12 +7,11 @@ export const TONES_BY_STANDING = {
   lapsed: 'error',
 };
 
-function StandingTag({ standing, style }) {
+function StandingTag({ standing }) {
   return (
     <StatusTag
       label={translate(`standings.${standing}`)}
       tone={TONES_BY_STANDING[standing]}
-      style={style}
     />
   );
 }

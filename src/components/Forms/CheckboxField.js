@@ -17,10 +17,10 @@ const styles = StyleSheet.create({
   message: { marginLeft: 18 },
 });
 
-function CheckboxField({ form, name, label, style }) {
+function CheckboxField({ form, name, label }) {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
-    <View style={style}>
+    <View>
       <PressableSurface
         role="checkbox"
         aria-checked={field.value}

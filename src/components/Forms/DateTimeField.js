@@ -14,16 +14,7 @@ const styles = StyleSheet.create({ field: { marginTop: 6 } });
  *
  * `onChange(value, previousValue)` follows each change. `errorMessage` shows an error of the caller's.
  */
-function DateTimeField({
-  form,
-  name,
-  label,
-  mode,
-  hint,
-  errorMessage,
-  onChange,
-  style,
-}) {
+function DateTimeField({ form, name, label, mode, errorMessage, onChange }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const error = errorMessage ? { message: errorMessage } : fieldState.error;
 
@@ -41,13 +32,13 @@ function DateTimeField({
     onChange: changeValue,
   };
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       {mode ? (
         <DateTimeBox mode={mode} {...inputProps} />
       ) : (
         <DateTimeRow {...inputProps} />
       )}
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage error={error} />
     </View>
   );
 }

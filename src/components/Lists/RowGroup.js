@@ -11,11 +11,11 @@ const styles = StyleSheet.create({
 });
 
 /** A card of rows with dividers between them. */
-function RowGroup({ children, style }) {
+function RowGroup({ children }) {
   const rows = Children.toArray(children);
   const hasIcons = rows.some((row) => row.props.icon);
   return (
-    <SurfaceCard isPadded={false} style={style}>
+    <SurfaceCard isPadded={false}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && (
