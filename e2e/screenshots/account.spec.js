@@ -1,6 +1,30 @@
-const { logInAs } = require('../../__tests__/support/testApi');
-const { findControl, findField, openApp, test } = require('../support/app');
+const {
+  createAccount,
+  createChapter,
+  createUniqueEmail,
+  logInAs,
+  readLatestEmail,
+} = require('../../__tests__/support/testApi');
+const {
+  expect,
+  findControl,
+  findField,
+  openApp,
+  test,
+} = require('../support/app');
 const { captureScreen, captureStates } = require('../support/capture');
+
+/** Requests a link for `email`, and continues with the emailed code. */
+async function submitEmailedCode(page, intent, email) {
+  await openApp(page, { path: `email-link/${intent}` });
+  await findField(page, 'Email').fill(email);
+  await findControl(page, 'Send the link').click();
+  await expect(async () => {
+    const { code } = await readLatestEmail(email);
+    await findField(page, '6-digit code').fill(code);
+  }).toPass();
+  await findControl(page, 'Continue').click();
+}
 
 test('sign in', async ({ page }) => {
   await openApp(page);
@@ -26,9 +50,48 @@ test('magic link', async ({ page }, { project }) => {
   await captureScreen(page, 'email-link');
   await findControl(page, 'Send the link').click();
   await captureScreen(page, 'email-code');
+  await findField(page, '6-digit code').fill('4071');
+  await findControl(page, 'Continue').click();
+  await captureScreen(page, 'email-code-error');
   await openApp(page, { path: 'magic/expired' });
+  await captureScreen(page, 'magic-link');
   await findControl(page, 'Continue').click();
   await captureScreen(page, 'magic-link-expired');
+});
+
+test('sign up after a link', async ({ page }) => {
+  await submitEmailedCode(page, 'sign-in', createUniqueEmail());
+  await findField(page, 'Full name').fill('Jordan Reyes');
+  await captureScreen(page, 'sign-up-confirmed');
+  await findControl(page, 'Back').click();
+  await captureScreen(page, 'form-discard');
+});
+
+test('link to an unconfirmed account', async ({ page }) => {
+  const { profile } = await createAccount(await createChapter(), {
+    emailConfirmed: false,
+  });
+  await submitEmailedCode(page, 'sign-in', profile.email);
+  await expect(findField(page, 'Password')).toBeVisible();
+  await captureScreen(page, 'link-password');
+});
+
+test('forgot password', async ({ page }) => {
+  await openApp(page, { path: 'email-link/reset' });
+  await captureScreen(page, 'email-link-reset');
+  const { profile } = await createAccount(await createChapter());
+  await submitEmailedCode(page, 'reset', profile.email);
+  await expect(findField(page, 'New password')).toBeVisible();
+  await captureScreen(page, 'new-password');
+});
+
+test('code of conduct', async ({ page }) => {
+  await captureStates(page, 'code-of-conduct', {
+    actor: await logInAs('sam.delgado@alder.example'),
+    path: 'code-of-conduct',
+    requests: /^\/federation$/,
+    emptyBody: null,
+  });
 });
 
 for (const [name, email, path] of [
@@ -38,7 +101,6 @@ for (const [name, email, path] of [
   ['rejected', 'riley.novak', ''],
   ['apply-again', 'riley.novak', 'apply'],
   ['suspended', 'drew.pruitt', ''],
-  ['code-of-conduct', 'sam.delgado', 'code-of-conduct'],
 ]) {
   test(name, async ({ page }) => {
     await openApp(page, {

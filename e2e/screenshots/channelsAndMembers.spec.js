@@ -46,6 +46,7 @@ test('channel administration', async ({ page }) => {
   await findControl(page, 'Edit channel').click();
   await captureScreen(page, 'edit-channel');
   await openApp(page, { actor, path: 'new-channel' });
+  await captureScreen(page, 'new-channel');
   await findField(page, 'Channel name').fill('Media team');
   await findControl(page, 'Create channel').click();
   await captureScreen(page, 'new-channel-error');
@@ -88,7 +89,7 @@ test('new message', async ({ page }) => {
   });
   await openApp(page, { actor: maya, path: 'new-message' });
   await findControl(page, 'Amara Nwosu', 'checkbox').click();
-  await findControl(page, 'Ava Kessler', 'checkbox').click();
+  await findControl(page, 'Andre Whitlock', 'checkbox').click();
   await captureScreen(page, 'new-message-group');
 });
 

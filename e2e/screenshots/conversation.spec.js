@@ -51,6 +51,24 @@ test('conversation', async ({ page, context }) => {
   await captureScreen(page, 'conversation-waiting');
 });
 
+test('reactions and editing', async ({ page }) => {
+  const { viewer, other, channelId, path } = await createConversation();
+  const message = await viewer.sendMessage(channelId, 'Room 210 at seven');
+  await other.sendEvents([
+    { type: 'react', messageId: message.id, emoji: '👍', active: true },
+  ]);
+  await openApp(page, { actor: viewer, path });
+  await openMessageActions(page, message.text);
+  await findControl(page, 'See who reacted').click();
+  await captureScreen(page, 'conversation-reactors');
+  await openApp(page, { actor: viewer, path });
+  await openMessageActions(page, message.text);
+  await findControl(page, /^Edit/).click();
+  await captureScreen(page, 'conversation-edit');
+  await openApp(page, { actor: viewer, path: `chat/${message.id}` });
+  await captureScreen(page, 'conversation-unavailable');
+});
+
 test('conversation with images', async ({ page }) => {
   await openApp(page, await findDemoChannel('the-commons'));
   const chooser = page.waitForEvent('filechooser');
@@ -128,6 +146,16 @@ test('message search', async ({ page }) => {
   await page.getByRole('searchbox', { name: 'Search for words' }).fill('thurs');
   await expect(page.getByText('#debate-committee')).toBeVisible();
   await captureScreen(page, 'message-search-results');
+  await page.getByRole('searchbox', { name: 'Search for words' }).fill('zzz');
+  await expect(page.getByText(/zzz/)).toBeVisible();
+  await captureScreen(page, 'message-search-empty');
+  await page.route(
+    (url) => url.searchParams.get('query') === 'quad',
+    (route) => route.fulfill({ status: 500, json: { code: 'server_error' } })
+  );
+  await page.getByRole('searchbox', { name: 'Search for words' }).fill('quad');
+  await expect(findControl(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'message-search-error');
 });
 
 for (const [name, channelName, resource] of [

@@ -58,9 +58,9 @@ test('a toggle follows to the other device', async ({ page, openDevice }) => {
   await openApp(page, options);
   const otherDevice = await openDevice(options);
 
-  await findControl(page, 'Statewide', 'switch').click();
+  await findControl(page, /^Statewide/, 'switch').click();
 
   await expect(
-    findControl(otherDevice, 'Statewide', 'switch')
+    findControl(otherDevice, /^Statewide/, 'switch')
   ).not.toBeChecked();
 });

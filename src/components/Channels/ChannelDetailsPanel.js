@@ -18,6 +18,8 @@ import RequestState from '../Screens/RequestState';
 import SectionLabel from './SectionLabel';
 
 const MAX_MEMBER_COUNT = 8;
+// The cover that an applicant saw for the chapter.
+const CHAPTER_COVER = { pattern: 'arches', palette: 'plum' };
 
 const styles = StyleSheet.create({
   panel: { width: 288, borderLeftWidth: 1 },
@@ -36,7 +38,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  events: { marginTop: 10 },
+  events: { marginTop: 14 },
   name: { flex: 1 },
   link: { alignSelf: 'flex-start', marginLeft: 2, marginTop: 4 },
 });
@@ -77,7 +79,11 @@ function ChannelDetailsPanel({ channel }) {
       ]}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <CoverArt id={channel.chapterId ?? channel.id} height={116} />
+        <CoverArt
+          id={channel.id}
+          height={116}
+          {...(channel.chapterId && CHAPTER_COVER)}
+        />
         <View style={styles.heading}>
           <View style={styles.titles}>
             <ThemedText variant="titleLarge">

@@ -8,16 +8,15 @@ import EventCover from './EventCover';
 export const CARD_WIDTH = 216;
 
 const styles = StyleSheet.create({
-  card: { width: CARD_WIDTH },
   text: { paddingHorizontal: 12, paddingVertical: 10, gap: 2 },
 });
 
-function NextUpCard({ event }) {
+function NextUpCard({ event, width }) {
   return (
     <SurfaceCard
       isPadded={false}
       onPress={() => openEvent(event)}
-      style={styles.card}
+      style={{ width }}
     >
       <EventCover event={event} height={72} />
       <View style={styles.text}>

@@ -1,8 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useNextEvents } from '../../api/events';
-import { CARD_GAP, SCREEN_MARGIN } from '../../constants/layout';
+import {
+  CARD_GAP,
+  CONTENT_MAX_WIDTH,
+  SCREEN_MARGIN,
+} from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
 import { translate } from '../../utils/translation';
+import { useWideLayout } from '../../utils/useWideLayout';
 import PillButton from '../Controls/PillButton';
 import NoticeBanner from '../Display/NoticeBanner';
 import SectionHeader from '../Display/SectionHeader';
@@ -12,6 +17,11 @@ import SkeletonPulse from '../Screens/SkeletonPulse';
 import NextUpCard, { CARD_WIDTH } from './NextUpCard';
 
 const EVENT_COUNT = 6;
+// A mouse cannot swipe, so the wide layout shows only the cards that fit.
+const WIDE_EVENT_COUNT = 3;
+const WIDE_CARD_WIDTH =
+  (CONTENT_MAX_WIDTH - 2 * SCREEN_MARGIN + CARD_GAP) / WIDE_EVENT_COUNT -
+  CARD_GAP;
 
 const styles = StyleSheet.create({
   header: { paddingLeft: SCREEN_MARGIN, paddingRight: 2 },
@@ -38,7 +48,7 @@ function renderSkeletonCard(index) {
   );
 }
 
-function renderContent({ items, isPending, data, refetch }) {
+function renderContent({ items, isPending, data, refetch }, isWide) {
   if (isPending) {
     return (
       <SkeletonPulse style={[styles.row, styles.skeleton]}>
@@ -69,8 +79,12 @@ function renderContent({ items, isPending, data, refetch }) {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
     >
-      {items.map((event) => (
-        <NextUpCard key={event.id} event={event} />
+      {items.slice(0, isWide ? WIDE_EVENT_COUNT : EVENT_COUNT).map((event) => (
+        <NextUpCard
+          key={event.id}
+          event={event}
+          width={isWide ? WIDE_CARD_WIDTH : CARD_WIDTH}
+        />
       ))}
     </ScrollView>
   );
@@ -79,6 +93,7 @@ function renderContent({ items, isPending, data, refetch }) {
 /** Home's section of upcoming events. It includes its heading and the screen margin. */
 function NextUpStrip({ style }) {
   const query = useNextEvents(EVENT_COUNT);
+  const isWide = useWideLayout();
   return (
     <View style={style}>
       <SectionHeader
@@ -92,7 +107,7 @@ function NextUpStrip({ style }) {
           onPress={() => openScreen('Events', { filter: 'all' })}
         />
       </SectionHeader>
-      {renderContent(query)}
+      {renderContent(query, isWide)}
     </View>
   );
 }

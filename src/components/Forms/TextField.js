@@ -26,7 +26,6 @@ const INPUT_PROPS_BY_KIND = {
     autoCapitalize: 'none',
     autoCorrect: false,
   },
-  code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
   integer: { inputMode: 'numeric' },
 };
 

@@ -1,19 +1,14 @@
-import { Switch, useTheme } from 'react-native-paper';
+import SwitchIcon from '../Controls/SwitchIcon';
 import ListRow from './ListRow';
 
-function SwitchRow({ value, onValueChange, disabled, ...props }) {
-  const { colors } = useTheme();
+/** A ListRow that is one switch. */
+function SwitchRow({ value, onValueChange, ...props }) {
   return (
     <ListRow
-      trailing={
-        <Switch
-          aria-label={props.title}
-          value={value}
-          onValueChange={onValueChange}
-          disabled={disabled}
-          color={colors.primary}
-        />
-      }
+      role="switch"
+      aria-checked={value}
+      trailing={<SwitchIcon isOn={value} />}
+      onPress={() => onValueChange(!value)}
       {...props}
     />
   );

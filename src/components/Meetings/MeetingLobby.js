@@ -14,6 +14,7 @@ function MeetingLobby({ channelId }) {
   const query = useLiveMeetingQuery(channelId);
   return (
     <ScreenFrame
+      maxWidth="100%"
       header={
         <MeetingHeader
           channelId={channelId}

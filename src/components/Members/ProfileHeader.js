@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   },
   campusRow: { flexDirection: 'row', gap: 6 },
   shrink: { flexShrink: 1 },
-  actions: { gap: 8, marginTop: 8 },
+  actions: { maxWidth: 400, gap: 8, marginTop: 8 },
 });
 
 /** Banner, avatar, name, chapter and bio, above the actions in `children`. */

@@ -1,8 +1,8 @@
 import { confirmEmail, resendConfirmationCode } from '../../api/accounts';
 import { zEmailConfirmation } from '../../api/schemas.gen';
 import ResendButton from '../../components/Auth/ResendButton';
+import CodeField from '../../components/Forms/CodeField';
 import FormScreen from '../../components/Forms/FormScreen';
-import TextField from '../../components/Forms/TextField';
 import { useApiForm } from '../../components/Forms/useApiForm';
 import { closeScreen } from '../../navigation/navigationRef';
 import { showSnackbar } from '../../stores/overlays';
@@ -31,13 +31,7 @@ function ConfirmEmailScreen() {
       confirmsDiscard={false}
       secondaryActions={<ResendButton onResend={resendConfirmationCode} />}
     >
-      <TextField
-        form={form}
-        name="code"
-        kind="code"
-        label={translate('fields.code')}
-        autoFocus
-      />
+      <CodeField form={form} />
     </FormScreen>
   );
 }

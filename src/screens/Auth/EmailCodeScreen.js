@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { sendMagicLink } from '../../api/accounts';
 import { zEmailConfirmation } from '../../api/schemas.gen';
 import ResendButton from '../../components/Auth/ResendButton';
+import CodeField from '../../components/Forms/CodeField';
 import FormScreen from '../../components/Forms/FormScreen';
-import TextField from '../../components/Forms/TextField';
 import { useApiForm } from '../../components/Forms/useApiForm';
 import {
   continueWithProof,
@@ -47,13 +47,7 @@ function EmailCodeScreen({ navigation, route }) {
         />
       }
     >
-      <TextField
-        form={form}
-        name="code"
-        kind="code"
-        label={translate('fields.code')}
-        autoFocus
-      />
+      <CodeField form={form} />
     </FormScreen>
   );
 }

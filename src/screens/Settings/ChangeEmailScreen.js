@@ -6,6 +6,7 @@ import {
   zLoginRequest,
 } from '../../api/schemas.gen';
 import ResendButton from '../../components/Auth/ResendButton';
+import CodeField from '../../components/Forms/CodeField';
 import FormScreen from '../../components/Forms/FormScreen';
 import TextField from '../../components/Forms/TextField';
 import { useApiForm } from '../../components/Forms/useApiForm';
@@ -57,13 +58,7 @@ function ChangeEmailScreen() {
           <ResendButton onResend={() => requestEmailChange(sentRequest)} />
         }
       >
-        <TextField
-          form={codeForm}
-          name="code"
-          kind="code"
-          label={translate('fields.code')}
-          autoFocus
-        />
+        <CodeField form={codeForm} />
       </FormScreen>
     );
   }
