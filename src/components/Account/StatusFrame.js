@@ -11,6 +11,7 @@ import LogoMark from '../Brand/LogoMark';
 import IconAction from '../Controls/IconAction';
 import StatusTag from '../Display/StatusTag';
 import SurfaceCard from '../Display/SurfaceCard';
+import TextColumn from '../Display/TextColumn';
 import ThemedText from '../Display/ThemedText';
 import ScreenFrame from '../Screens/ScreenFrame';
 import ScrollContent from '../Screens/ScrollContent';
@@ -37,6 +38,7 @@ const styles = StyleSheet.create({
   card: { marginTop: 8 },
   chapter: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 12,
     padding: 16,
@@ -100,12 +102,12 @@ function StatusFrame({ title, message, tag, actions, children }) {
           <View
             style={[styles.chapter, { borderColor: colors.outlineVariant }]}
           >
-            <View style={styles.fill}>
+            <TextColumn>
               <ThemedText variant="titleLarge">{chapter.name}</ThemedText>
               <ThemedText variant="bodySmall" color="onSurfaceVariant">
                 {chapter.campus}
               </ThemedText>
-            </View>
+            </TextColumn>
             <StatusTag {...tag} />
           </View>
           <View style={styles.details}>{children}</View>

@@ -8,14 +8,29 @@ import MemberAvatar from '../Display/MemberAvatar';
 import RoleTag from '../Display/RoleTag';
 import StatusTag from '../Display/StatusTag';
 import SurfaceCard from '../Display/SurfaceCard';
+import TextColumn from '../Display/TextColumn';
 import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  president: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 12,
+  },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
+  president: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
   name: { flexShrink: 1 },
 });
 
@@ -57,19 +72,19 @@ function ChapterOverviewCard({ chapter }) {
     >
       <View style={styles.header}>
         <IconTile icon="school-outline" tone={active ? 'tonal' : 'neutral'} />
-        <View style={styles.fill}>
+        <TextColumn>
           <ThemedText variant="titleMedium">{chapter.name}</ThemedText>
           <ThemedText variant="bodySmall" color="onSurfaceVariant">
             {chapter.campus}
           </ThemedText>
-        </View>
+        </TextColumn>
         {!active && (
           <StatusTag tone="neutral" label={translate('chapterList.inactive')} />
         )}
         <GlyphIcon name="dots-horizontal" />
       </View>
       <View style={styles.footer}>
-        <View style={styles.president}>
+        <TextColumn style={styles.president}>
           {president ? (
             <>
               <MemberAvatar profile={president} size={24} />
@@ -88,7 +103,7 @@ function ChapterOverviewCard({ chapter }) {
               label={translate('chapterList.noPresident')}
             />
           )}
-        </View>
+        </TextColumn>
         <ThemedText variant="bodySmall" color="onSurfaceVariant">
           {translate('roster.memberCount', { count: chapter.memberCount })}
         </ThemedText>

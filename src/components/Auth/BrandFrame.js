@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     paddingBottom: 24,
   },
   name: { marginTop: 16 },
+  tagline: { paddingHorizontal: 24, textAlign: 'center' },
   panel: {
     alignItems: 'center',
     padding: 24,
@@ -82,7 +83,7 @@ function BrandFrame({ children }) {
             {translate('app.name')}
           </ThemedText>
           {!isKeyboardVisible && (
-            <ThemedText color="onBrandVariant">
+            <ThemedText style={styles.tagline} color="onBrandVariant">
               {translate('app.tagline')}
             </ThemedText>
           )}

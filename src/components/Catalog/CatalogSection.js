@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../utils/useLargeText';
 import PressableSurface from '../Controls/PressableSurface';
 import GlyphIcon from '../Display/GlyphIcon';
 import SurfaceCard from '../Display/SurfaceCard';
@@ -14,9 +15,12 @@ const styles = StyleSheet.create({
     paddingLeft: 16,
     paddingRight: 12,
   },
+  title: { flexShrink: 1 },
   detail: { flex: 1, marginLeft: 12, textAlign: 'right' },
   tiles: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 12,
     paddingHorizontal: 4,
     paddingTop: 2,
     paddingBottom: 14,
@@ -26,17 +30,20 @@ const styles = StyleSheet.create({
 
 /** A titled card of catalog entries. Its header opens the section's own screen. */
 function CatalogSection({ title, detail, tone, entries, onPress }) {
+  const isTextLarge = useLargeText();
   return (
     <SurfaceCard isPadded={false}>
       <PressableSurface isRow onPress={onPress} style={styles.header}>
-        <ThemedText variant="titleLarge">{title}</ThemedText>
+        <ThemedText variant="titleLarge" style={styles.title}>
+          {title}
+        </ThemedText>
         <ThemedText
           variant="bodySmall"
           color="onSurfaceVariant"
           numberOfLines={1}
           style={styles.detail}
         >
-          {detail}
+          {!isTextLarge && detail}
         </ThemedText>
         <GlyphIcon name="chevron-right" size={20} />
       </PressableSurface>

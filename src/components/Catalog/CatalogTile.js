@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { TONES } from '../../constants/colors';
 import { RADII } from '../../constants/layout';
+import { useLargeText } from '../../utils/useLargeText';
 import PressableSurface from '../Controls/PressableSurface';
 import CountBadge, { addCountToLabel } from '../Display/CountBadge';
 import GlyphIcon from '../Display/GlyphIcon';
@@ -9,6 +10,7 @@ import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: 7 },
+  wideTile: { minWidth: '33%' },
   icon: { alignItems: 'center', justifyContent: 'center' },
   square: { width: 48, height: 48, borderRadius: RADII.card },
   circle: { width: 56, height: 56, borderRadius: RADII.pill, borderWidth: 1 },
@@ -19,6 +21,7 @@ const styles = StyleSheet.create({
 /** A catalog entry: a tinted square in a section of More, or without `tone` a round Home shortcut. */
 function CatalogTile({ entry, tone, style }) {
   const { colors } = useTheme();
+  const isTextLarge = useLargeText();
   const shape = tone
     ? [styles.square, { backgroundColor: colors[TONES[tone].fill] }]
     : [
@@ -29,7 +32,7 @@ function CatalogTile({ entry, tone, style }) {
     <PressableSurface
       aria-label={addCountToLabel(entry.label, entry.count)}
       onPress={entry.onPress}
-      style={[styles.tile, style]}
+      style={[styles.tile, isTextLarge && styles.wideTile, style]}
     >
       <View style={[styles.icon, shape]}>
         <GlyphIcon

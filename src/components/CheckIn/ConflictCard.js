@@ -4,13 +4,18 @@ import { translate } from '../../utils/translation';
 import PillButton from '../Controls/PillButton';
 import StatusTag from '../Display/StatusTag';
 import SurfaceCard from '../Display/SurfaceCard';
+import TextColumn from '../Display/TextColumn';
 import ThemedText from '../Display/ThemedText';
 import { describeAdmission, describeTicket } from './describeScan';
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
-  name: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: 12,
+  },
   button: { alignSelf: 'flex-start' },
 });
 
@@ -33,14 +38,14 @@ function ConflictCard({ conflict, isBusy, onDismiss }) {
   return (
     <SurfaceCard style={styles.card}>
       <View style={styles.heading}>
-        <View style={styles.name}>
+        <TextColumn>
           <ThemedText variant="titleMedium">
             {getDisplayName(attendee)}
           </ThemedText>
           <ThemedText variant="bodySmall" color="onSurfaceVariant">
             {describeTicket(attendee)}
           </ThemedText>
-        </View>
+        </TextColumn>
         <StatusTag
           tone={result === 'already_admitted' ? 'warning' : 'error'}
           label={translate(`checkIn.results.${result}.title`)}

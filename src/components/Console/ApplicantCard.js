@@ -11,21 +11,21 @@ import { useViewer } from '../../stores/session';
 import { isStateOfficer } from '../../utils/members';
 import { formatAge } from '../../utils/time';
 import { translate } from '../../utils/translation';
+import ButtonRow from '../Controls/ButtonRow';
 import CheckboxIcon from '../Controls/CheckboxIcon';
 import PillButton from '../Controls/PillButton';
 import MemberAvatar from '../Display/MemberAvatar';
 import StatusTag from '../Display/StatusTag';
 import SurfaceCard from '../Display/SurfaceCard';
+import TextColumn from '../Display/TextColumn';
 import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  header: { flexDirection: 'row', gap: 12 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  fill: { flex: 1 },
-  email: { flexShrink: 1 },
-  buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: 8 },
-  button: { flex: 1, maxWidth: 190, minHeight: 40 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  email: { flexShrink: 1, minWidth: 0 },
+  button: { minHeight: 40 },
 });
 
 /** An application with Reject and Approve, or with `onToggle` a checkbox of a selection. */
@@ -82,12 +82,12 @@ function ApplicantCard({ applicant, isSelected, onToggle }) {
     <SurfaceCard style={styles.card} {...selectionProps}>
       <View style={styles.header}>
         <MemberAvatar profile={applicant} />
-        <View style={styles.fill}>
+        <TextColumn>
           <ThemedText variant="titleMedium">{name}</ThemedText>
           <ThemedText variant="bodySmall" color="onSurfaceVariant">
             {details.filter(Boolean).join(' · ')}
           </ThemedText>
-        </View>
+        </TextColumn>
         <ThemedText variant="bodySmall" color="onSurfaceVariant">
           {formatAge(applicant.appliedAt)}
         </ThemedText>
@@ -114,7 +114,7 @@ function ApplicantCard({ applicant, isSelected, onToggle }) {
         />
       </View>
       {!onToggle && (
-        <View style={styles.buttons}>
+        <ButtonRow maxButtonWidth={190}>
           <PillButton
             isSmall
             tone="neutral"
@@ -132,7 +132,7 @@ function ApplicantCard({ applicant, isSelected, onToggle }) {
             onPress={approveApplicant}
             style={styles.button}
           />
-        </View>
+        </ButtonRow>
       )}
     </SurfaceCard>
   );

@@ -28,6 +28,7 @@ function AgendaRow({ item, isLast }) {
         variant="bodyMedium"
         weight="medium"
         color="onSurfaceVariant"
+        maxFontSizeMultiplier={1.7}
         style={styles.time}
       >
         {formatTime(item.startsAt)}

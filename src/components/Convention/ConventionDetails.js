@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  tools: { flexDirection: 'row', gap: 8, marginVertical: 4 },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginVertical: 4 },
   toolbar: { position: 'absolute', top: 0, left: 0, right: 0 },
   // The section header has its own space above the title.
   widePicker: { marginTop: -12 },

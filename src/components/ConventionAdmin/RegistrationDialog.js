@@ -20,8 +20,8 @@ const styles = StyleSheet.create({
   content: { gap: 12, padding: 24, paddingBottom: 12 },
   heading: { alignItems: 'flex-start', gap: 4 },
   facts: { gap: 6, padding: 12, borderRadius: RADII.input },
-  fact: { flexDirection: 'row', gap: 16 },
-  value: { flex: 1, textAlign: 'right' },
+  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
+  value: { flex: 1, minWidth: '55%', textAlign: 'right' },
 });
 
 function listFacts(registration) {

@@ -6,6 +6,7 @@ import { formatMoney } from '../../utils/convention';
 import { translate } from '../../utils/translation';
 import ProgressBar from '../Convention/ProgressBar';
 import SectionHeader from '../Display/SectionHeader';
+import TextColumn from '../Display/TextColumn';
 import ThemedText from '../Display/ThemedText';
 import RowGroup from '../Lists/RowGroup';
 import RequestState from '../Screens/RequestState';
@@ -14,15 +15,20 @@ import ScrollContent from '../Screens/ScrollContent';
 const styles = StyleSheet.create({
   content: { paddingTop: 16 },
   summary: { gap: 4, padding: 20, borderRadius: RADII.tile },
-  figures: { flexDirection: 'row', gap: 12, marginTop: 12 },
-  fill: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, marginTop: 12 },
+  figure: { flexGrow: 1, minWidth: '28%' },
   row: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
-  rowText: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  rowText: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 12,
+  },
 });
 
 function renderFigure(key, value, values) {
   return (
-    <View accessible style={styles.fill}>
+    <View accessible style={styles.figure}>
       <ThemedText variant="titleLarge" color="onBrand">
         {value}
       </ThemedText>
@@ -37,12 +43,12 @@ function renderRow({ id, name, detail, paidCents, sold, quantity }) {
   return (
     <View key={id} accessible style={styles.row}>
       <View style={styles.rowText}>
-        <View style={styles.fill}>
+        <TextColumn>
           <ThemedText variant="titleMedium">{name}</ThemedText>
           <ThemedText variant="bodySmall" color="onSurfaceVariant">
             {detail}
           </ThemedText>
-        </View>
+        </TextColumn>
         <ThemedText variant="titleMedium">{formatMoney(paidCents)}</ThemedText>
       </View>
       {quantity && <ProgressBar value={sold} total={quantity} />}

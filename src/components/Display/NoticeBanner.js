@@ -4,18 +4,20 @@ import { TONES } from '../../constants/colors';
 import { RADII } from '../../constants/layout';
 import PressableSurface from '../Controls/PressableSurface';
 import GlyphIcon from './GlyphIcon';
+import TextColumn from './TextColumn';
 import ThemedText from './ThemedText';
 
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: RADII.card,
   },
-  text: { flex: 1 },
+  action: { marginLeft: 'auto' },
 });
 
 /** An inline notice, with an optional `action` of `{label, onPress}`. */
@@ -32,7 +34,7 @@ function NoticeBanner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
       <GlyphIcon name={icon} size={22} color={text} />
-      <View style={styles.text} aria-live="polite">
+      <TextColumn aria-live="polite">
         {title && (
           <ThemedText variant="labelLarge" color={text}>
             {title}
@@ -43,9 +45,13 @@ function NoticeBanner({
             {message}
           </ThemedText>
         )}
-      </View>
+      </TextColumn>
       {action && (
-        <PressableSurface hitSlop={14} onPress={action.onPress}>
+        <PressableSurface
+          hitSlop={14}
+          onPress={action.onPress}
+          style={styles.action}
+        >
           <ThemedText variant="labelLarge" weight="bold" color={text}>
             {action.label}
           </ThemedText>

@@ -26,9 +26,12 @@ const styles = StyleSheet.create({
   topLine: {
     minHeight: 22,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
   },
+  time: { flexGrow: 1, flexShrink: 1 },
 });
 
 function EventCard({ event, style }) {
@@ -51,7 +54,7 @@ function EventCard({ event, style }) {
             variant="bodySmall"
             weight="semiBold"
             color={event.cancelled ? 'onSurfaceVariant' : 'primary'}
-            style={styles.text}
+            style={styles.time}
           >
             {formatTimeRange(event)}
           </ThemedText>

@@ -3,6 +3,7 @@ import moment from 'moment';
 import { zSlotFields } from '../../api/schemas.gen';
 import { findPeriodError } from '../../utils/shifts';
 import { describeError, translate } from '../../utils/translation';
+import { useLargeText } from '../../utils/useLargeText';
 import IconAction from '../Controls/IconAction';
 import SurfaceCard from '../Display/SurfaceCard';
 import ThemedText from '../Display/ThemedText';
@@ -13,16 +14,23 @@ const STEP_BUTTON_PROPS = { fill: 'surfaceVariant', size: 36, iconSize: 20 };
 
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 12, paddingTop: 18 },
-  timeRow: { flexDirection: 'row', gap: 8 },
+  timeRow: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16, gap: 8 },
   timeColumn: { gap: 16 },
   time: { flex: 1 },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  stacked: { minWidth: '100%' },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
   count: { flexShrink: 1, minWidth: 96, textAlign: 'center' },
   removeButton: { marginLeft: 'auto' },
 });
 
 /** One slot of the event form. It shows dates only when `period` spans more than one day. */
 function ShiftEditorCard({ number, slot, period, onChange, onRemove }) {
+  const isTextLarge = useLargeText();
   const errorCode = findPeriodError(slot, period);
   const isOneDay = [period.endsAt, slot.startsAt, slot.endsAt].every((time) =>
     moment(time).isSame(period.startsAt, 'day')
@@ -37,7 +45,11 @@ function ShiftEditorCard({ number, slot, period, onChange, onRemove }) {
       onChange: (value) => onChange({ [name]: value }),
     };
     return isOneDay ? (
-      <DateTimeBox mode="time" style={styles.time} {...props} />
+      <DateTimeBox
+        mode="time"
+        style={[styles.time, isTextLarge && styles.stacked]}
+        {...props}
+      />
     ) : (
       <DateTimeRow {...props} />
     );

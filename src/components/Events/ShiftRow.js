@@ -11,6 +11,7 @@ import {
 import { isOpenToJoin } from '../../utils/events';
 import { formatTimeRange, hasEnded, isMultiDay } from '../../utils/eventTimes';
 import { translate } from '../../utils/translation';
+import { useLargeText } from '../../utils/useLargeText';
 import PillButton from '../Controls/PillButton';
 import PressableSurface from '../Controls/PressableSurface';
 import ThemedText from '../Display/ThemedText';
@@ -19,7 +20,12 @@ import { useJoinedSnackbar } from './useJoinedSnackbar';
 
 const styles = StyleSheet.create({
   shift: { paddingLeft: SCREEN_MARGIN, paddingRight: 12, paddingVertical: 8 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 10,
+  },
   summary: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
@@ -30,6 +36,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 4,
   },
+  wideSummary: { minWidth: '100%' },
   text: { flexShrink: 1 },
   button: { minWidth: 112, paddingHorizontal: 10 },
   overlap: { paddingBottom: 4 },
@@ -37,6 +44,7 @@ const styles = StyleSheet.create({
 
 /** One shift with its volunteers, and the viewer's way in or out of it. */
 function ShiftRow({ event, slot }) {
+  const isTextLarge = useLargeText();
   const signUp = useShiftSignUp(event.id, slot.id);
   const showJoinedSnackbar = useJoinedSnackbar();
   const day = isMultiDay(event) ? moment(slot.startsAt).format('ddd D, ') : '';
@@ -93,7 +101,7 @@ function ShiftRow({ event, slot }) {
           onPress={() =>
             openScreen('EventAttendees', { eventId: event.id, slotId: slot.id })
           }
-          style={styles.summary}
+          style={[styles.summary, isTextLarge && styles.wideSummary]}
         >
           <View style={styles.text}>
             <ThemedText variant="titleSmall">{time}</ThemedText>

@@ -73,6 +73,8 @@ function DateTimeBox({
       />
       <ThemedText
         aria-hidden
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
         variant="labelMedium"
         weight="regular"
         color={hasError ? 'error' : 'onSurfaceVariant'}

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { translate } from '../../utils/translation';
+import { useLargeText } from '../../utils/useLargeText';
 import DateTimeBox from './DateTimeBox';
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16, gap: 8 },
   date: { flex: 6 },
   time: { flex: 5 },
+  stacked: { minWidth: '100%' },
 });
 
 /** The date and the time of one ISO timestamp, side by side. Other props go to both boxes. */
 function DateTimeRow({ label, accessibleLabel = label, ...props }) {
+  const stackedStyle = useLargeText() && styles.stacked;
   return (
     <View style={styles.row}>
       <DateTimeBox
@@ -18,7 +21,7 @@ function DateTimeRow({ label, accessibleLabel = label, ...props }) {
         accessibleLabel={translate('dateTime.dateOf', {
           label: accessibleLabel,
         })}
-        style={styles.date}
+        style={[styles.date, stackedStyle]}
         {...props}
       />
       <DateTimeBox
@@ -27,7 +30,7 @@ function DateTimeRow({ label, accessibleLabel = label, ...props }) {
         accessibleLabel={translate('dateTime.timeOf', {
           label: accessibleLabel,
         })}
-        style={styles.time}
+        style={[styles.time, stackedStyle]}
         {...props}
       />
     </View>

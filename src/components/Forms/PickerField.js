@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
   },
   invalid: { borderWidth: 2, paddingHorizontal: 14 },
   label: { position: 'absolute', top: -9, left: 11, paddingHorizontal: 4 },
-  value: { flex: 1, fontSize: 16 },
+  value: { flex: 1, paddingVertical: 10, fontSize: 16 },
 });
 
 /** Looks like a TextField, shows `valueText`, and opens a picker through `onPress`. */

@@ -13,12 +13,12 @@ import ThreadTags from './ThreadTags';
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 14 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   age: { flexShrink: 0, marginLeft: 'auto' },
   unreadDot: { width: 8, height: 8, borderRadius: RADII.pill },
   title: { marginTop: 8, marginBottom: 2 },
   footer: { marginTop: 10 },
-  author: { flex: 1, marginLeft: 2 },
+  author: { flexGrow: 1, flexShrink: 1, maxWidth: '85%', marginLeft: 2 },
 });
 
 function ThreadCard({ thread }) {

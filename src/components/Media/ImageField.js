@@ -92,14 +92,20 @@ function ImageField({
   const hasContent = Boolean(uri || field.file);
   const hasPrompt = !uri && !isSmall;
 
+  /** A small placeholder shows initials, so it names the frame as its picture instead. */
+  function getFrameLabel() {
+    if (hasPrompt) {
+      return `${label}, ${translate('media.chooseImage')}`;
+    }
+    return uri || isBlank ? label : undefined;
+  }
+
   return (
     <View>
       <View style={isSmall ? styles.row : styles.column}>
         {!isSmall && <ThemedText variant="labelLarge">{label}</ThemedText>}
         <PressableSurface
-          aria-label={
-            hasPrompt ? `${label}, ${translate('media.chooseImage')}` : label
-          }
+          aria-label={getFrameLabel()}
           onPress={field.pick}
           style={[
             styles.frame,
@@ -125,7 +131,12 @@ function ImageField({
             />
           )}
           {!uri && placeholder && (
-            <View style={styles.placeholder}>{placeholder}</View>
+            <View
+              {...(isSmall && { 'role': 'img', 'aria-label': label })}
+              style={styles.placeholder}
+            >
+              {placeholder}
+            </View>
           )}
           {isBlank && isSmall && (
             <GlyphIcon name="image-plus-outline" size={28} color="primary" />

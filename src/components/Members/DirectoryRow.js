@@ -49,7 +49,7 @@ function DirectoryRow({ member, startsSection }) {
       <MemberRow
         profile={member}
         subtitle={describeMembership(member)}
-        trailing={tag}
+        accessory={tag}
         onPress={() => openScreen('Profile', { profileId: member.id })}
       />
     </>

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { declineFriendRequest } from '../../api/friends';
 import { showErrorSnackbar } from '../../stores/overlays';
 import { getFirstName } from '../../utils/text';
 import { translate } from '../../utils/translation';
 import AsyncButton from '../Controls/AsyncButton';
+import ButtonRow from '../Controls/ButtonRow';
 import NoticeBanner from '../Display/NoticeBanner';
 import {
   acceptFriend,
@@ -30,8 +31,7 @@ const BUTTONS_BY_FRIENDSHIP = {
 };
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1, paddingHorizontal: 12 },
+  button: { paddingHorizontal: 12 },
 });
 
 /** Message and the friendship button of another member's profile. */
@@ -62,7 +62,7 @@ function MemberProfileActions({ member }) {
           }}
         />
       )}
-      <View style={styles.buttons}>
+      <ButtonRow>
         <AsyncButton
           icon="chat-outline"
           label={translate('profile.message')}
@@ -84,7 +84,7 @@ function MemberProfileActions({ member }) {
             style={styles.button}
           />
         )}
-      </View>
+      </ButtonRow>
     </>
   );
 }

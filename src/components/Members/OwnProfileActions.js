@@ -1,16 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/navigationRef';
 import { translate } from '../../utils/translation';
+import ButtonRow from '../Controls/ButtonRow';
 import PillButton from '../Controls/PillButton';
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1, paddingHorizontal: 12 },
+  button: { paddingHorizontal: 12 },
 });
 
 function OwnProfileActions() {
   return (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <PillButton
         icon="plus"
         label={translate('profile.post')}
@@ -24,7 +24,7 @@ function OwnProfileActions() {
         onPress={() => openScreen('EditProfile')}
         style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 }
 

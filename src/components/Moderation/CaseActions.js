@@ -8,6 +8,7 @@ import {
 } from '../../stores/overlays';
 import { getDisplayName } from '../../utils/members';
 import { translate } from '../../utils/translation';
+import ButtonRow from '../Controls/ButtonRow';
 import IconAction from '../Controls/IconAction';
 import PillButton from '../Controls/PillButton';
 
@@ -20,10 +21,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: 8,
   },
-  button: { flex: 1, maxWidth: 190, minHeight: 40 },
+  buttons: { flex: 1 },
+  button: { minHeight: 40 },
 });
 
 /** Dismiss and Remove, and a menu with the other actions that the server allows the viewer. */
@@ -72,20 +73,23 @@ function CaseActions({ reportCase }) {
 
   return (
     <View style={styles.row}>
-      <PillButton
-        isSmall
-        tone="neutral"
-        label={getText('dismiss', 'label')}
-        onPress={() => confirmDecision('dismiss')}
-        style={styles.button}
-      />
-      <PillButton
-        isSmall
-        icon="trash-can-outline"
-        label={getText('remove', 'label')}
-        onPress={() => confirmDecision('remove')}
-        style={styles.button}
-      />
+      <ButtonRow maxButtonWidth={190} style={styles.buttons}>
+        {' '}
+        <PillButton
+          isSmall
+          tone="neutral"
+          label={getText('dismiss', 'label')}
+          onPress={() => confirmDecision('dismiss')}
+          style={styles.button}
+        />
+        <PillButton
+          isSmall
+          icon="trash-can-outline"
+          label={getText('remove', 'label')}
+          onPress={() => confirmDecision('remove')}
+          style={styles.button}
+        />
+      </ButtonRow>{' '}
       {menuActions.length > 0 && (
         <IconAction
           icon="dots-horizontal"

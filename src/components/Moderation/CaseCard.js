@@ -8,6 +8,7 @@ import GlyphIcon from '../Display/GlyphIcon';
 import MemberAvatar from '../Display/MemberAvatar';
 import StatusTag from '../Display/StatusTag';
 import SurfaceCard from '../Display/SurfaceCard';
+import TextColumn from '../Display/TextColumn';
 import ThemedText from '../Display/ThemedText';
 import CaseActions from './CaseActions';
 import ReportStatusTag from './ReportStatusTag';
@@ -15,8 +16,12 @@ import StoredCopy from './StoredCopy';
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  identity: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 12,
+  },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   reportCount: { flexDirection: 'row', alignItems: 'center' },
 });
@@ -42,12 +47,12 @@ function CaseCard({ reportCase, isPreview }) {
     <SurfaceCard style={styles.card}>
       <Header style={styles.header} {...linkProps}>
         <MemberAvatar profile={subject} />
-        <View style={styles.identity}>
+        <TextColumn>
           <ThemedText variant="titleMedium">{name}</ThemedText>
           <ThemedText variant="bodySmall" color="onSurfaceVariant">
             {details.filter(Boolean).join(' · ')}
           </ThemedText>
-        </View>
+        </TextColumn>
         {isPreview && (
           <View style={styles.reportCount}>
             <ThemedText variant="labelLarge" color="primary">

@@ -3,6 +3,7 @@ import { formatAge } from '../../utils/time';
 import { translate } from '../../utils/translation';
 import IconTile from '../Display/IconTile';
 import SurfaceCard from '../Display/SurfaceCard';
+import TextColumn from '../Display/TextColumn';
 import ThemedText from '../Display/ThemedText';
 import ReportStatusTag from './ReportStatusTag';
 
@@ -17,8 +18,12 @@ const ICONS_BY_TARGET_TYPE = {
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 12,
+  },
 });
 
 /** A report that the viewer filed, with its outcome. */
@@ -28,14 +33,14 @@ function OwnReportCard({ report }) {
     <SurfaceCard style={styles.card}>
       <View style={styles.header}>
         <IconTile icon={ICONS_BY_TARGET_TYPE[report.targetType]} />
-        <View style={styles.text}>
+        <TextColumn>
           <ThemedText variant="titleMedium">
             {translate(`reports.targets.${report.targetType}`)}
           </ThemedText>
           <ThemedText variant="bodySmall" color="onSurfaceVariant">
             {`${reason} · ${formatAge(report.createdAt)}`}
           </ThemedText>
-        </View>
+        </TextColumn>
         <ReportStatusTag status={report.status} />
       </View>
       {report.note !== '' && (

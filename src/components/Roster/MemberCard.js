@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
   identity: { flex: 1, gap: 6 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  factText: { flexShrink: 1 },
+  factText: { flexShrink: 1, minWidth: 0 },
 });
 
 /** What leaders know about a member: role, standing and contact details. */

@@ -15,7 +15,7 @@ const STANDINGS = Object.keys(COLORS_BY_STANDING);
 
 const styles = StyleSheet.create({
   card: { padding: 6, paddingBottom: 14, gap: 6 },
-  counts: { flexDirection: 'row', gap: 2 },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
   count: {
     flexGrow: 1,
     flexShrink: 1,

@@ -49,6 +49,8 @@ function ImportGuide() {
                 variant={rowIndex === 0 ? 'labelMedium' : 'bodySmall'}
                 color={rowIndex === 0 ? 'onPrimaryContainer' : 'onSurface'}
                 numberOfLines={1}
+                // A picture of a spreadsheet, which the text above describes.
+                allowFontScaling={false}
                 style={[styles.cell, { flex: EXAMPLE_COLUMN_WEIGHTS[index] }]}
               >
                 {cell}

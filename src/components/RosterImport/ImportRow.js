@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { translate } from '../../utils/translation';
 import StatusTag from '../Display/StatusTag';
+import TextColumn from '../Display/TextColumn';
 import ThemedText from '../Display/ThemedText';
 
 export const TONES_BY_OUTCOME = {
@@ -15,13 +16,14 @@ export const TONES_BY_OUTCOME = {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
     gap: 10,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 10,
   },
   rowNumber: { minWidth: 22, marginTop: 2, fontVariant: ['tabular-nums'] },
-  text: { flex: 1, gap: 1 },
+  text: { gap: 1 },
 });
 
 function describeOutcome(row) {
@@ -57,7 +59,7 @@ function ImportRow({ row }) {
       >
         {row.rowNumber}
       </ThemedText>
-      <View style={styles.text}>
+      <TextColumn style={styles.text}>
         <ThemedText variant="titleSmall">
           {row.name || translate('rosterImport.noName')}
         </ThemedText>
@@ -72,7 +74,7 @@ function ImportRow({ row }) {
         >
           {describeOutcome(row)}
         </ThemedText>
-      </View>
+      </TextColumn>
       <StatusTag
         tone={tone}
         label={translate(`rosterImport.outcomes.${row.outcome}`)}

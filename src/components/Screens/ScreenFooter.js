@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/layout';
+import PinnedBar from './PinnedBar';
 
 const styles = StyleSheet.create({
   footer: {
@@ -13,7 +14,7 @@ const styles = StyleSheet.create({
 
 /** A row of actions for ScreenFrame's `footer`. */
 function ScreenFooter({ children }) {
-  return <View style={styles.footer}>{children}</View>;
+  return <PinnedBar style={styles.footer}>{children}</PinnedBar>;
 }
 
 export default ScreenFooter;

@@ -6,12 +6,17 @@ import IconTile from '../Display/IconTile';
 import MemberAvatar from '../Display/MemberAvatar';
 import RoleTag from '../Display/RoleTag';
 import SurfaceCard from '../Display/SurfaceCard';
+import TextColumn from '../Display/TextColumn';
 import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
   card: { gap: 10 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  byline: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 10,
+  },
 });
 
 /** A ticket's first message or a reply. `author` is null for an officer whom the viewer may not see. */
@@ -29,14 +34,14 @@ function SupportMessage({ message: { author, fromOpener, text, createdAt } }) {
         ) : (
           <IconTile icon="star" tone="gold" size={32} />
         )}
-        <View style={styles.byline}>
+        <TextColumn>
           <ThemedText variant="titleSmall">
             {author?.name ?? translate('roles.state_officer')}
           </ThemedText>
           <ThemedText variant="bodySmall" color="onSurfaceVariant">
             {formatDayAndTime(createdAt)}
           </ThemedText>
-        </View>
+        </TextColumn>
         {!fromOpener && <RoleTag role={author?.role} />}
       </View>
       <ThemedText selectable>{text}</ThemedText>

@@ -12,11 +12,18 @@ const styles = StyleSheet.create({
   card: { gap: 4 },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     marginBottom: 4,
   },
-  opener: { flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 6 },
+  opener: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+    marginTop: 6,
+  },
   openerName: { flexShrink: 1 },
 });
 
