@@ -62,6 +62,8 @@ function SearchField({
         placeholderTextColor={colors.onSurfaceVariant}
         selectionColor={colors.primary}
         maxLength={MAX_QUERY_LENGTH}
+        // The limit of Paper's inputs.
+        maxFontSizeMultiplier={1.5}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

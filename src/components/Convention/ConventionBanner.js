@@ -6,6 +6,7 @@ import { openScreen } from '../../navigation/navigationRef';
 import { useViewer } from '../../stores/session';
 import { findClosedReason, formatDateRange } from '../../utils/convention';
 import { translate } from '../../utils/translation';
+import { useLargeText } from '../../utils/useLargeText';
 import HemicycleArt from '../Brand/HemicycleArt';
 import PressableSurface from '../Controls/PressableSurface';
 import ThemedText from '../Display/ThemedText';
@@ -48,6 +49,7 @@ function getActionKey(convention, viewer) {
 /** Opens the current convention. Renders nothing while none is announced. */
 function ConventionBanner() {
   const { colors } = useTheme();
+  const isTextLarge = useLargeText();
   const { width } = useWindowDimensions();
   const size = SIZES.find(({ minWidth }) => width >= minWidth);
   const viewer = useViewer();
@@ -81,7 +83,7 @@ function ConventionBanner() {
             </ThemedText>
           </View>
         </View>
-        <HemicycleArt width={size.artWidth} hasMark={false} />
+        {!isTextLarge && <HemicycleArt width={size.artWidth} hasMark={false} />}
       </View>
     </PressableSurface>
   );

@@ -148,7 +148,7 @@ function ConventionDetails({ convention, onRefresh }) {
     >
       <View style={{ height: insets.top, backgroundColor: colors.brand }} />
       <View style={styles.fill}>
-        <ScrollView refreshControl={refreshControl}>
+        <ScrollView tabIndex={0} refreshControl={refreshControl}>
           <ConventionHero convention={convention} />
           <View style={[styles.sheet, { backgroundColor: colors.surface }]}>
             {introduction}

@@ -18,10 +18,11 @@ import RecordPaymentForm from './RecordPaymentForm';
 
 const styles = StyleSheet.create({
   content: { gap: 12, padding: 24, paddingBottom: 12 },
-  heading: { alignItems: 'flex-start', gap: 4 },
+  heading: { gap: 4 },
+  tag: { alignItems: 'flex-start' },
   facts: { gap: 6, padding: 12, borderRadius: RADII.input },
   fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
-  value: { flex: 1, minWidth: '55%', textAlign: 'right' },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0, textAlign: 'right' },
 });
 
 function listFacts(registration) {
@@ -78,7 +79,9 @@ function RegistrationDialog({ registration, onClose }) {
         contentContainerStyle={styles.content}
       >
         <View style={styles.heading}>
-          <RegistrationTag registration={registration} />
+          <View style={styles.tag}>
+            <RegistrationTag registration={registration} />
+          </View>
           <ThemedText variant="headlineSmall" role="heading">
             {name}
           </ThemedText>

@@ -156,6 +156,7 @@ function EventOverview({ event, onRefresh }) {
         <EventToolbar event={event} />
       </View>
       <ScrollView
+        tabIndex={0}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       >

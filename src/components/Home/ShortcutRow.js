@@ -7,7 +7,13 @@ import { useCatalog } from '../Catalog/useCatalog';
 import ShortcutCard from './ShortcutCard';
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: 6, paddingTop: 10 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 12,
+    paddingHorizontal: 6,
+    paddingTop: 10,
+  },
   wideRow: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
   shortcut: { flex: 1 },
   wideShortcut: { flexGrow: 1, flexShrink: 1 },

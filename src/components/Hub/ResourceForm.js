@@ -20,8 +20,8 @@ import {
 import { useChapterName } from './useChapterName';
 
 const styles = StyleSheet.create({
-  kinds: { flexDirection: 'row', gap: 8 },
-  kind: { flex: 1 },
+  kinds: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  kind: { flexGrow: 1, minWidth: '30%' },
   hidden: { display: 'none' },
 });
 

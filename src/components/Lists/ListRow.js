@@ -89,7 +89,9 @@ function ListRow({
       <CountBadge count={badgeCount} />
       {!isTextLarge && accessory}
       {trailing}
-      {hasChevron && <GlyphIcon name="chevron-right" size={20} />}
+      {hasChevron && !isTextLarge && (
+        <GlyphIcon name="chevron-right" size={20} />
+      )}
     </>
   );
   if (!props.onPress) {

@@ -53,7 +53,11 @@ function LobbyCard({ meeting }) {
         {meeting.participants.map(({ id, profile }) => (
           <View key={id} style={styles.person}>
             <MemberAvatar profile={profile} size={56} />
-            <ThemedText variant="labelLarge" numberOfLines={1}>
+            <ThemedText
+              variant="labelLarge"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {getFirstName(profile.name)}
             </ThemedText>
           </View>

@@ -5,6 +5,7 @@ import { RADII } from '../../constants/layout';
 import { useMeetingStore } from '../../stores/meeting';
 import { translate } from '../../utils/translation';
 import { useWideLayout } from '../../utils/useWideLayout';
+import PinnedBar from '../Screens/PinnedBar';
 import ScreenFrame from '../Screens/ScreenFrame';
 import DeviceProblemNotice from './DeviceProblemNotice';
 import MeetingControls from './MeetingControls';
@@ -12,6 +13,7 @@ import MeetingHeader from './MeetingHeader';
 import ParticipantGrid from './ParticipantGrid';
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   tray: {
     marginTop: 12,
     paddingHorizontal: 12,
@@ -51,22 +53,24 @@ function MeetingRoom() {
         />
       }
     >
-      <DeviceProblemNotice />
-      <ParticipantGrid />
-      <View
-        style={[
-          styles.tray,
-          isWide && styles.wideTray,
-          {
-            backgroundColor: colors.surface,
-            // Extends the tray under the home indicator.
-            marginBottom: -bottomInset,
-            paddingBottom: bottomInset + 12,
-          },
-        ]}
-      >
-        <MeetingControls />
-      </View>
+      <PinnedBar style={styles.fill}>
+        <DeviceProblemNotice />
+        <ParticipantGrid />
+        <View
+          style={[
+            styles.tray,
+            isWide && styles.wideTray,
+            {
+              backgroundColor: colors.surface,
+              // Extends the tray under the home indicator.
+              marginBottom: -bottomInset,
+              paddingBottom: bottomInset + 12,
+            },
+          ]}
+        >
+          <MeetingControls />
+        </View>
+      </PinnedBar>
     </ScreenFrame>
   );
 }

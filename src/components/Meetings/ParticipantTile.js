@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
   },
   nameOverVideo: { marginLeft: 4, paddingHorizontal: 10 },
   hint: { paddingHorizontal: 12, paddingVertical: 6, borderRadius: RADII.pill },
+  hintText: { textAlign: 'center' },
   hintOverVideo: { position: 'absolute', top: 16 },
   flipButton: { position: 'absolute', top: 10, right: 10 },
 });
@@ -109,7 +110,9 @@ function ParticipantTile({
           <View
             style={videoTrack && [styles.hint, styles.hintOverVideo, scrim]}
           >
-            <ThemedText variant="bodyMedium">{hint}</ThemedText>
+            <ThemedText variant="bodyMedium" style={styles.hintText}>
+              {hint}
+            </ThemedText>
           </View>
         )}
         <View style={styles.footer}>

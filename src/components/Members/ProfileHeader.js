@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     rowGap: 4,
   },
   campusRow: { flexDirection: 'row', gap: 6 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   actions: { maxWidth: 400, gap: 8, marginTop: 8 },
 });
 

@@ -94,6 +94,8 @@ function PagedList({
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      // Lets a keyboard scroll a list that holds no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       // In a browser, keyboardDismissMode would also blur the field when code scrolls the list.
       onScrollBeginDrag={Keyboard.dismiss}

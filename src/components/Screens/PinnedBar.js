@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../constants/typography';
 import { MaxFontScaleContext } from '../../context/fontScaleContext';
 
-/** A View that stays on screen while the content scrolls. Its text grows less, to leave the content room. */
+/** A View that does not scroll, such as a header or footer. Its text grows less, so that it still fits. */
 function PinnedBar(props) {
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>

@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScrollToTop } from '@react-navigation/native';
 import { useEvents } from '../../api/events';
+import HeaderButton from '../../components/Controls/HeaderButton';
 import IconAction from '../../components/Controls/IconAction';
-import PillButton from '../../components/Controls/PillButton';
 import ConventionBanner from '../../components/Convention/ConventionBanner';
 import DayHeader from '../../components/Events/DayHeader';
 import EventCard from '../../components/Events/EventCard';
@@ -83,12 +83,7 @@ function EventsScreen({ navigation, route: { params = {} } }) {
               onPress={() => openScreen('ChapterQrCode', { chapterId })}
             />
             {isLeader(viewer) && (
-              <PillButton
-                isSmall
-                tone="tonal"
-                style={styles.newButton}
-                {...creationAction}
-              />
+              <HeaderButton style={styles.newButton} {...creationAction} />
             )}
           </ScreenHeader>
           <EventFilterRow

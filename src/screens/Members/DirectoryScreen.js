@@ -17,6 +17,7 @@ import { openScreen } from '../../navigation/navigationRef';
 import { formatMemberCount } from '../../utils/channels';
 import { translate } from '../../utils/translation';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
+import { useLargeText } from '../../utils/useLargeText';
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: SCREEN_MARGIN, marginBottom: 4 },
@@ -24,6 +25,7 @@ const styles = StyleSheet.create({
 
 /** The Directory tab. Its filters are the route's parameters, so a link can set them. */
 function DirectoryScreen({ navigation, route }) {
+  const isTextLarge = useLargeText();
   const { chapterId, role } = route.params ?? {};
   const [searchText, setSearchText] = useState('');
   const searchQuery = useDebouncedValue(searchText.trim());
@@ -35,7 +37,7 @@ function DirectoryScreen({ navigation, route }) {
 
   const header = (
     <ScreenHeader isTab title={translate('tabs.Directory')}>
-      {query.totalCount > 0 && (
+      {query.totalCount > 0 && !isTextLarge && (
         <ThemedText variant="bodySmall" color="onSurfaceVariant">
           {formatMemberCount(query.totalCount)}
         </ThemedText>
