@@ -5,12 +5,14 @@ import App from '../App';
 import { followStoredSession } from '../src/stores/session';
 import { installEscapeKeyHandler } from './escapeKey';
 import { installFocusTrap } from './focusTrap';
+import { installMarginScrolling } from './marginScrolling';
 import { installSpaceKeyHandler } from './spaceKey';
 import './page.css';
 
 export function mountApp(services) {
   installEscapeKeyHandler();
   installFocusTrap();
+  installMarginScrolling();
   installSpaceKeyHandler();
   // Tabs share one storage, so they must also share one session.
   window.addEventListener('storage', followStoredSession);

@@ -5,6 +5,7 @@ import { useImportPreview, useImportRoster } from '../../api/rosterImport';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { showErrorSnackbar } from '../../stores/overlays';
 import { describeError, translate } from '../../utils/translation';
+import { useWideLayout } from '../../utils/useWideLayout';
 import PillButton from '../Controls/PillButton';
 import SwitchRow from '../Lists/SwitchRow';
 import EmptyState from '../Screens/EmptyState';
@@ -18,6 +19,7 @@ import OutcomeFilter from './OutcomeFilter';
 const styles = StyleSheet.create({
   footer: { paddingBottom: 12, paddingTop: 4 },
   button: { marginHorizontal: SCREEN_MARGIN, marginTop: 8 },
+  wideButton: { alignSelf: 'flex-end', minWidth: 240 },
   failure: { paddingHorizontal: 0, paddingTop: 0 },
   switchRow: { minHeight: 44, paddingVertical: 0 },
 });
@@ -30,6 +32,7 @@ function describeFailure(error) {
 
 /** The preview of `file`. Nothing is saved until the leader presses Import. */
 function ImportReview({ header, file, chapterId, onChooseFile, onImported }) {
+  const isWide = useWideLayout();
   const [options, setOptions] = useState({ chapterId });
   const [outcome, setOutcome] = useState(null);
   const [sendEmails, setSendEmails] = useState(true);
@@ -99,7 +102,7 @@ function ImportReview({ header, file, chapterId, onChooseFile, onImported }) {
         disabled={changes.length === 0}
         isBusy={saving.isPending || query.isFetching}
         onPress={importRows}
-        style={styles.button}
+        style={[styles.button, isWide && styles.wideButton]}
       />
     </View>
   );

@@ -58,6 +58,7 @@ function ScreenFrame({
 
   return (
     <KeyboardAvoidingView
+      dataSet={{ screenFrame: true }}
       behavior="padding"
       enabled={avoidsKeyboard && isFocused}
       keyboardVerticalOffset={-bottomInset}
