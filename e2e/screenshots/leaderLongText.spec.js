@@ -13,7 +13,8 @@ const {
 const { findText, openApp, test } = require('../support/app');
 const { captureScreen } = require('../support/capture');
 
-const NAME = 'Anastasia-Wilhelmina Oyelaran-Vandenberghe de la Fuente';
+// The names sort last, so that they stay out of the other captures of the directory.
+const NAME = 'Zenobia-Wilhelmina Oyelaran-Vandenberghe de la Fuente';
 const TITLE =
   'Know your ballot: a bipartisan evening on the transit, housing and school funding measures';
 const LOCATION =
@@ -26,12 +27,12 @@ const TEXT = [
 
 async function createLongNamedChapter() {
   const chapter = await createChapter(
-    createUniqueName('Northern Tamarack Polytechnic Institute')
+    createUniqueName('Western Tamarack Polytechnic Institute')
   );
   return {
     chapter,
     president: await createAccount(chapter, {
-      name: 'Bartholomew Fitzgerald-Nakamura III',
+      name: 'Wolfgang-Amadeus Fitzgerald-Nakamura III',
       role: 'chapter_president',
     }),
     member: await createAccount(chapter, { name: NAME }),

@@ -98,11 +98,12 @@ function TicketCard({ convention }) {
               variant="headlineSmall"
               color="brand"
               role="heading"
+              numberOfLines={3}
               style={styles.title}
             >
               {convention.title}
             </ThemedText>
-            <HemicycleArt width={104} palette="gold" />
+            <HemicycleArt width={92} palette="gold" />
           </View>
         </View>
         <View style={styles.fields}>

@@ -25,8 +25,14 @@ function ConventionCard({ convention, icon = 'chevron-right', onPress }) {
       />
       <View style={styles.text}>
         <ConventionStatusTag convention={convention} />
-        <ThemedText variant="titleLarge">{convention.title}</ThemedText>
-        <ThemedText variant="bodySmall" color="onSurfaceVariant">
+        <ThemedText variant="titleLarge" numberOfLines={2}>
+          {convention.title}
+        </ThemedText>
+        <ThemedText
+          variant="bodySmall"
+          color="onSurfaceVariant"
+          numberOfLines={2}
+        >
           {`${formatDateRangeWithYear(convention)} · ${convention.location}`}
         </ThemedText>
       </View>

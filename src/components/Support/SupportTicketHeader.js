@@ -50,7 +50,7 @@ function SupportTicketHeader({ ticket }) {
         <RowGroup>
           <MemberRow
             profile={opener}
-            subtitle={`${opener.chapter.name}\n${opener.email}`}
+            subtitle={`${opener.email}\n${opener.chapter.name}`}
             accessory={
               opener.status !== 'active' && (
                 <StatusTag
