@@ -100,7 +100,7 @@ function ApplicantList() {
         }
       />
       {selectedIds && (
-        <ScreenFooter>
+        <ScreenFooter hasBorder>
           <PillButton
             tone="tonal"
             label={translate('common.cancel')}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { MIN_TOUCH_SIZE } from '../../constants/layout';
 import { useReducedMotion } from '../../utils/useReducedMotion';
+import { useWideLayout } from '../../utils/useWideLayout';
 import CountBadge, { addCountToLabel } from '../Display/CountBadge';
 import ThemedText from '../Display/ThemedText';
 import PressableSurface from './PressableSurface';
@@ -14,6 +15,7 @@ const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1, paddingHorizontal: 4 },
   tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 12 },
+  wideTab: { flexGrow: 0, marginRight: 8 },
   label: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
@@ -35,6 +37,7 @@ const styles = StyleSheet.create({
 function SectionTabs({ tabs, selectedKey, onSelect }) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isWide = useWideLayout();
   const scrollRef = useRef(null);
   // Widths, because a browser reports no layout for a tab that moves without resizing.
   const [widthsByKey, setWidthsByKey] = useState({});
@@ -76,7 +79,7 @@ function SectionTabs({ tabs, selectedKey, onSelect }) {
             onLayout={({ nativeEvent: { layout } }) =>
               setWidthsByKey((widths) => ({ ...widths, [key]: layout.width }))
             }
-            style={styles.tab}
+            style={[styles.tab, isWide && styles.wideTab]}
           >
             <View style={styles.label}>
               <ThemedText

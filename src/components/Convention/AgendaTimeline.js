@@ -9,7 +9,7 @@ import AgendaRow from './AgendaRow';
 
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginBottom: 16 },
-  day: { flexGrow: 1, minWidth: 76 },
+  day: { flexGrow: 1, minWidth: 76, maxWidth: 180 },
 });
 
 /** The agenda, one day at a time. It opens on today during the convention. */

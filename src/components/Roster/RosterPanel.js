@@ -118,7 +118,7 @@ function RosterPanel({ chapterId, initialChapterId }) {
         emptyState={<RosterEmptyState filter={filter} />}
       />
       {selection.isActive && (
-        <ScreenFooter>
+        <ScreenFooter hasBorder>
           <PillButton
             tone="neutral"
             label={translate('common.cancel')}

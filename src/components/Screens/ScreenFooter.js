@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import PinnedBar from './PinnedBar';
 
@@ -12,9 +13,15 @@ const styles = StyleSheet.create({
   },
 });
 
-/** A row of actions for ScreenFrame's `footer`. */
-function ScreenFooter({ children }) {
-  return <PinnedBar style={styles.footer}>{children}</PinnedBar>;
+/** A row of actions for ScreenFrame's `footer`. `hasBorder` is for one that a panel renders itself. */
+function ScreenFooter({ hasBorder, children }) {
+  const { colors } = useTheme();
+  const border = { borderTopWidth: 1, borderColor: colors.outlineVariant };
+  return (
+    <PinnedBar style={[styles.footer, hasBorder && border]}>
+      {children}
+    </PinnedBar>
+  );
 }
 
 export default ScreenFooter;

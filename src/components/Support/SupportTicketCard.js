@@ -49,7 +49,7 @@ function SupportTicketCard({ ticket, showsOpener }) {
         color="onSurfaceVariant"
         numberOfLines={2}
       >
-        {ticket.body}
+        {ticket.body.replace(/\s+/g, ' ')}
       </ThemedText>
       {showsOpener && (
         <View style={styles.opener}>

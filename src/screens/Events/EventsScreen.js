@@ -10,6 +10,7 @@ import EventCard from '../../components/Events/EventCard';
 import EventFilterRow, {
   FILTERS,
 } from '../../components/Events/EventFilterRow';
+import EventListSkeleton from '../../components/Events/EventListSkeleton';
 import EmptyState from '../../components/Screens/EmptyState';
 import PagedList from '../../components/Screens/PagedList';
 import ScreenFrame from '../../components/Screens/ScreenFrame';
@@ -101,6 +102,7 @@ function EventsScreen({ navigation, route: { params = {} } }) {
         items={endsWithPastLink ? [...rows, PAST_LINK_ROW] : rows}
         getItemType={(row) => row.type}
         renderItem={renderRow}
+        skeleton={<EventListSkeleton />}
         header={
           ['all', 'state'].includes(filter) ? (
             <View style={styles.banner}>
