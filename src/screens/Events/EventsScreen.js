@@ -4,6 +4,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useEvents } from '../../api/events';
 import HeaderButton from '../../components/Controls/HeaderButton';
 import IconAction from '../../components/Controls/IconAction';
+import PillButton from '../../components/Controls/PillButton';
 import ConventionBanner from '../../components/Convention/ConventionBanner';
 import DayHeader from '../../components/Events/DayHeader';
 import EventCard from '../../components/Events/EventCard';
