@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 export const FONTS = {
   regular: 'Figtree-Regular',
   medium: 'Figtree-Medium',
@@ -22,7 +24,8 @@ function createVariant(fontFamily, fontSize, lineHeight, letterSpacing = 0) {
   return { fontFamily, fontSize, lineHeight, letterSpacing, fontWeight: '400' };
 }
 
-export const TEXT_VARIANTS = {
+// A browser compiles a style sheet once, but a plain style object on every render.
+export const TEXT_VARIANTS = StyleSheet.create({
   default: { fontFamily: FONTS.regular, fontWeight: '400', letterSpacing: 0 },
   displaySmall: createVariant(FONTS.display, 36, 40, -0.8),
   headlineMedium: createVariant(FONTS.display, 28, 32, -0.5),
@@ -39,4 +42,4 @@ export const TEXT_VARIANTS = {
     ...createVariant(FONTS.bold, 11, 14, 0.7),
     textTransform: 'uppercase',
   },
-};
+});

@@ -21,6 +21,20 @@ function isSameSummary(first, second) {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 
+function cacheSummaries() {
+  const viewer = getViewer();
+  const { summaries } = useProfileStore.getState();
+  if (viewer) {
+    writeCache(
+      viewer.id,
+      CACHE_NAME,
+      Object.keys(summaries)
+        .slice(-MAX_CACHED_COUNT)
+        .map((id) => [id, summaries[id]])
+    );
+  }
+}
+
 /** Stores `[id, summary]` pairs, and keeps the identity of unchanged summaries. */
 export function storeProfileEntries(entries) {
   const { summaries, currentIds } = useProfileStore.getState();
@@ -28,18 +42,12 @@ export function storeProfileEntries(entries) {
   const changedEntries = entries.filter(
     ([id, summary]) => !isSameSummary(summaries[id], summary)
   );
-  const viewer = getViewer();
-  if (viewer && changedEntries.length > 0) {
-    const updatedSummaries = {
-      ...summaries,
-      ...Object.fromEntries(changedEntries),
-    };
-    useProfileStore.setState({ summaries: updatedSummaries });
-    writeCache(
-      viewer.id,
-      CACHE_NAME,
-      Object.entries(updatedSummaries).slice(-MAX_CACHED_COUNT)
-    );
+  if (getViewer() && changedEntries.length > 0) {
+    useProfileStore.setState({
+      summaries: { ...summaries, ...Object.fromEntries(changedEntries) },
+    });
+    // A separate task, so that the write does not delay the render of the new summaries.
+    setTimeout(cacheSummaries, 0);
   }
 }
 
@@ -109,6 +117,12 @@ export function useProfileSummaries(profileIds) {
 
 /** The same for one id. A null id gives null. */
 export function useProfileSummary(profileId) {
-  const summaries = useProfileSummaries(profileId ? [profileId] : []);
-  return profileId ? summaries[profileId] : null;
+  const currentIds = useProfileStore((state) => state.currentIds);
+  useEffect(
+    () => requestProfile(profileId, currentIds),
+    [profileId, currentIds]
+  );
+  return useProfileStore(({ summaries }) =>
+    profileId ? summaries[profileId] : null
+  );
 }

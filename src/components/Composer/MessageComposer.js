@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editMessage } from '../../api/messages';
 import { queueMessage } from '../../realtime/outboxSender';
@@ -193,4 +193,4 @@ function MessageComposer({ channel, onSend }) {
   );
 }
 
-export default MessageComposer;
+export default memo(MessageComposer);

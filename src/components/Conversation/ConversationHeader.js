@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/layout';
 import { closeScreen, openScreen } from '../../navigation/navigationRef';
@@ -95,4 +96,4 @@ function ConversationHeader({ channel }) {
   );
 }
 
-export default ConversationHeader;
+export default memo(ConversationHeader);

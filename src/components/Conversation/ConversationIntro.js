@@ -3,26 +3,23 @@ import { useChannel } from '../../api/channels';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { getChannelTitle, isPrivateChannel } from '../../utils/channels';
 import { translate } from '../../utils/translation';
-import { useWideLayout } from '../../utils/useWideLayout';
 import ChannelIcon from '../Channels/ChannelIcon';
 import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
   intro: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
-  wide: { paddingHorizontal: 24 },
   title: { marginTop: 8 },
 });
 
 /** What precedes the first message of a conversation. */
 function ConversationIntro({ channelId }) {
   const channel = useChannel(channelId);
-  const isWide = useWideLayout();
   if (!channel) {
     return null;
   }
   const isPrivate = isPrivateChannel(channel);
   return (
-    <View style={[styles.intro, isWide && styles.wide]}>
+    <View style={styles.intro}>
       <ChannelIcon channel={channel} size={56} />
       <ThemedText variant="headlineSmall" style={styles.title}>
         {translate(

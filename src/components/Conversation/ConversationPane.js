@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCustomEmoji } from '../../api/emoji';
 import { ConversationContext } from '../../context/conversationContext';
 import MessageComposer from '../Composer/MessageComposer';
 import EmojiPicker from '../Emoji/EmojiPicker';
@@ -22,6 +23,7 @@ function ConversationPane({ channel, linkedMessageId, onLinkHandled }) {
   const [revealedIds, setRevealedIds] = useState(() => new Set());
   const [startedAtLink] = useState(Boolean(linkedMessageId));
 
+  const customEmoji = useCustomEmoji();
   const canReply = !channel.postingRestriction;
   const canReact =
     canReply || channel.postingRestriction === 'channel_read_only';
@@ -29,6 +31,7 @@ function ConversationPane({ channel, linkedMessageId, onLinkHandled }) {
     () => ({
       canReply,
       canReact,
+      emojiShortcodes: new Set(customEmoji.map((emoji) => emoji.shortcode)),
       jumpToMessage,
       showActions: (message) =>
         setSheet({ kind: message.id ? 'actions' : 'unsent', message }),
@@ -37,7 +40,7 @@ function ConversationPane({ channel, linkedMessageId, onLinkHandled }) {
       revealMessages: (messageIds) =>
         setRevealedIds((ids) => new Set([...ids, ...messageIds])),
     }),
-    [canReply, canReact, jumpToMessage]
+    [canReply, canReact, customEmoji, jumpToMessage]
   );
 
   const finishLink = useEffectEvent(onLinkHandled);

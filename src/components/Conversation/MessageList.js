@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 import { translate } from '../../utils/translation';
 import { useReducedMotion } from '../../utils/useReducedMotion';
+import { useWideLayout } from '../../utils/useWideLayout';
 import MessageRow from '../Messages/MessageRow';
 import ConversationIntro from './ConversationIntro';
 import PageStatus from './PageStatus';
@@ -20,11 +21,16 @@ const HIGHLIGHT_DURATION_MS = 2500;
 const TARGET_OFFSET = { viewOffset: -120 };
 // FlashList's default on phones. Its default in a browser is twice as large.
 const DRAW_DISTANCE = 250;
+// Pooled rows stay mounted, and each older page renders all of them again.
+const MAX_POOLED_ROW_COUNT = 2;
 const INTRO_ROW = { key: 'intro' };
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
-const styles = StyleSheet.create({ end: { height: 10 } });
+const styles = StyleSheet.create({
+  wideContent: { paddingHorizontal: 8 },
+  end: { height: 18 },
+});
 
 /** A run of blocked messages has one row, so the row of a sequence is the last that starts by then. */
 function findRowIndex(rows, sequence) {
@@ -47,6 +53,7 @@ function MessageList({
 }) {
   const { target, older, newer } = timeline;
   const isMotionReduced = useReducedMotion();
+  const isWide = useWideLayout();
   const listRef = useRef(null);
   const hasIntro = timeline.isLoaded && !older.hasPage;
   const data = useMemo(
@@ -131,6 +138,8 @@ function MessageList({
       getItemType={getRowType}
       renderItem={renderRow}
       drawDistance={DRAW_DISTANCE}
+      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
+      contentContainerStyle={isWide && styles.wideContent}
       {...(start.index >= 0 && {
         initialScrollIndex: start.index,
         initialScrollIndexParams: TARGET_OFFSET,

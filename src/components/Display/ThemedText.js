@@ -1,8 +1,17 @@
 import { useContext } from 'react';
-import { PixelRatio, Text } from 'react-native';
+import { PixelRatio, StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { FONTS, MAX_FONT_SCALES_BY_VARIANT } from '../../constants/typography';
 import { MaxFontScaleContext } from '../../context/fontScaleContext';
+
+const weightStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(FONTS).map(([weight, fontFamily]) => [
+      weight,
+      { fontFamily },
+    ])
+  )
+);
 
 function scaleLineCount(lineCount, maxFontScale) {
   const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
@@ -36,7 +45,7 @@ function ThemedText({
       style={[
         fonts[variant],
         { color: colors[color] ?? color },
-        weight && { fontFamily: FONTS[weight] },
+        weightStyles[weight],
         style,
       ]}
       {...props}

@@ -44,7 +44,7 @@ function MessageHeader({ message, formatSentAt = formatTime }) {
           color="onSurfaceVariant"
           style={styles.time}
         >
-          {formatSentAt(message.sentAt)}
+          {formatSentAt(new Date(message.sentAt))}
         </ThemedText>
       )}
     </View>

@@ -14,19 +14,21 @@ import SenderButton from './SenderButton';
 import { getWithheldReason } from './useMessagePreview';
 
 const LONG_PRESS_DELAY_MS = 350;
+const AVATAR_SIZE = 40;
+const AVATAR_GAP = 12;
 
 const styles = StyleSheet.create({
-  wideItem: { paddingHorizontal: 8 },
   row: {
     flexDirection: 'row',
-    gap: 12,
+    alignItems: 'flex-start',
+    gap: AVATAR_GAP,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 3,
     cursor: 'auto',
   },
   wideRow: { borderRadius: RADII.input },
   firstRow: { marginTop: 4, paddingTop: 6 },
-  gutter: { width: 40 },
+  continuingRow: { paddingLeft: SCREEN_MARGIN + AVATAR_SIZE + AVATAR_GAP },
   content: { flex: 1, gap: 2 },
 });
 
@@ -55,14 +57,14 @@ function MessageRow({
     return [
       styles.row,
       isWide && styles.wideRow,
-      hasHeader && styles.firstRow,
+      hasHeader ? styles.firstRow : styles.continuingRow,
       isTinted && { backgroundColor: colors.highlight },
       isHighlighted && { backgroundColor: colors.tertiaryContainer },
     ];
   }
 
   return (
-    <View style={isWide && styles.wideItem}>
+    <>
       {(startsDay || startsUnread) && (
         <MessageDivider
           day={startsDay && message.sentAt}
@@ -72,40 +74,35 @@ function MessageRow({
       {blockedIds ? (
         <BlockedMessages messageIds={blockedIds} />
       ) : (
-        <View
+        // Not a button, because it contains some. Screen readers get the actions from the text.
+        <Pressable
+          accessible={false}
+          delayLongPress={LONG_PRESS_DELAY_MS}
+          onLongPress={handleLongPress}
           onPointerEnter={({ nativeEvent }) =>
             setIsHovered(nativeEvent.pointerType === 'mouse')
           }
           onPointerLeave={() => setIsHovered(false)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={getRowStyle}
         >
-          {/* Not a button, because it contains some. Screen readers get the actions from the text. */}
-          <Pressable
-            accessible={false}
-            delayLongPress={LONG_PRESS_DELAY_MS}
-            onLongPress={handleLongPress}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            style={getRowStyle}
-          >
-            <View style={styles.gutter}>
-              {hasHeader && <SenderButton senderId={message.senderId} />}
-            </View>
-            <View style={styles.content}>
-              {hasHeader && <MessageHeader message={message} />}
-              <MessageBody
-                message={message}
-                withheldReason={withheldReason}
-                ownReactions={viewerState?.reactions}
-                onLongPress={handleLongPress}
-              />
-            </View>
-            {hasActions && isWide && (isHovered || isFocused) && (
-              <MessageToolbar message={message} />
-            )}
-          </Pressable>
-        </View>
+          {hasHeader && <SenderButton senderId={message.senderId} />}
+          <View style={styles.content}>
+            {hasHeader && <MessageHeader message={message} />}
+            <MessageBody
+              message={message}
+              withheldReason={withheldReason}
+              ownReactions={viewerState?.reactions}
+              onLongPress={handleLongPress}
+            />
+          </View>
+          {hasActions && isWide && (isHovered || isFocused) && (
+            <MessageToolbar message={message} />
+          )}
+        </Pressable>
       )}
-    </View>
+    </>
   );
 }
 

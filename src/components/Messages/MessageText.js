@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCustomEmoji } from '../../api/emoji';
+import { ConversationContext } from '../../context/conversationContext';
+import { canContainLink } from '../../utils/links';
 import { isEmojiOnly, splitMessageText } from '../../utils/messageText';
 import { translate } from '../../utils/translation';
 import ThemedText from '../Display/ThemedText';
@@ -10,6 +12,7 @@ import MentionText from './MentionText';
 const styles = StyleSheet.create({
   large: { fontSize: 34, lineHeight: 44 },
   inlineEmoji: { transform: [{ translateY: 4 }] },
+  largeEmoji: { transform: [{ translateY: 8 }] },
 });
 
 /**
@@ -23,8 +26,8 @@ function MessageText({
   onLongPress,
   ...props
 }) {
-  const shortcodes = new Set(useCustomEmoji().map((emoji) => emoji.shortcode));
-  const segments = splitMessageText(text, shortcodes);
+  const { emojiShortcodes } = useContext(ConversationContext);
+  const segments = splitMessageText(text, emojiShortcodes);
   const isLarge = isEmojiOnly(segments);
   const textProps = { color, style: isLarge && styles.large };
 
@@ -45,9 +48,12 @@ function MessageText({
           isInline
           shortcode={segment.shortcode}
           size={isLarge ? 36 : 19}
-          style={styles.inlineEmoji}
+          style={isLarge ? styles.largeEmoji : styles.inlineEmoji}
         />
       );
+    }
+    if (!canContainLink(segment.text)) {
+      return segment.text;
     }
     return (
       <LinkedText
