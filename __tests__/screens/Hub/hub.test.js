@@ -14,7 +14,7 @@ beforeEach(async () => {
 describe('meeting notes', () => {
   test('a leader’s new notes appear in the list', async () => {
     await renderApp({ actor: president, path: 'hub/notes' });
-    await pressControl('New notes');
+    await pressControl('Add notes');
     await fillField('Title', 'Spring kickoff');
     await fillField('What happened?', 'We elected a treasurer.');
 
@@ -23,12 +23,12 @@ describe('meeting notes', () => {
     expect(await screen.findByText('Spring kickoff')).toBeOnTheScreen();
   });
 
-  test('a member sees neither New notes nor the Roster tab', async () => {
+  test('a member sees neither Add notes nor the Roster tab', async () => {
     await renderApp({ actor: member, path: 'hub/notes' });
 
     await screen.findByText('Nothing on the record');
 
-    expect(screen.queryByText(/^(New notes|Roster)$/)).toBeNull();
+    expect(screen.queryByText(/^(Add notes|Roster)$/)).toBeNull();
   });
 
   test('a leader keeps their edit after another leader’s concurrent edit', async () => {

@@ -6,6 +6,7 @@ import { useOutboxStore } from '../../stores/outbox';
 import { buildChannelRows } from '../../utils/channels';
 import { formatCompactTime } from '../../utils/time';
 import { translate } from '../../utils/translation';
+import { useWideLayout } from '../../utils/useWideLayout';
 import EmptyState from '../Screens/EmptyState';
 import PagedList from '../Screens/PagedList';
 import ChannelRow from './ChannelRow';
@@ -15,6 +16,7 @@ import UndeliverableMessages from './UndeliverableMessages';
 
 /** The viewer's conversations in collapsible sections. */
 function ChannelList({ ref, selectedChannelId }) {
+  const isWide = useWideLayout();
   const query = useChannels();
   const meetings = useLiveMeetings().data?.items ?? [];
   const collapsedKeys = useCollapsedSections();
@@ -43,6 +45,7 @@ function ChannelList({ ref, selectedChannelId }) {
 
   return (
     <PagedList
+      isSection={isWide}
       ref={ref}
       query={query}
       items={rows}
@@ -58,6 +61,7 @@ function ChannelList({ ref, selectedChannelId }) {
       }
       emptyState={
         <EmptyState
+          isCompact={isWide}
           title={translate('channels.emptyTitle')}
           message={translate('channels.emptyMessage')}
         />

@@ -16,6 +16,9 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     borderWidth: 1,
   },
+  // Keeps the chevron and the next chip in view when the label is a long name.
+  menuChip: { maxWidth: 220 },
+  label: { flexShrink: 1 },
 });
 
 /** One choice of a filter. With `hasMenu` it is a button that opens further choices. */
@@ -30,6 +33,7 @@ function FilterChip({ label, isSelected = false, hasMenu, onPress, style }) {
       onPress={onPress}
       style={[
         styles.chip,
+        hasMenu && styles.menuChip,
         {
           backgroundColor: isSelected ? colors.primary : colors.surface,
           borderColor: isSelected ? colors.primary : colors.outlineVariant,
@@ -37,7 +41,12 @@ function FilterChip({ label, isSelected = false, hasMenu, onPress, style }) {
         style,
       ]}
     >
-      <ThemedText variant="labelLarge" color={textColor} numberOfLines={1}>
+      <ThemedText
+        variant="labelLarge"
+        color={textColor}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </ThemedText>
       {hasMenu && <GlyphIcon name="chevron-down" size={18} color={textColor} />}

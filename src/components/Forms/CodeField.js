@@ -11,6 +11,7 @@ const DIGIT_COUNT = 6;
 
 const styles = StyleSheet.create({
   field: { width: '100%', maxWidth: 400, alignSelf: 'center' },
+  label: { marginBottom: 6 },
   cells: { flexDirection: 'row', gap: 8 },
   cell: {
     flex: 1,
@@ -64,6 +65,14 @@ function CodeField({ form }) {
 
   return (
     <View style={styles.field}>
+      <ThemedText
+        aria-hidden
+        variant="labelMedium"
+        color="onSurfaceVariant"
+        style={styles.label}
+      >
+        {translate('fields.code')}
+      </ThemedText>
       <View>
         <TextInput
           ref={field.ref}

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { FORM_MAX_WIDTH, SCREEN_MARGIN } from '../../constants/layout';
+import { SCREEN_MARGIN } from '../../constants/layout';
+import { useViewer } from '../../stores/session';
 import { translate } from '../../utils/translation';
-import StateArt from '../Brand/StateArt';
-import PillButton from '../Controls/PillButton';
-import ThemedText from '../Display/ThemedText';
+import { useWideLayout } from '../../utils/useWideLayout';
+import BrandFrame from '../Auth/BrandFrame';
 import ScreenFrame from '../Screens/ScreenFrame';
 import ScreenHeader from '../Screens/ScreenHeader';
-import FormError from './FormError';
+import FormBody from './FormBody';
+import FormCard from './FormCard';
 import { useBackLock } from './useBackLock';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -15,16 +16,15 @@ import { useDiscardGuard } from './useDiscardGuard';
 const KEYBOARD_CLEARANCE = 96;
 
 const styles = StyleSheet.create({
-  content: { gap: 16, padding: SCREEN_MARGIN, paddingBottom: 32 },
-  introduction: { alignItems: 'center', gap: 20, paddingBottom: 4 },
-  centered: { maxWidth: 360, textAlign: 'center' },
-  actions: { gap: 12, marginTop: 8 },
+  content: { padding: SCREEN_MARGIN, paddingBottom: 32 },
+  brandHeader: { marginLeft: -SCREEN_MARGIN },
 });
 
 /**
  * A screen with one `useApiForm` form: `description`, the fields (`children`), the form's error, the
  * submit button and `secondaryActions`. Leaving it with edits asks first, unless `confirmsDiscard` is false.
- * `icon` illustrates the description of a short form.
+ * `icon` illustrates the description of a short form. In the wide layout, a signed-out form sits beside
+ * the brand artwork.
  */
 function FormScreen({
   form,
@@ -42,20 +42,38 @@ function FormScreen({
   useDiscardGuard(form, confirmsDiscard);
   // Leaving now would hide a failure, and a success would close the previous screen instead.
   useBackLock(isSubmitting);
+  const isWide = useWideLayout();
+  const viewer = useViewer();
+  const bodyProps = {
+    form,
+    description,
+    submitLabel,
+    secondaryActions,
+    children,
+  };
+  const header = (
+    <ScreenHeader
+      title={title}
+      subtitle={subtitle}
+      hasBackButton={hasBackButton}
+      onBack={isSubmitting ? () => {} : undefined}
+    />
+  );
+
+  if (isWide && !viewer) {
+    return (
+      <BrandFrame>
+        <View style={styles.brandHeader}>{header}</View>
+        <FormBody {...bodyProps} />
+      </BrandFrame>
+    );
+  }
   return (
     <ScreenFrame
-      background="surface"
-      maxWidth={FORM_MAX_WIDTH}
+      background={isWide ? 'background' : 'surface'}
       avoidsKeyboard={false}
       offlineMessage={translate('states.offline.banner')}
-      header={
-        <ScreenHeader
-          title={title}
-          subtitle={subtitle}
-          hasBackButton={hasBackButton}
-          onBack={isSubmitting ? () => {} : undefined}
-        />
-      }
+      header={header}
     >
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
@@ -63,27 +81,9 @@ function FormScreen({
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       >
-        {description && (
-          <View style={icon && styles.introduction}>
-            {icon && <StateArt icon={icon} width={200} />}
-            <ThemedText
-              color="onSurfaceVariant"
-              style={icon && styles.centered}
-            >
-              {description}
-            </ThemedText>
-          </View>
-        )}
-        {children}
-        <View style={styles.actions}>
-          <FormError form={form} />
-          <PillButton
-            label={submitLabel}
-            isBusy={isSubmitting}
-            onPress={form.submit}
-          />
-          {secondaryActions}
-        </View>
+        <FormCard>
+          <FormBody {...bodyProps} icon={icon} hasButtonRow={isWide && !icon} />
+        </FormCard>
       </KeyboardAwareScrollView>
     </ScreenFrame>
   );

@@ -41,7 +41,7 @@ function NotificationRow({ notification, onPress }) {
           }
           variant="titleSmall"
           weight={read ? 'medium' : 'bold'}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {title}
         </ThemedText>

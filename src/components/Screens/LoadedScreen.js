@@ -1,4 +1,5 @@
 import { ApiError } from '../../api/ApiError';
+import { useWideLayout } from '../../utils/useWideLayout';
 import FailureState from './FailureState';
 import ListSkeleton from './ListSkeleton';
 import RequestState, { hasUsableData } from './RequestState';
@@ -12,13 +13,17 @@ const NOT_FOUND_ERROR = new ApiError({ code: 'not_found', status: 404 });
  * `title`. Null data is "no longer available".
  */
 function LoadedScreen({ query, title, skeleton = <ListSkeleton />, children }) {
+  const isWide = useWideLayout();
   if (hasUsableData(query) && query.data !== null) {
     return children(query.data);
   }
   // A cached list may predate the item, so its absence counts only after a fetch.
   const isFirstFetch = query.isFetching && !query.isFetchedAfterMount;
   return (
-    <ScreenFrame background="surface" header={<ScreenHeader title={title} />}>
+    <ScreenFrame
+      background={isWide ? 'background' : 'surface'}
+      header={<ScreenHeader title={title} />}
+    >
       <RequestState query={query} skeleton={skeleton}>
         {() =>
           isFirstFetch ? skeleton : <FailureState error={NOT_FOUND_ERROR} />

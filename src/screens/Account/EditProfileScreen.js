@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { updateOwnProfile } from '../../api/accounts';
 import { zProfileUpdate } from '../../api/schemas.gen';
 import CoverArt from '../../components/Brand/CoverArt';
@@ -6,6 +7,7 @@ import FormScreen from '../../components/Forms/FormScreen';
 import TextField from '../../components/Forms/TextField';
 import { useApiForm } from '../../components/Forms/useApiForm';
 import ImageField from '../../components/Media/ImageField';
+import { CONTENT_MAX_WIDTH } from '../../constants/layout';
 import { closeScreen } from '../../navigation/navigationRef';
 import { showSnackbar } from '../../stores/overlays';
 import { useViewer } from '../../stores/session';
@@ -13,6 +15,7 @@ import { translate } from '../../utils/translation';
 
 function EditProfileScreen() {
   const { id, name, gradYear, bio, avatarUrl, bannerUrl } = useViewer();
+  const { width } = useWindowDimensions();
   const form = useApiForm({
     schema: zProfileUpdate,
     defaultValues: {
@@ -48,7 +51,13 @@ function EditProfileScreen() {
         shape="banner"
         label={translate('profile.banner')}
         initialUrl={bannerUrl}
-        placeholder={<CoverArt id={id} pattern="rings" height={164} />}
+        placeholder={
+          <CoverArt
+            id={id}
+            pattern="rings"
+            height={Math.min(width, CONTENT_MAX_WIDTH) / 3}
+          />
+        }
       />
       <TextField
         form={form}

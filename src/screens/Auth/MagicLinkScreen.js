@@ -14,6 +14,30 @@ function MagicLinkScreen({ navigation, route }) {
   });
   useProofCleanup();
 
+  function requestNewLink() {
+    navigation.replace('EmailLink', { intent: 'sign-in' });
+  }
+
+  if (error?.code === 'invalid_link') {
+    return (
+      <BrandFrame>
+        <ThemedText variant="headlineSmall" role="heading">
+          {translate('magicLink.expiredTitle')}
+        </ThemedText>
+        <ThemedText color="onSurfaceVariant">{describeError(error)}</ThemedText>
+        <PillButton
+          icon="email-outline"
+          label={translate('magicLink.newLink')}
+          onPress={requestNewLink}
+        />
+        <PillButton
+          tone="link"
+          label={translate('magicLink.usePassword')}
+          onPress={() => navigation.popTo('SignIn')}
+        />
+      </BrandFrame>
+    );
+  }
   return (
     <BrandFrame>
       <ThemedText variant="headlineSmall" role="heading">
@@ -38,7 +62,7 @@ function MagicLinkScreen({ navigation, route }) {
       <PillButton
         tone="link"
         label={translate('magicLink.newLink')}
-        onPress={() => navigation.replace('EmailLink', { intent: 'sign-in' })}
+        onPress={requestNewLink}
       />
     </BrandFrame>
   );

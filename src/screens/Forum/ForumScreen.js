@@ -74,7 +74,7 @@ function ForumScreen() {
           subtitle={translate('forum.subtitle')}
         >
           <IconAction
-            icon={isSearching ? 'magnify-close' : 'magnify'}
+            icon={isSearching ? 'close' : 'magnify'}
             label={translate(
               isSearching ? 'forum.closeSearch' : 'forum.openSearch'
             )}

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { useScrollToTop } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useChapters } from '../../api/federation';
 import { refreshQueries } from '../../api/queryClient';
 import AccountRow from '../../components/Catalog/AccountRow';
@@ -16,9 +17,21 @@ import {
   ROW_GROUPS,
   SECTION_ENTRY_COUNT,
 } from '../../constants/catalog';
+import { CARD_GAP } from '../../constants/layout';
 import { openScreen } from '../../navigation/navigationRef';
 import { useViewer } from '../../stores/session';
 import { translate } from '../../utils/translation';
+import { useWideLayout } from '../../utils/useWideLayout';
+
+const WIDE_MAX_WIDTH = 960;
+
+const styles = StyleSheet.create({
+  columns: { gap: CARD_GAP },
+  wideColumns: { flexDirection: 'row', alignItems: 'flex-start' },
+  column: { gap: CARD_GAP },
+  wideSections: { flex: 3 },
+  wideRowGroups: { flex: 2 },
+});
 
 function describeReviewCount(entries) {
   const count = entries.reduce((total, entry) => total + entry.count, 0);
@@ -44,6 +57,7 @@ function renderRowGroup(entries) {
 
 function MoreScreen() {
   const viewer = useViewer();
+  const isWide = useWideLayout();
   const chapters = useChapters().data?.items;
   const listEntries = useCatalog();
   const scrollRef = useRef(null);
@@ -64,6 +78,7 @@ function MoreScreen() {
 
   return (
     <ScreenFrame
+      maxWidth={isWide ? WIDE_MAX_WIDTH : undefined}
       header={
         <ScreenHeader isTab title={translate('tabs.More')}>
           <IconAction
@@ -79,17 +94,23 @@ function MoreScreen() {
         onRefresh={() => refreshQueries({ type: 'active' })}
       >
         <AccountRow />
-        {sections.map(({ key, tone, entries, screenName, params }) => (
-          <CatalogSection
-            key={key}
-            title={translate(`catalog.sections.${key}`)}
-            detail={detailsBySection[key] ?? describeReviewCount(entries)}
-            tone={tone}
-            entries={entries}
-            onPress={() => openScreen(screenName, params)}
-          />
-        ))}
-        {rowGroups.map(renderRowGroup)}
+        <View style={[styles.columns, isWide && styles.wideColumns]}>
+          <View style={[styles.column, isWide && styles.wideSections]}>
+            {sections.map(({ key, tone, entries, screenName, params }) => (
+              <CatalogSection
+                key={key}
+                title={translate(`catalog.sections.${key}`)}
+                detail={detailsBySection[key] ?? describeReviewCount(entries)}
+                tone={tone}
+                entries={entries}
+                onPress={() => openScreen(screenName, params)}
+              />
+            ))}
+          </View>
+          <View style={[styles.column, isWide && styles.wideRowGroups]}>
+            {rowGroups.map(renderRowGroup)}
+          </View>
+        </View>
       </ScrollContent>
     </ScreenFrame>
   );
