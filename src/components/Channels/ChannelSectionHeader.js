@@ -14,6 +14,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
     paddingHorizontal: SCREEN_MARGIN,
+    // Sets the title nearer to its own rows than to the section above.
+    paddingTop: 16,
   },
   badge: { marginLeft: 'auto' },
 });

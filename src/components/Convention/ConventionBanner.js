@@ -11,7 +11,7 @@ import HemicycleArt from '../Brand/HemicycleArt';
 import PressableSurface from '../Controls/PressableSurface';
 import ThemedText from '../Display/ThemedText';
 
-// The first entry whose `minWidth` the window reaches applies.
+// The first entry whose `minWidth` the column reaches applies.
 const SIZES = [
   { minWidth: 600, artWidth: 140, title: { fontSize: 28, lineHeight: 32 } },
   { minWidth: 360, artWidth: 100, title: { fontSize: 20, lineHeight: 24 } },
@@ -46,12 +46,15 @@ function getActionKey(convention, viewer) {
   return findClosedReason(convention, viewer) ? 'details' : 'tickets';
 }
 
-/** Opens the current convention. Renders nothing while none is announced. */
-function ConventionBanner() {
+/**
+ * Opens the current convention. Renders nothing while none is announced.
+ * `columnWidth` is for a column narrower than the window.
+ */
+function ConventionBanner({ columnWidth }) {
   const { colors } = useTheme();
   const isTextLarge = useLargeText();
   const { width } = useWindowDimensions();
-  const size = SIZES.find(({ minWidth }) => width >= minWidth);
+  const size = SIZES.find(({ minWidth }) => (columnWidth ?? width) >= minWidth);
   const viewer = useViewer();
   const { data: convention } = useConvention();
   if (!convention || convention.cancelled) {

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useCustomEmoji } from '../../api/emoji';
 import { ConversationContext } from '../../context/conversationContext';
+import { translate } from '../../utils/translation';
 import MessageComposer from '../Composer/MessageComposer';
 import EmojiPicker from '../Emoji/EmojiPicker';
 import LiveMeetingBanner from '../Meetings/LiveMeetingBanner';
@@ -60,6 +61,7 @@ function ConversationPane({ channel, linkedMessageId, onLinkHandled }) {
       <ScreenFrame
         background="surface"
         maxWidth="100%"
+        offlineMessage={translate('states.offline.messagesQueued')}
         isHeaderRaised
         header={<ConversationHeader channel={channel} />}
         footer={

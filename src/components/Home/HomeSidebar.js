@@ -23,7 +23,7 @@ function HomeSidebar() {
     .slice(0, THREAD_COUNT);
   return (
     <ScrollContent style={styles.sidebar}>
-      <ConventionBanner />
+      <ConventionBanner columnWidth={SIDEBAR_WIDTH} />
       {threads.length > 0 && (
         <SectionHeader
           title={translate('home.latestThreads')}

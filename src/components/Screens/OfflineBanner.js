@@ -26,9 +26,7 @@ function OfflineBanner({ message }) {
         message={
           message ??
           translate(
-            viewer?.status === 'active'
-              ? 'states.offline.memberBanner'
-              : 'states.offline.banner'
+            viewer ? 'states.offline.reconnecting' : 'states.offline.banner'
           )
         }
         action={

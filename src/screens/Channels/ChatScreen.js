@@ -29,7 +29,11 @@ function ChatScreen() {
     );
   }
   return (
-    <ScreenFrame background="surface" header={<ChannelListHeader />}>
+    <ScreenFrame
+      background="surface"
+      header={<ChannelListHeader />}
+      offlineMessage={translate('states.offline.messagesQueued')}
+    >
       <ChannelList ref={listRef} />
     </ScreenFrame>
   );

@@ -33,6 +33,7 @@ function HomeScreen() {
   return (
     <ScreenFrame
       header={<HomeHeader />}
+      offlineMessage={translate('states.offline.messagesQueued')}
       maxWidth={CONTENT_MAX_WIDTH + (hasSidebar ? SIDEBAR_WIDTH : 0)}
     >
       <View style={styles.columns}>
