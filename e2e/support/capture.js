@@ -1,10 +1,11 @@
 const { join } = require('node:path');
+const { findSeriousViolations } = require('./accessibility');
 const { expect, openApp, test } = require('./app');
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
 const SETTLE_DELAY_MS = 400;
 
-/** Saves screenshots/<device>-<theme>/<name>.png once nothing is loading. */
+/** Saves screenshots/<device>-<theme>/<name>.png once nothing is loading, and checks it with axe-core. */
 async function captureScreen(page, name, { isLoading = false } = {}) {
   await expect(
     page.locator('#root [role]').filter({ visible: true }).first()
@@ -21,6 +22,10 @@ async function captureScreen(page, name, { isLoading = false } = {}) {
   await page.screenshot({
     path: join(OUTPUT_DIRECTORY, directoryName, `${name}.png`),
   });
+  // Soft, so that the test still saves its remaining captures.
+  expect
+    .soft(await findSeriousViolations(page), `axe-core findings on ${name}`)
+    .toEqual([]);
 }
 
 /**
@@ -44,6 +49,10 @@ async function captureStates(
   };
   await openApp(page, { actor, path });
   await captureScreen(page, name);
+  // The other states are shared components, which single captures cover at large text.
+  if (test.info().project.use.fontScale) {
+    return;
+  }
   for (const [state, handler] of Object.entries(handlersByState)) {
     await page.route(
       (url) => !url.pathname.startsWith('/app/') && requests.test(url.pathname),
