@@ -102,7 +102,7 @@ test('a member added to a group finds it without a refresh', async ({
   await findControl(page, other.profile.name, 'checkbox').click();
   await findControl(page, 'Add 1 person').click();
 
-  await expect(findControl(otherPage, 'Carpool')).toBeVisible();
+  await expect(findControl(otherPage, /^Carpool/)).toBeVisible();
 });
 
 test('leaving a group removes it from the list', async ({ page }) => {
@@ -117,7 +117,7 @@ test('leaving a group removes it from the list', async ({ page }) => {
 
   await expect(findText(page, 'You left Carpool')).toBeVisible();
   await expect(findControl(page, 'Browse channels')).toBeVisible();
-  await expect(findControl(page, 'Carpool')).toHaveCount(0);
+  await expect(findControl(page, /^Carpool/)).toHaveCount(0);
 });
 
 test('a state officer creates a committee that members can find', async ({

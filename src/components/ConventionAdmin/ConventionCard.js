@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/layout';
 import { formatDateRangeWithYear } from '../../utils/convention';
+import { useLargeText } from '../../utils/useLargeText';
 import GlyphIcon from '../Display/GlyphIcon';
 import SurfaceCard from '../Display/SurfaceCard';
 import ThemedText from '../Display/ThemedText';
@@ -16,13 +17,16 @@ const styles = StyleSheet.create({
 });
 
 function ConventionCard({ convention, icon = 'chevron-right', onPress }) {
+  const isTextLarge = useLargeText();
   return (
     <SurfaceCard onPress={onPress} style={styles.card}>
-      <EventCover
-        event={{ id: convention.id, kind: 'convention' }}
-        height={COVER_SIZE}
-        style={styles.cover}
-      />
+      {!isTextLarge && (
+        <EventCover
+          event={{ id: convention.id, kind: 'convention' }}
+          height={COVER_SIZE}
+          style={styles.cover}
+        />
+      )}
       <View style={styles.text}>
         <ConventionStatusTag convention={convention} />
         <ThemedText variant="titleLarge" numberOfLines={2}>
