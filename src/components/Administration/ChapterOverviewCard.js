@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
   },
+  menu: { marginLeft: 'auto' },
   name: { flexShrink: 1 },
 });
 
@@ -81,7 +82,7 @@ function ChapterOverviewCard({ chapter }) {
         {!active && (
           <StatusTag tone="neutral" label={translate('chapterList.inactive')} />
         )}
-        <GlyphIcon name="dots-horizontal" />
+        <GlyphIcon name="dots-horizontal" style={styles.menu} />
       </View>
       <View style={styles.footer}>
         <TextColumn style={styles.president}>

@@ -77,6 +77,7 @@ function ChannelRow({ channel, timeText, meeting, isSelected }) {
             {timeText && !meeting && (
               <ThemedText
                 variant="labelMedium"
+                maxFontSizeMultiplier={1.3}
                 weight={isUnread ? 'semiBold' : 'regular'}
                 color={isUnread ? 'primary' : 'onSurfaceVariant'}
               >

@@ -12,6 +12,7 @@ import {
 import { LIGHT_THEME } from '../../utils/themes';
 import { formatDayAndTime } from '../../utils/time';
 import { translate } from '../../utils/translation';
+import { useLargeText } from '../../utils/useLargeText';
 import HemicycleArt from '../Brand/HemicycleArt';
 import IconTile from '../Display/IconTile';
 import ThemedText from '../Display/ThemedText';
@@ -83,6 +84,7 @@ function describeStub({ cancelled, location, registration }) {
 
 /** The viewer's paid or refunded ticket. Its QR code is the registration id. */
 function TicketCard({ convention }) {
+  const isTextLarge = useLargeText();
   const viewer = useViewer();
   const { registration } = convention;
   const stub = describeStub(convention);
@@ -103,7 +105,7 @@ function TicketCard({ convention }) {
             >
               {convention.title}
             </ThemedText>
-            <HemicycleArt width={92} palette="gold" />
+            {!isTextLarge && <HemicycleArt width={92} palette="gold" />}
           </View>
         </View>
         <View style={styles.fields}>

@@ -1,5 +1,6 @@
+import { useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MAX_FONT_SCALE } from '../../constants/typography';
+import { MaxFontScaleContext } from '../../context/fontScaleContext';
 
 // Holds a long word at the default font scale.
 const MIN_WIDTH = 96;
@@ -9,7 +10,8 @@ const styles = StyleSheet.create({ column: { flex: 1 } });
 /** The text that fills a row. If the row wraps, large text pushes what follows it onto the next line. */
 function TextColumn({ style, ...props }) {
   const { fontScale } = useWindowDimensions();
-  const minWidth = MIN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const minWidth =
+    MIN_WIDTH * Math.min(fontScale, useContext(MaxFontScaleContext));
   return <View style={[styles.column, { minWidth }, style]} {...props} />;
 }
 

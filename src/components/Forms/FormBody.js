@@ -8,7 +8,7 @@ const styles = StyleSheet.create({
   body: { gap: 16 },
   illustratedBody: { width: '100%', maxWidth: 400, alignSelf: 'center' },
   introduction: { alignItems: 'center', gap: 20, paddingBottom: 4 },
-  centered: { textAlign: 'center' },
+  centered: { maxWidth: '100%', textAlign: 'center' },
   actions: { gap: 12, marginTop: 8 },
   buttons: { gap: 12 },
   buttonRow: {
