@@ -12,35 +12,22 @@ from sqlalchemy import (
     cast,
     func,
     literal,
-    literal_column,
     select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
 from rostrum.chat.access import get_readable_channel
 from rostrum.chat.history import fetch_message_list
-from rostrum.chat.message_models import WORD_SEPARATORS, Message
+from rostrum.chat.message_models import Message
 from rostrum.chat.message_schemas import MessageList
 from rostrum.chat.models import ChannelMember
+from rostrum.chat.search_query import build_text_query
 from rostrum.context import Context
 from rostrum.members.models import Profile
 from rostrum.pagination import PageRequest
 
 SAMPLE_SIZE = 500
 MIN_FREQUENT_MATCH_COUNT = 10
-
-
-async def build_text_query(context: Context, query: str) -> str:
-    """Return a tsquery that requires every word of `query`, the last one as a prefix.
-
-    PostgreSQL splits and quotes the words, so no character of `query` acts as an operator.
-    """
-    normalized_query = func.normalize_search_text(query.replace("\x00", " "))
-    parsed_query = func.plainto_tsquery(
-        literal_column("'simple'"), func.regexp_replace(normalized_query, WORD_SEPARATORS, " ", "g")
-    )
-    words = await context.session.scalar(select(cast(parsed_query, Text)))
-    return f"{words}:*" if words else ""
 
 
 async def list_searched_channel_ids(

@@ -75,6 +75,30 @@ async def test_search_does_not_match_inside_a_mention(sender):
     assert await search_texts(sender, "face") == []
 
 
+@pytest.mark.parametrize("query", ["nunez", "li núñez", "nun", "nunez banner"])
+async def test_search_finds_a_mention_by_name(factory, sender, query):
+    mentioned = await factory.create_member(name="Li Núñez")
+    text = f"<@{mentioned.id}> has the banner"
+    await sender.send_message(text)
+
+    assert await search_texts(sender, query) == [text]
+
+
+@pytest.mark.parametrize("query", ["unez", "nunez pizza", "ana nunez"])
+async def test_mention_matches_only_the_words_of_the_name(factory, sender, query):
+    mentioned = await factory.create_member(name="Li Núñez")
+    await sender.send_message(f"<@{mentioned.id}> has the banner")
+
+    assert await search_texts(sender, query) == []
+
+
+async def test_search_does_not_disclose_the_name_of_an_applicant(factory, sender):
+    applicant = await factory.create_member(name="Li Núñez", status="pending")
+    await sender.send_message(f"<@{applicant.id}>")
+
+    assert await search_texts(sender, "nunez") == []
+
+
 async def test_search_pages_newest_first(sender):
     for text in ("vote one", "vote two", "vote three"):
         await sender.send_message(text)
