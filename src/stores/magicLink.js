@@ -6,7 +6,15 @@ import { createAccountStore } from './accountStore';
 
 const INITIAL_STATE = { email: '', proof: null, canReplaceApplication: false };
 
-export const useMagicLinkStore = createAccountStore(INITIAL_STATE);
+export const useMagicLinkStore = createAccountStore({
+  ...INITIAL_STATE,
+  application: null,
+});
+
+/** Keeps the sign-up `values` typed before a link was requested, for the form that follows it. */
+export function storeApplication(values) {
+  useMagicLinkStore.setState({ application: values });
+}
 
 export function resetMagicLink(email = '') {
   useMagicLinkStore.setState({ ...INITIAL_STATE, email });

@@ -94,6 +94,15 @@ test('an emailed code confirms the address', async () => {
   expect(await screen.findByText('Your email is confirmed')).toBeOnTheScreen();
 });
 
+test('a mistyped address can be changed from the confirmation screen', async () => {
+  const applicant = await createApplicant({ emailConfirmed: false });
+  await renderApp({ actor: applicant, path: 'confirm-email' });
+
+  await pressControl('Wrong address? Change it');
+
+  expect(await screen.findByLabelText('New email')).toBeOnTheScreen();
+});
+
 test('a suspended member gets the notice instead of a linked screen', async () => {
   const actor = await createAccount(chapter, {
     status: 'suspended',

@@ -3,6 +3,7 @@ import {
   navigationRef,
   openScreen,
 } from '../../../src/navigation/navigationRef';
+import { useMagicLinkStore } from '../../../src/stores/magicLink';
 import { fillField, pressControl, renderApp } from '../../support/renderApp';
 import {
   callApi,
@@ -88,6 +89,46 @@ test('a magic link to an unknown address leads to the rest of the sign-up form',
   expect(
     await screen.findByText(`${email} is confirmed`, { exact: false })
   ).toBeOnTheScreen();
+});
+
+test('choosing a link instead of a password keeps the typed application', async () => {
+  const chapter = await createChapter();
+  await renderApp({ path: `join?chapterId=${chapter.id}` });
+  await fillField('Full name', 'Ana Ruiz');
+  await fillField('Graduation year', '2030');
+  await pressControl('I accept the code of conduct', 'checkbox');
+  await pressControl('Sign up without a password');
+  await submitEmailedCode(createUniqueEmail());
+
+  await pressControl('Send application');
+
+  await screen.findByText('Pending review');
+  expect(screen.getByText(chapter.name)).toBeOnTheScreen();
+});
+
+test('a link that stops working during sign-up is replaced by a code on the same form', async () => {
+  const email = createUniqueEmail();
+  const chapter = await createChapter();
+  await openMagicLink(email);
+  await fillField('Full name', 'Ana Ruiz');
+  await fillField('Graduation year', '2030');
+  await pressControl('Chapter');
+  await pressControl(new RegExp(chapter.name), 'radio');
+  await pressControl('I accept the code of conduct', 'checkbox');
+  const firstEmail = await readLatestEmail(email);
+  act(() => useMagicLinkStore.setState({ proof: { token: 'x'.repeat(43) } }));
+  await pressControl('Send application');
+  await screen.findByText(/We emailed you a new code/);
+  const { code } = await waitFor(async () => {
+    const latestEmail = await readLatestEmail(email);
+    expect(latestEmail.link).not.toBe(firstEmail.link);
+    return latestEmail;
+  });
+
+  await fillField('6-digit code', code);
+  await pressControl('Send application');
+
+  expect(await screen.findByText('Pending review')).toBeOnTheScreen();
 });
 
 test('an abandoned magic link does not carry over to the next sign-up', async () => {

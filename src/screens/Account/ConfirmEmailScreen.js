@@ -1,6 +1,7 @@
 import { confirmEmail, resendConfirmationCode } from '../../api/accounts';
 import { zEmailConfirmation } from '../../api/schemas.gen';
 import ResendButton from '../../components/Auth/ResendButton';
+import PillButton from '../../components/Controls/PillButton';
 import CodeField from '../../components/Forms/CodeField';
 import FormScreen from '../../components/Forms/FormScreen';
 import { useApiForm } from '../../components/Forms/useApiForm';
@@ -9,7 +10,7 @@ import { showSnackbar } from '../../stores/overlays';
 import { useViewer } from '../../stores/session';
 import { translate } from '../../utils/translation';
 
-function ConfirmEmailScreen() {
+function ConfirmEmailScreen({ navigation }) {
   const { email } = useViewer();
   const form = useApiForm({
     schema: zEmailConfirmation,
@@ -29,7 +30,16 @@ function ConfirmEmailScreen() {
       icon="email-open-outline"
       submitLabel={translate('confirmEmail.submit')}
       confirmsDiscard={false}
-      secondaryActions={<ResendButton onResend={resendConfirmationCode} />}
+      secondaryActions={
+        <>
+          <ResendButton onResend={resendConfirmationCode} />
+          <PillButton
+            tone="link"
+            label={translate('confirmEmail.changeAddress')}
+            onPress={() => navigation.replace('ChangeEmail')}
+          />
+        </>
+      }
     >
       <CodeField form={form} />
     </FormScreen>

@@ -6,10 +6,16 @@ import { useApiForm } from '../../components/Forms/useApiForm';
 import { resetMagicLink, useMagicLinkStore } from '../../stores/magicLink';
 import { translate } from '../../utils/translation';
 
-/** Asks for the address of a sign-in link or, with the `intent` 'reset', of a password reset link. */
+const TEXT_KEYS_BY_INTENT = {
+  'reset': 'emailLink.reset',
+  'sign-up': 'emailLink.signUp',
+};
+
+/** Asks for the address of a link. `intent` is 'sign-in', 'sign-up' or 'reset'. */
 function EmailLinkScreen({ navigation, route }) {
   const { intent } = route.params;
   const resetPassword = intent === 'reset';
+  const textKey = TEXT_KEYS_BY_INTENT[intent] ?? 'emailLink.signIn';
   const form = useApiForm({
     schema: zMagicLinkRequest,
     defaultValues: { email: useMagicLinkStore.getState().email, resetPassword },
@@ -23,12 +29,8 @@ function EmailLinkScreen({ navigation, route }) {
   return (
     <FormScreen
       form={form}
-      title={translate(
-        resetPassword ? 'emailLink.resetTitle' : 'emailLink.title'
-      )}
-      description={translate(
-        resetPassword ? 'emailLink.resetDescription' : 'emailLink.description'
-      )}
+      title={translate(`${textKey}.title`)}
+      description={translate(`${textKey}.description`)}
       icon={resetPassword ? 'lock-reset' : 'email-fast-outline'}
       submitLabel={translate('emailLink.submit')}
       confirmsDiscard={false}
