@@ -9,7 +9,8 @@ const CACHE_NAME = 'drafts';
 const WRITE_DELAY_MS = 300;
 const EMPTY_DRAFT = { text: '', mentions: {}, replyToId: null, image: null };
 
-const useDraftStore = createAccountStore({ drafts: {}, edits: {} });
+// `files` holds each picked image until it is uploaded. It is not persisted: a file handle is temporary.
+const useDraftStore = createAccountStore({ drafts: {}, edits: {}, files: {} });
 
 function setEntry(field, channelId, value) {
   const { [channelId]: previous, ...others } = useDraftStore.getState()[field];
@@ -33,6 +34,14 @@ export function useDraftText(channelId) {
 
 export function useDraftImage(channelId) {
   return useDraftStore(({ drafts }) => drafts[channelId]?.image ?? null);
+}
+
+export function useDraftFile(channelId) {
+  return useDraftStore(({ files }) => files[channelId] ?? null);
+}
+
+export function setDraftFile(channelId, file) {
+  setEntry('files', channelId, file);
 }
 
 function updateDraft(channelId, changes) {

@@ -33,7 +33,9 @@ function AttachmentBar({ attachment }) {
   const { file, upload, progress, isUploading, errorMessage } = attachment;
   const status = isUploading
     ? translate('composer.uploading', { percent: Math.round(progress * 100) })
-    : translate('composer.photoReady');
+    : translate(
+        attachment.isWaiting ? 'composer.photoWaiting' : 'composer.photoReady'
+      );
   return (
     <View style={styles.bar}>
       <View

@@ -28,6 +28,7 @@ function describeUploadError(error, purpose) {
  *
  * `pick()`, `start(file)` and `retry()` resolve to the upload, or to null when it was cancelled,
  * replaced or failed; `errorMessage` then says why. `reset()` aborts and forgets the file.
+ * `pickFile()` only picks, and resolves to the file or null.
  */
 export function useUpload(purpose = 'image') {
   const { documentPicker, imagePicker } = useServices();
@@ -77,10 +78,9 @@ export function useUpload(purpose = 'image') {
     [purpose, uploadFile]
   );
 
-  const pick = useCallback(async () => {
-    let file;
+  const pickFile = useCallback(async () => {
     try {
-      file = await (purpose === 'file'
+      return await (purpose === 'file'
         ? documentPicker.pickDocument('resource')
         : imagePicker.pickImage());
     } catch (error) {
@@ -91,13 +91,19 @@ export function useUpload(purpose = 'image') {
             : 'media.pickFailed'
         )
       );
+      return null;
     }
+  }, [documentPicker, imagePicker, purpose]);
+
+  const pick = useCallback(async () => {
+    const file = await pickFile();
     return file ? start(file) : null;
-  }, [documentPicker, imagePicker, purpose, start]);
+  }, [pickFile, start]);
 
   const { file, upload, progress, error } = state;
   return {
     pick,
+    pickFile,
     start,
     retry: () => start(file),
     reset,
