@@ -1,8 +1,14 @@
+import { useEffect } from 'react';
 import { useMutation } from '@tanstack/react-query';
 import { createAccountStore } from '../stores/accountStore';
 import { showErrorSnackbar } from '../stores/overlays';
 import { sendRequest } from './client';
-import { findListItem, queryClient, refreshResources } from './queryClient';
+import {
+  findListItem,
+  queryClient,
+  refreshQueries,
+  refreshResources,
+} from './queryClient';
 import {
   usePagedQuery,
   useResourceMutation,
@@ -14,6 +20,9 @@ import {
   zListPostsResponse,
   zPostRead,
 } from './schemas.gen';
+
+const FEED_KEY = ['posts', '/posts'];
+const POLL_INTERVAL_MS = 8000;
 
 // The newest unanswered `{postId, liked}` request of each post, by post id.
 const usePendingLikeStore = createAccountStore({});
@@ -32,13 +41,39 @@ export function usePosts(query) {
 }
 
 /** Shows the copy from a loaded feed until the post arrives, and when offline. */
-export function usePost(postId) {
+export function usePost(postId, options) {
   return useResourceQuery({
     resource: 'posts',
     path: `/posts/${postId}`,
     schema: zPostRead,
-    initialData: () => findListItem(['posts', '/posts'], postId),
+    initialData: () => findListItem(FEED_KEY, postId),
     initialDataUpdatedAt: 0,
+    ...options,
+  });
+}
+
+function refreshOutdatedFeeds(postId) {
+  const post = queryClient.getQueryData(['posts', `/posts/${postId}`, {}]);
+  const feedPost = findListItem(FEED_KEY, postId);
+  if (
+    post &&
+    feedPost &&
+    (post.likeCount !== feedPost.likeCount ||
+      post.commentCount !== feedPost.commentCount)
+  ) {
+    refreshQueries({ queryKey: FEED_KEY });
+  }
+}
+
+/**
+ * `usePost` with current counts. No event announces the likes of a state or profile post, so it is
+ * polled while `isVisible`, and the feeds are refetched on unmount if their counts differ.
+ */
+export function useLivePost(postId, isVisible) {
+  useEffect(() => () => refreshOutdatedFeeds(postId), [postId]);
+  return usePost(postId, {
+    refetchInterval: ({ state }) =>
+      isVisible && state.data?.chapterId === null && POLL_INTERVAL_MS,
   });
 }
 

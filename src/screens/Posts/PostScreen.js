@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { useComments, useCreateComment, usePost } from '../../api/posts';
+import { useIsFocused } from '@react-navigation/native';
+import { useComments, useCreateComment, useLivePost } from '../../api/posts';
 import { zCommentCreate } from '../../api/schemas.gen';
 import DiscussionFrame from '../../components/Discussion/DiscussionFrame';
 import { useChapterName } from '../../components/Hub/useChapterName';
@@ -12,7 +13,8 @@ import { translate } from '../../utils/translation';
 function PostScreen({ route }) {
   const { postId } = route.params;
   const [isNewestFirst, setIsNewestFirst] = useState(false);
-  const postQuery = usePost(postId);
+  const isFocused = useIsFocused();
+  const postQuery = useLivePost(postId, isFocused);
   const commentQuery = useComments(postId, isNewestFirst);
   const creation = useCreateComment(postId);
   const chapterName = useChapterName(postQuery.data?.chapterId);
