@@ -39,6 +39,11 @@ function openInApp() {
   window.location.assign(`rostrum:/${pathname}${search}`);
 }
 
+/** Returns true while the browser's Back or Forward is being handled. */
+function isBrowserNavigating() {
+  return window.event instanceof PopStateEvent;
+}
+
 export function createBrowserServices() {
   const system = findName(SYSTEMS);
   const isPhone = system === 'iPhone' || system === 'Android';
@@ -46,6 +51,7 @@ export function createBrowserServices() {
     apiUrl: window.location.origin,
     deviceName: [findName(BROWSERS), system].filter(Boolean).join(' · '),
     openInApp: isPhone ? openInApp : undefined,
+    isBrowserNavigating,
     audioRouting,
     browser,
     clipboard,

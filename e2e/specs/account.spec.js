@@ -97,6 +97,7 @@ test('the address of a screen survives a reload', async ({ page }) => {
     path: 'settings',
   });
   await findControl(page, 'Devices').click();
+  await expect(page).toHaveURL(/settings\/devices$/);
 
   await page.reload();
 
@@ -116,6 +117,32 @@ test('the browser’s Back button returns to the previous screen', async ({
   await page.goBack();
 
   await expect(findControl(page, 'Delete account')).toBeVisible();
+});
+
+test('the browser’s Back button does not leave a form that is saving', async ({
+  page,
+}) => {
+  await openApp(page, {
+    actor: await createAccount(await createChapter()),
+    path: 'support',
+  });
+  await findControl(page, 'New request').first().click();
+  await findField(page, 'Subject').fill('Wrong chapter');
+  await findField(page, 'How can we help?').fill('Please move me.');
+  const formUrl = page.url();
+  const heldRoute = new Promise((resolve) => {
+    page.route('**/support/tickets', resolve);
+  });
+  await findControl(page, 'Send request').click();
+  const route = await heldRoute;
+
+  await page.goBack();
+  await route.abort();
+
+  await expect(
+    findText(page, 'You’re offline. Check your connection and try again.')
+  ).toBeVisible();
+  await expect(page).toHaveURL(formUrl);
 });
 
 test('signing out in one tab signs out the others', async ({

@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import { useServices } from '../../context/servicesContext';
 
-/** Disables the system's Back button and the back gesture while `isLocked`. Code can still navigate. */
+/** Disables the system's and the browser's Back, and the back gesture, while `isLocked`. Code can still navigate. */
 export function useBackLock(isLocked) {
   const navigation = useNavigation();
+  const { isBrowserNavigating } = useServices();
   useEffect(() => {
     if (!isLocked) {
       return undefined;
@@ -14,9 +16,15 @@ export function useBackLock(isLocked) {
       'hardwareBackPress',
       () => true
     );
+    const unsubscribe = navigation.addListener('beforeRemove', (event) => {
+      if (isBrowserNavigating?.()) {
+        event.preventDefault();
+      }
+    });
     return () => {
+      unsubscribe();
       subscription.remove();
       navigation.setOptions({ gestureEnabled: undefined });
     };
-  }, [navigation, isLocked]);
+  }, [navigation, isLocked, isBrowserNavigating]);
 }
