@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useChapters } from '../../api/federation';
+import { openScreen } from '../../navigation/navigationRef';
 import { useViewer } from '../../stores/session';
 import { isLeader, isStateOfficer } from '../../utils/members';
 import { translate } from '../../utils/translation';
@@ -40,6 +41,19 @@ function MemberActions({ member }) {
         icon: 'account-star-outline',
         title: translate('rosterMember.changeRole'),
         onPress: () => chooseRole(member),
+      },
+    !isOfficer &&
+      canManage &&
+      !isSuspended && {
+        icon: 'account-star-outline',
+        title: translate('rosterMember.requestRole.title'),
+        subtitle: translate('rosterMember.requestRole.subtitle'),
+        onPress: () =>
+          openScreen('NewSupportTicket', {
+            subject: translate('rosterMember.requestRole.subject', {
+              name: member.name,
+            }),
+          }),
       },
     isOfficer &&
       chapters.length > 0 && {

@@ -22,6 +22,7 @@ import { SCREEN_MARGIN } from '../../constants/layout';
 import { closeScreen, openScreen } from '../../navigation/navigationRef';
 import { showActionSheet } from '../../stores/overlays';
 import { useViewer } from '../../stores/session';
+import { canLeadChapter } from '../../utils/members';
 import { translate } from '../../utils/translation';
 import { useWideLayout } from '../../utils/useWideLayout';
 
@@ -47,8 +48,13 @@ function closeReportedProfile(member) {
   }
 }
 
-function listMemberActions(member) {
+function listMemberActions(member, viewer) {
   return [
+    canLeadChapter(viewer, member.chapterId) && {
+      icon: 'clipboard-account-outline',
+      label: translate('profile.rosterEntry'),
+      onPress: () => openScreen('RosterMember', { profileId: member.id }),
+    },
     member.friendship === 'friends' && {
       icon: 'account-minus-outline',
       label: translate('friends.remove'),
@@ -86,7 +92,7 @@ function ProfileScreen({ route }) {
           label: translate('profile.copyLink'),
           onPress: () => copyText(buildApiUrl(`/app/members/${profile.id}`)),
         },
-        ...(isOwn ? listOwnActions() : listMemberActions(profile)),
+        ...(isOwn ? listOwnActions() : listMemberActions(profile, viewer)),
       ],
     });
   }

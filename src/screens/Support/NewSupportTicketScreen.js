@@ -5,11 +5,11 @@ import TextField from '../../components/Forms/TextField';
 import { useApiForm } from '../../components/Forms/useApiForm';
 import { translate } from '../../utils/translation';
 
-function NewSupportTicketScreen({ navigation }) {
+function NewSupportTicketScreen({ navigation, route }) {
   const creation = useCreateSupportTicket();
   const form = useApiForm({
     schema: zSupportTicketCreate,
-    defaultValues: { subject: '', body: '' },
+    defaultValues: { subject: route.params?.subject ?? '', body: '' },
     async onSubmit(values) {
       const ticket = await creation.mutateAsync(values);
       navigation.replace('SupportTicket', { ticketId: ticket.id });
