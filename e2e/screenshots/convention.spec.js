@@ -175,6 +175,20 @@ test('convention editors', async ({ page }) => {
   await captureScreen(page, 'convention-manage-draft');
 });
 
+test('sell a ticket', async ({ page }) => {
+  const actor = await logInAs('camille.duval@port.example');
+  const { id } = await actor.call('GET', '/conventions/current');
+  const path = `conventions/${id}/sell?query=priya`;
+  await captureStates(page, 'sell-ticket', {
+    actor,
+    path,
+    requests: /\/profiles$/,
+  });
+  await openApp(page, { actor, path });
+  await findText(page, 'Priya Raman').click();
+  await captureScreen(page, 'sell-ticket-payment');
+});
+
 test('registrations', async ({ page }) => {
   const actor = await logInAs('camille.duval@port.example');
   const { id } = await actor.call('GET', '/conventions/current');

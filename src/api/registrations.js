@@ -6,6 +6,7 @@ import { usePagedQuery, useResourceQuery } from './queryHooks';
 import {
   zCsvFileRead,
   zPageManagedRegistrationRead,
+  zRefundProgress,
   zRegistrationRead,
   zSalesTotalsRead,
 } from './schemas.gen';
@@ -21,7 +22,7 @@ async function sendWrite(path, options) {
       ...options,
     });
   } finally {
-    refreshResources(['conventions', 'registrations']);
+    refreshResources(['conventions', 'registrations', 'attendeeDownload']);
   }
 }
 
@@ -60,6 +61,20 @@ export function recordPayment(registrationId, values) {
 
 export function refundRegistration(registrationId) {
   return sendWrite(`/registrations/${registrationId}/refund`);
+}
+
+export function sellTicket(body) {
+  return sendWrite('/registrations/sales', { body });
+}
+
+/** The server refunds one batch a request. */
+export async function refundAllRegistrations(conventionId) {
+  let progress;
+  do {
+    progress = await sendWrite(`/conventions/${conventionId}/refunds`, {
+      schema: zRefundProgress,
+    });
+  } while (progress.remainingCount > 0);
 }
 
 export function useRegistrations(conventionId, { status, query }) {

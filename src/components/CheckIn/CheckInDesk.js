@@ -2,7 +2,11 @@ import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { useServices } from '../../context/servicesContext';
+import { openScreen } from '../../navigation/navigationRef';
+import { useViewer } from '../../stores/session';
 import { resolveTypedCode, searchAttendees } from '../../utils/attendees';
+import { formatTicketCode } from '../../utils/convention';
+import { isStateOfficer } from '../../utils/members';
 import { translate } from '../../utils/translation';
 import SearchField from '../Controls/SearchField';
 import EmptyState from '../Screens/EmptyState';
@@ -23,12 +27,19 @@ const styles = StyleSheet.create({
 
 function CheckInDesk({ conventionId }) {
   const { scanner } = useServices();
+  const viewer = useViewer();
   const { query, ...list } = useAttendees(conventionId);
   const { scan, submitCode, submitCameraCode, undoScan, dismissScan } =
     useScanner(conventionId);
   const [text, setText] = useState('');
   const searchRef = useRef(null);
   const emptyKey = `checkIn.${text ? 'noMatch' : 'empty'}`;
+  const saleAction = text !== '' &&
+    isStateOfficer(viewer) && {
+      icon: 'cash-register',
+      label: translate('ticketSale.title'),
+      onPress: () => openScreen('SellTicket', { conventionId, query: text }),
+    };
 
   /** The phone goes back to its camera; the laptop back to the field that a USB scanner types in. */
   function prepareNextScan() {
@@ -45,6 +56,14 @@ function CheckInDesk({ conventionId }) {
       submitCode(code);
       prepareNextScan();
     }
+  }
+
+  function openRegistration() {
+    openScreen('Registrations', {
+      conventionId,
+      query: formatTicketCode(scan.attendee.id),
+    });
+    dismissScan();
   }
 
   function changeText(newText) {
@@ -91,12 +110,16 @@ function CheckInDesk({ conventionId }) {
               icon={text ? 'magnify' : 'ticket-outline'}
               title={translate(`${emptyKey}.title`)}
               message={translate(`${emptyKey}.message`)}
+              action={saleAction}
             />
           }
         />
         {scan && (
           <ScanResultCard
             scan={scan}
+            onTakePayment={
+              isStateOfficer(viewer) ? openRegistration : undefined
+            }
             onUndo={() => {
               undoScan();
               prepareNextScan();

@@ -56,10 +56,11 @@ function explainResult({ result, attendee, isOffline }) {
   });
 }
 
-/** The latest scan, readable at arm's length. The next scan replaces it. */
-function ScanResultCard({ scan, onUndo, onDismiss }) {
+/** The latest scan, readable at arm's length. The next scan replaces it. `onTakePayment` is for a viewer who may record payments. */
+function ScanResultCard({ scan, onUndo, onTakePayment, onDismiss }) {
   const { result, attendee } = scan;
   const { fill, text, icon } = APPEARANCES_BY_RESULT[result] ?? REFUSED;
+  const canTakePayment = result === 'unpaid' && Boolean(onTakePayment);
 
   function renderLine(variant, content) {
     return (
@@ -93,7 +94,7 @@ function ScanResultCard({ scan, onUndo, onDismiss }) {
         )}
         {renderLine('titleLarge', attendee && getDisplayName(attendee))}
         {renderLine('titleSmall', attendee && describeTicket(attendee))}
-        {renderLine('bodyLarge', explainResult(scan))}
+        {renderLine('bodyLarge', !canTakePayment && explainResult(scan))}
         {icon && (
           <View style={styles.buttons}>
             {attendee?.admission && (
@@ -102,6 +103,14 @@ function ScanResultCard({ scan, onUndo, onDismiss }) {
                 icon="undo"
                 label={translate('checkIn.undo')}
                 onPress={onUndo}
+              />
+            )}
+            {canTakePayment && (
+              <PillButton
+                tone="neutral"
+                icon="cash-check"
+                label={translate('checkIn.takePayment')}
+                onPress={onTakePayment}
               />
             )}
             <PillButton

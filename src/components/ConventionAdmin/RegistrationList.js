@@ -25,8 +25,8 @@ function describeRegistration({ ticketName, priceCents, chapterName }) {
     .join(' · ');
 }
 
-function RegistrationList({ conventionId }) {
-  const [text, setText] = useState('');
+function RegistrationList({ conventionId, initialText = '' }) {
+  const [text, setText] = useState(initialText);
   const [status, setStatus] = useState('all');
   const [openedRegistration, setOpenedRegistration] = useState(null);
   const searchText = useDebouncedValue(text.trim());

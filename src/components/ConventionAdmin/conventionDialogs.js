@@ -3,7 +3,10 @@ import {
   deleteConventionDraft,
   publishConvention,
 } from '../../api/conventions';
-import { refundRegistration } from '../../api/registrations';
+import {
+  refundAllRegistrations,
+  refundRegistration,
+} from '../../api/registrations';
 import { closeScreen } from '../../navigation/navigationRef';
 import { confirmAction, showSnackbar } from '../../stores/overlays';
 import { formatMoney } from '../../utils/convention';
@@ -55,5 +58,13 @@ export function confirmRefund({ id, profile, priceCents, paymentMethod }) {
   confirmEdit(keysByMethod[paymentMethod] ?? 'refund', {
     values: { name: getDisplayName(profile), total: formatMoney(priceCents) },
     onConfirm: () => refundRegistration(id),
+  });
+}
+
+export function confirmFullRefund({ id }, { sold, paidCents, methods }) {
+  const hasCardPayments = methods.some(({ method }) => method === 'card');
+  confirmEdit(hasCardPayments ? 'refundAllWithCards' : 'refundAll', {
+    values: { count: sold, total: formatMoney(paidCents) },
+    onConfirm: () => refundAllRegistrations(id),
   });
 }

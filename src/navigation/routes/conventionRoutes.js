@@ -10,6 +10,7 @@ import ConventionEditorScreen from '../../screens/ConventionAdmin/ConventionEdit
 import ConventionListScreen from '../../screens/ConventionAdmin/ConventionListScreen';
 import ManageConventionScreen from '../../screens/ConventionAdmin/ManageConventionScreen';
 import RegistrationsScreen from '../../screens/ConventionAdmin/RegistrationsScreen';
+import SellTicketScreen from '../../screens/ConventionAdmin/SellTicketScreen';
 import TicketTypeEditorScreen from '../../screens/ConventionAdmin/TicketTypeEditorScreen';
 import { ACCESS } from '../access';
 
@@ -43,6 +44,11 @@ const OFFICER_ROUTES = [
     name: 'Registrations',
     component: RegistrationsScreen,
     path: 'conventions/:conventionId/registrations',
+  },
+  {
+    name: 'SellTicket',
+    component: SellTicketScreen,
+    path: 'conventions/:conventionId/sell',
   },
   {
     name: 'CheckInStaff',

@@ -8,6 +8,7 @@ import ConventionCard from '../../components/ConventionAdmin/ConventionCard';
 import {
   confirmCancellation,
   confirmDraftDeletion,
+  confirmFullRefund,
   confirmPublication,
 } from '../../components/ConventionAdmin/conventionDialogs';
 import ProgramSections from '../../components/ConventionAdmin/ProgramSections';
@@ -85,6 +86,14 @@ function ManageConventionScreen({ route }) {
               }}
             />
           )}
+          {status === 'cancelled' && totals?.sold > 0 && (
+            <PillButton
+              tone="error"
+              icon="cash-refund"
+              label={translate('conventionAdmin.refundAll')}
+              onPress={() => confirmFullRefund(convention, totals)}
+            />
+          )}
           <RowGroup>
             <ListRow
               hasChevron
@@ -100,6 +109,14 @@ function ManageConventionScreen({ route }) {
               }
               onPress={() => openScreen('Registrations', params)}
             />
+            {status === 'published' && (
+              <ListRow
+                hasChevron
+                icon="cash-register"
+                title={translate('ticketSale.title')}
+                onPress={() => openScreen('SellTicket', params)}
+              />
+            )}
             <ListRow
               hasChevron
               icon="qrcode-scan"

@@ -18,7 +18,7 @@ const TAB_KEYS = ['people', 'totals'];
 const styles = StyleSheet.create({ exportButton: { marginRight: 8 } });
 
 function RegistrationsScreen({ route }) {
-  const { conventionId } = route.params;
+  const { conventionId, query } = route.params;
   const { data: convention } = useConvention({ conventionId });
   const [tabKey, setTabKey] = useState('people');
   const { saveTextFile } = useFileActions();
@@ -59,7 +59,7 @@ function RegistrationsScreen({ route }) {
       }
     >
       {tabKey === 'people' ? (
-        <RegistrationList conventionId={conventionId} />
+        <RegistrationList conventionId={conventionId} initialText={query} />
       ) : (
         <SalesTotals conventionId={conventionId} />
       )}
