@@ -36,7 +36,8 @@ const styles = StyleSheet.create({
   },
   text: { textAlign: 'center' },
   buttons: {
-    alignSelf: 'stretch',
+    width: '100%',
+    maxWidth: 400,
     flexDirection: 'row',
     gap: 8,
     marginTop: 12,

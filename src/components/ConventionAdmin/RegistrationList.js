@@ -6,11 +6,13 @@ import { SCREEN_MARGIN } from '../../constants/layout';
 import { formatPrice } from '../../utils/convention';
 import { translate } from '../../utils/translation';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
+import { useWideLayout } from '../../utils/useWideLayout';
 import ChipRow from '../Controls/ChipRow';
 import FilterChip from '../Controls/FilterChip';
 import SearchField from '../Controls/SearchField';
 import RegistrationTag from '../Convention/RegistrationTag';
 import MemberRow from '../Lists/MemberRow';
+import RowColumns from '../Lists/RowColumns';
 import EmptyState from '../Screens/EmptyState';
 import PagedList from '../Screens/PagedList';
 import RegistrationDialog from './RegistrationDialog';
@@ -19,13 +21,27 @@ const styles = StyleSheet.create({
   search: { marginHorizontal: SCREEN_MARGIN, marginTop: 12, marginBottom: 4 },
 });
 
-function describeRegistration({ ticketName, priceCents, chapterName }) {
-  return [ticketName, formatPrice(priceCents), chapterName]
-    .filter(Boolean)
-    .join(' · ');
+function describeTicket({ ticketName, priceCents }) {
+  return `${ticketName} · ${formatPrice(priceCents)}`;
+}
+
+function getRowProps(registration, isWide) {
+  const { chapterName } = registration;
+  const ticket = describeTicket(registration);
+  const tag = <RegistrationTag registration={registration} />;
+  return isWide
+    ? {
+        subtitle: chapterName,
+        accessory: <RowColumns text={ticket}>{tag}</RowColumns>,
+      }
+    : {
+        subtitle: [ticket, chapterName].filter(Boolean).join(' · '),
+        accessory: tag,
+      };
 }
 
 function RegistrationList({ conventionId, initialText = '' }) {
+  const isWide = useWideLayout();
   const [text, setText] = useState(initialText);
   const [status, setStatus] = useState('all');
   const [openedRegistration, setOpenedRegistration] = useState(null);
@@ -55,8 +71,7 @@ function RegistrationList({ conventionId, initialText = '' }) {
         renderItem={(registration) => (
           <MemberRow
             profile={registration.profile}
-            subtitle={describeRegistration(registration)}
-            accessory={<RegistrationTag registration={registration} />}
+            {...getRowProps(registration, isWide)}
             onPress={() => setOpenedRegistration(registration)}
           />
         )}

@@ -8,7 +8,7 @@ import ScrollContent from './ScrollContent';
 const PAGE_MAX_WIDTH = 1040;
 
 const styles = StyleSheet.create({
-  content: { gap: 24, paddingHorizontal: 24, paddingTop: 18 },
+  content: { gap: 24, paddingTop: 18 },
   hero: { borderRadius: RADII.sheet, overflow: 'hidden' },
   toolbar: { position: 'absolute', top: 8, left: 4, right: 4 },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: 32 },

@@ -23,7 +23,10 @@ import { openScreen } from '../../navigation/navigationRef';
 import { formatMoney, getConventionStatus } from '../../utils/convention';
 import { translate } from '../../utils/translation';
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({
+  publishButton: { flex: 1, maxWidth: 400, marginLeft: 'auto' },
+  destructiveButton: { alignSelf: 'center', marginTop: 12 },
+});
 
 function lacksPaymentInstructions(convention) {
   return (
@@ -59,7 +62,7 @@ function ManageConventionScreen({ route }) {
                 icon="bullhorn-outline"
                 label={translate('conventionAdmin.publish')}
                 onPress={() => confirmPublication(convention)}
-                style={styles.button}
+                style={styles.publishButton}
               />
             </ScreenFooter>
           )
@@ -136,6 +139,7 @@ function ManageConventionScreen({ route }) {
               tone="error"
               label={translate('conventionAdmin.deleteDraft')}
               onPress={() => confirmDraftDeletion(convention)}
+              style={styles.destructiveButton}
             />
           )}
           {status === 'published' && (
@@ -143,6 +147,7 @@ function ManageConventionScreen({ route }) {
               tone="error"
               label={translate('conventionAdmin.cancel')}
               onPress={() => confirmCancellation(convention)}
+              style={styles.destructiveButton}
             />
           )}
         </ScrollContent>
