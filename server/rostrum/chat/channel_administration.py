@@ -12,7 +12,7 @@ from rostrum.chat.membership import add_members, publish_channel_change
 from rostrum.chat.models import Channel, ChannelKind
 from rostrum.context import Context
 from rostrum.errors import ConflictError, ForbiddenError, NotFoundError
-from rostrum.members.directory import IS_APPROVED
+from rostrum.members.filters import IS_APPROVED
 from rostrum.members.models import Profile
 from rostrum.realtime import topics
 from rostrum.realtime.publishing import publish_invalidation

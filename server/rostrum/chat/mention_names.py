@@ -7,7 +7,7 @@ from sqlalchemy import select
 from rostrum.chat.message_text import MENTION_PATTERN, list_mentioned_ids
 from rostrum.context import Context
 from rostrum.members.anonymization import FORMER_MEMBER
-from rostrum.members.directory import IS_APPROVED
+from rostrum.members.filters import IS_APPROVED
 from rostrum.members.models import Profile
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import Text, cast, func, literal_column, or_, select
 
 from rostrum.chat.message_models import WORD_SEPARATORS
 from rostrum.context import Context
-from rostrum.members.directory import IS_APPROVED
+from rostrum.members.filters import IS_APPROVED
 from rostrum.members.models import Profile
 
 # The trigram index on names cannot serve a shorter word.

@@ -44,7 +44,6 @@ def select_registrations_with_admission() -> Select[Registration, Scan]:
         .options(
             joinedload(Registration.ticket_type),
             joinedload(Registration.profile).joinedload(Profile.chapter),
-            joinedload(Scan.staff),
         )
     )
 

@@ -12,14 +12,13 @@ from rostrum.friends.blocks import match_profiles_blocked_by
 from rostrum.friends.schemas import FriendshipState
 from rostrum.friends.states import select_friendship_states
 from rostrum.members.directory_schemas import DirectoryPage, MemberRead
-from rostrum.members.filters import IS_ACTIVE, match_name
-from rostrum.members.models import Profile, Role, Status
+from rostrum.members.filters import IS_ACTIVE, IS_APPROVED, match_name
+from rostrum.members.models import Profile, Role
 from rostrum.members.presentation import build_profile, build_profile_summary
 from rostrum.members.schemas import ProfileSummary
 from rostrum.moderation.visibility import match_visible_to
 from rostrum.pagination import Page, PageRequest, fetch_page
 
-IS_APPROVED = Profile.status.in_([Status.ACTIVE, Status.SUSPENDED])
 SELECT_SUMMARY_COLUMNS = select(Profile.id, Profile.name, Profile.role, Profile.avatar_id).where(
     Profile.id == any_(bindparam("ids", type_=ARRAY(Uuid))), IS_APPROVED
 )

@@ -8,6 +8,7 @@ from rostrum.members.models import Profile, Role, Status
 from rostrum.text_search import match_words
 
 IS_ACTIVE = Profile.status == Status.ACTIVE
+IS_APPROVED = Profile.status.in_([Status.ACTIVE, Status.SUSPENDED])
 IS_STATE_OFFICER = and_(IS_ACTIVE, Profile.role == Role.STATE_OFFICER)
 
 

@@ -8,10 +8,9 @@ from rostrum.accounts.authentication import require_active_status
 from rostrum.context import Context
 from rostrum.errors import ForbiddenError, NotFoundError
 from rostrum.members.applicants import match_profiles_led_by
-from rostrum.members.models import Profile, Role, Status
+from rostrum.members.filters import IS_APPROVED
+from rostrum.members.models import Profile, Role
 from rostrum.members.state_officers import lock_leadership
-
-IS_APPROVED = Profile.status.in_([Status.ACTIVE, Status.SUSPENDED])
 
 
 def match_roster(leader: Profile) -> ColumnElement[bool]:

@@ -7,9 +7,9 @@ from sqlalchemy import ColumnElement, and_, delete, exists, func, select
 from rostrum.chapters.models import Chapter
 from rostrum.context import Context
 from rostrum.errors import NotFoundError
+from rostrum.members.filters import IS_APPROVED
 from rostrum.members.models import Profile
 from rostrum.pagination import Page, PageRequest, fetch_page
-from rostrum.roster.access import IS_APPROVED
 from rostrum.roster.models import Invitation
 from rostrum.roster.publishing import publish_roster_change
 from rostrum.roster.schemas import InvitationRead
