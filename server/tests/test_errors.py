@@ -1,6 +1,7 @@
 import pytest
 
 from rostrum.middleware import MAX_JSON_BYTES
+from rostrum.pagination import MAX_PAGE_SIZE
 from tests.support.clients import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -28,6 +29,12 @@ async def test_malformed_body_gets_a_client_error(member, body):
     response = await member.patch("/me", content=body, headers=JSON_HEADERS)
 
     assert response.status_code in (400, 422)
+
+
+async def test_oversized_page_is_refused(member):
+    response = await member.get("/profiles", params={"limit": MAX_PAGE_SIZE + 1})
+
+    assert get_error(response) == (422, "invalid_input")
 
 
 async def test_malformed_cursor_is_refused(member):

@@ -10,6 +10,7 @@ from rostrum.errors import RateLimitError
 from rostrum.jobs import run_job
 from rostrum.logs import summarize_exception
 from rostrum.throttle import MAX_CALLS_PER_WINDOW, WINDOW_SECONDS, Throttle
+from tests.support.clients import get_error
 
 
 async def test_responses_carry_the_security_headers(visitor):
@@ -77,3 +78,16 @@ def test_call_limit_resets_in_the_next_window(clock):
     throttle.count_call(session_id)
 
     assert throttle.call_counts[session_id] == 1
+
+
+async def test_call_limit_applies_to_requests(member, monkeypatch):
+    monkeypatch.setattr("rostrum.throttle.MAX_CALLS_PER_WINDOW", 0)
+
+    assert get_error(await member.get("/me")) == (429, "rate_limited")
+
+
+async def test_call_limit_applies_to_socket_events(member, monkeypatch):
+    socket = await member.connect_socket()
+    monkeypatch.setattr("rostrum.throttle.MAX_CALLS_PER_WINDOW", 0)
+
+    assert (await socket.send_event("ping"))["code"] == "rate_limited"

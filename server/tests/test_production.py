@@ -1,7 +1,8 @@
 """The production commands, run as an operator runs them."""
 
 import asyncio
-from contextlib import AsyncExitStack
+from contextlib import AsyncExitStack, closing
+from urllib.parse import urlsplit
 
 import pytest
 
@@ -91,6 +92,28 @@ async def test_members_on_two_processes_see_each_others_messages(environment, me
         for socket in sockets:
             events = [await socket.wait_for_event("message.new") for _ in sockets]
             assert [event["message"]["text"] for event in events] == ["From 0", "From 1"]
+
+
+async def test_running_request_finishes_after_sigterm(environment, member):
+    body = b'{"bio": "Treasurer"}'
+    head = (
+        f"PATCH /me HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer {member.token}\r\n"
+        f"Content-Type: application/json\r\nContent-Length: {len(body)}\r\n"
+        "Expect: 100-continue\r\n\r\n"
+    )
+    async with run_production_server(environment) as (url, process):
+        socket = await member.connect_socket(url)
+        reader, writer = await asyncio.open_connection("127.0.0.1", urlsplit(url).port)
+        with closing(writer):
+            writer.write(head.encode())
+            # "100 Continue" confirms that the request has started. Shutdown closes sockets first.
+            await reader.readuntil(b"\r\n\r\n")
+            process.terminate()
+            await socket.wait_for_close()
+
+            writer.write(body)
+
+            assert await reader.readline() == b"HTTP/1.1 200 OK\r\n"
 
 
 async def test_magic_link_is_sent_over_smtp(environment, visitor):

@@ -62,6 +62,12 @@ async def test_last_seat_is_sold_once(factory, one_seat_convention):
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
 
 
+async def test_concurrent_sales_give_a_member_one_ticket(convention, member):
+    responses = await asyncio.gather(*(sell_ticket(convention, member) for _ in range(3)))
+
+    assert sorted(response.status_code for response in responses) == [200, 409, 409]
+
+
 async def test_ticket_holder_is_refused(convention, member):
     await convention.buy_ticket(member)
 

@@ -2,12 +2,14 @@ from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
+from websockets import frames
 
 from rostrum.members.models import Status
 from rostrum.realtime import topics
 from rostrum.realtime.protocol import CloseCode
 from rostrum.realtime.publishing import publish_invalidation
 from rostrum.realtime.subscriber import MAX_QUEUED_EVENTS, Subscriber
+from rostrum.serving import MAX_FRAME_BYTES
 from tests.support.server import wait_until
 
 
@@ -26,6 +28,15 @@ async def test_malformed_frame_closes_the_socket(member, frame):
     await socket.connection.send(frame)
 
     assert await socket.wait_for_close() == CloseCode.PROTOCOL_ERROR
+
+
+async def test_oversized_frame_is_refused_before_its_payload_arrives(member):
+    socket = await member.connect_socket()
+    frame = frames.Frame(frames.Opcode.TEXT, b"x" * (MAX_FRAME_BYTES + 1)).serialize(mask=True)
+
+    socket.connection.transport.write(frame[:100])
+
+    assert await socket.wait_for_close() == frames.CloseCode.MESSAGE_TOO_BIG
 
 
 async def test_unknown_event_gets_a_coded_error(member):
