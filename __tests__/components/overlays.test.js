@@ -53,3 +53,29 @@ test('a snackbar stays above the keyboard', async () => {
       .bottom
   ).toBeGreaterThan(300);
 });
+
+describe('the snackbar’s timer', () => {
+  const onClose = jest.fn();
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    onClose.mockClear();
+    renderOverlay(<ThemedSnackbar message="Saved" onClose={onClose} />);
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('closes it once', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('stops when it is unmounted', async () => {
+    screen.unmount();
+
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+});

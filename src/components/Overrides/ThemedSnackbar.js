@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
@@ -28,11 +29,19 @@ function ThemedSnackbar({ message, action, isError, onClose }) {
     state.isVisible ? state.height : 0
   );
   useAnnouncement(message);
+
+  // Paper starts its own timer from an animation callback, which can run after unmounting.
+  const closeSnackbar = useEffectEvent(onClose);
+  useEffect(() => {
+    const timer = setTimeout(() => closeSnackbar(), DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Portal>
       <Snackbar
         visible
-        duration={DURATION_MS}
+        duration={Infinity}
         action={action}
         onDismiss={onClose}
         elevation={0}
