@@ -56,8 +56,9 @@ export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+/** A failing `toBeNull` would print the element's whole fiber tree on each poll, which takes seconds. */
 export function waitForAbsence(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
 
 export async function pressDialogButton(title, name) {

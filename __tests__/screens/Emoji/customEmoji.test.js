@@ -28,7 +28,9 @@ async function openForm(pickedFile = createPickedFile()) {
 async function uploadPickedImage() {
   await pressControl('Choose Image');
   await screen.findByRole('button', { name: 'Change Image' });
-  await waitFor(() => expect(screen.queryByLabelText('Uploading')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Uploading')).not.toBeOnTheScreen()
+  );
 }
 
 beforeAll(async () => {

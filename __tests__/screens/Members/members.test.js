@@ -147,7 +147,9 @@ test('an applicant sets a profile photo', async () => {
 
   await pressControl('Profile photo');
   await screen.findByLabelText('Remove Profile photo');
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen()
+  );
   await pressControl('Save');
 
   await screen.findByText('Your profile is saved');

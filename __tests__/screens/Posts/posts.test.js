@@ -32,7 +32,7 @@ describe('editor', () => {
     await pressControl('Photo, Choose an image');
     await screen.findByText('Change');
     await waitFor(() =>
-      expect(screen.queryByLabelText('Uploading')).toBeNull()
+      expect(screen.queryByLabelText('Uploading')).not.toBeOnTheScreen()
     );
 
     await pressControl('Post');
