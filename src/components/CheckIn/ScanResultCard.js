@@ -7,6 +7,7 @@ import { translate } from '../../utils/translation';
 import PillButton from '../Controls/PillButton';
 import GlyphIcon from '../Display/GlyphIcon';
 import ThemedText from '../Display/ThemedText';
+import PinnedBar from '../Screens/PinnedBar';
 import { describeAdmission, describeTicket } from './describeScan';
 
 // The dark theme's pastel red and green are too alike at a glance.
@@ -80,7 +81,7 @@ function ScanResultCard({ scan, onUndo, onTakePayment, onDismiss }) {
 
   return (
     <ThemeProvider theme={LIGHT_THEME}>
-      <View
+      <PinnedBar
         role="alert"
         style={[styles.card, { backgroundColor: colors[fill] }]}
       >
@@ -122,7 +123,7 @@ function ScanResultCard({ scan, onUndo, onTakePayment, onDismiss }) {
             />
           </View>
         )}
-      </View>
+      </PinnedBar>
     </ThemeProvider>
   );
 }
