@@ -15,12 +15,11 @@ import MessageRow from '../Messages/MessageRow';
 import ConversationIntro from './ConversationIntro';
 import PageStatus from './PageStatus';
 import { useBottomAnchor } from './useBottomAnchor';
+import { useViewportFill } from './useViewportFill';
 
 const HIGHLIGHT_DURATION_MS = 2500;
 // Leaves some of the preceding messages in view above a jump's target.
 const TARGET_OFFSET = { viewOffset: -120 };
-// FlashList's default on phones. Its default in a browser is twice as large.
-const DRAW_DISTANCE = 250;
 // Pooled rows stay mounted, and each older page renders all of them again.
 const MAX_POOLED_ROW_COUNT = 2;
 const INTRO_ROW = { key: 'intro' };
@@ -74,6 +73,11 @@ function MessageList({
       isEndLoaded: !newer.hasPage,
       onScrolledUpChange,
     });
+  const fillProps = useViewportFill({
+    listRef,
+    startsAtEnd: start.index < 0,
+    lastIndex: data.length - 1,
+  });
 
   const scrollToTarget = useEffectEvent(() => {
     const index = findRowIndex(data, target?.sequence);
@@ -137,7 +141,7 @@ function MessageList({
       keyExtractor={(row) => row.key}
       getItemType={getRowType}
       renderItem={renderRow}
-      drawDistance={DRAW_DISTANCE}
+      {...fillProps}
       maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       contentContainerStyle={isWide && styles.wideContent}
       {...(start.index >= 0 && {
