@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SCREEN_MARGIN } from '../../constants/layout';
 import { useServices } from '../../context/servicesContext';
 import { openScreen } from '../../navigation/navigationRef';
@@ -28,6 +29,7 @@ const styles = StyleSheet.create({
 function CheckInDesk({ conventionId }) {
   const { scanner } = useServices();
   const viewer = useViewer();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { query, ...list } = useAttendees(conventionId);
   const { scan, submitCode, submitCameraCode, undoScan, dismissScan } =
     useScanner(conventionId);
@@ -77,7 +79,7 @@ function CheckInDesk({ conventionId }) {
         <View style={styles.controls}>
           <CheckInSummary conventionId={conventionId} {...list} />
           {scanner && (
-            <View style={text !== '' && styles.hidden}>
+            <View style={(text !== '' || isKeyboardVisible) && styles.hidden}>
               <ScannerPanel onScan={submitCameraCode} />
             </View>
           )}
