@@ -30,6 +30,10 @@ const DEV_CODE = {
   regex: '^\\..*/dev/',
   message: 'Production code must not import dev/.',
 };
+const JSX_SPACE = {
+  selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+  message: "{' '} is a text node, which a View cannot render on the phone.",
+};
 
 // What Hermes and React Native provide. URL and crypto are left out on purpose: React Native's URL
 // accepts malformed input, and it has no crypto.
@@ -96,6 +100,7 @@ export default [
     rules: {
       ...restrictImports(NATIVE_LIBRARIES, ADAPTERS, DEV_CODE),
       'no-console': 'error',
+      'no-restricted-syntax': ['error', JSX_SPACE],
     },
   },
   { files: ['index.js', 'src/native/**'], rules: restrictImports(DEV_CODE) },

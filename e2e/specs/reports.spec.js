@@ -128,23 +128,34 @@ const SCREENS = {
   },
 };
 
+/** Opens the screen that shows the result of `createContent`, and resolves to its type and id. */
+async function openContent(page, createContent) {
+  const [targetType, targetId, path] = await createContent();
+  await openApp(page, { actor: member, path });
+  await expect(findAnyText(page)).not.toHaveCount(0);
+  return [targetType, targetId];
+}
+
 for (const [name, createContent] of Object.entries(SCREENS)) {
-  test(`reported content leaves and returns to ${name} while it is open`, async ({
+  test(`a dismissed report restores its content to ${name}`, async ({
     page,
   }) => {
-    const [targetType, targetId, path] = await createContent();
-    await openApp(page, { actor: member, path });
-    await expect(findAnyText(page)).not.toHaveCount(0);
-
+    const [targetType, targetId] = await openContent(page, createContent);
     await fileReport(member, targetType, targetId);
     await expect(findAnyText(page)).toHaveCount(0);
 
     const [{ id }] = (await president.call('GET', '/report-cases')).items;
     const decision = { action: 'dismiss' };
     await president.call('POST', `/report-cases/${id}/decision`, decision);
+
     await expect(findAnyText(page)).not.toHaveCount(0);
+  });
+
+  test(`three reports remove content from ${name}`, async ({ page }) => {
+    const [targetType, targetId] = await openContent(page, createContent);
 
     await fileThreeReports(targetType, targetId);
+
     await expect(findAnyText(page)).toHaveCount(0);
   });
 }

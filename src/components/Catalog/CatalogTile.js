@@ -10,7 +10,7 @@ import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: 7 },
-  wideTile: { minWidth: '33%' },
+  largeTextTile: { flexBasis: '33%' },
   icon: { alignItems: 'center', justifyContent: 'center' },
   square: { width: 48, height: 48, borderRadius: RADII.card },
   circle: { width: 56, height: 56, borderRadius: RADII.pill, borderWidth: 1 },
@@ -32,7 +32,7 @@ function CatalogTile({ entry, tone, style }) {
     <PressableSurface
       aria-label={addCountToLabel(entry.label, entry.count)}
       onPress={entry.onPress}
-      style={[styles.tile, isTextLarge && styles.wideTile, style]}
+      style={[styles.tile, isTextLarge && styles.largeTextTile, style]}
     >
       <View style={[styles.icon, shape]}>
         <GlyphIcon

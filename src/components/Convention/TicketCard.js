@@ -36,15 +36,14 @@ const styles = StyleSheet.create({
   },
   titleRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
   title: { flex: 1 },
-  fields: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: 14,
+  // Separate from `fields`: Yoga resolves a field's `minWidth` against the space around its row.
+  details: {
     paddingLeft: 20,
     paddingRight: 8,
     paddingTop: 20,
     paddingBottom: 12,
   },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14 },
   perforation: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -108,24 +107,26 @@ function TicketCard({ convention }) {
             {!isTextLarge && <HemicycleArt width={92} palette="gold" />}
           </View>
         </View>
-        <View style={styles.fields}>
-          <TicketField
-            label={translate('ticket.attendee')}
-            value={viewer.name}
-          />
-          <TicketField
-            label={translate('ticket.chapter')}
-            value={viewer.chapter.name}
-          />
-          <TicketField
-            label={translate('ticket.type')}
-            value={registration.ticketName}
-          />
-          <TicketField
-            label={translate('ticket.total')}
-            value={formatMoney(registration.priceCents)}
-            tag={<RegistrationTag registration={registration} />}
-          />
+        <View style={styles.details}>
+          <View style={styles.fields}>
+            <TicketField
+              label={translate('ticket.attendee')}
+              value={viewer.name}
+            />
+            <TicketField
+              label={translate('ticket.chapter')}
+              value={viewer.chapter.name}
+            />
+            <TicketField
+              label={translate('ticket.type')}
+              value={registration.ticketName}
+            />
+            <TicketField
+              label={translate('ticket.total')}
+              value={formatMoney(registration.priceCents)}
+              tag={<RegistrationTag registration={registration} />}
+            />
+          </View>
         </View>
         <View aria-hidden style={styles.perforation}>
           <View style={styles.notch} />

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import ThemedText from '../Display/ThemedText';
 
 const styles = StyleSheet.create({
-  // Half a row, or as much of it as a long value needs.
-  field: { minWidth: '50%', maxWidth: '100%', gap: 3, paddingRight: 12 },
+  // Half a row less a margin for rounding, or as much of it as a long value needs.
+  field: { minWidth: '49.9%', maxWidth: '100%', gap: 3, paddingRight: 12 },
   value: {
     flexDirection: 'row',
     flexWrap: 'wrap',

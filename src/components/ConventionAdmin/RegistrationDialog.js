@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   tag: { alignItems: 'flex-start' },
   facts: { gap: 6, padding: 12, borderRadius: RADII.input },
   fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
-  value: { flexGrow: 1, flexShrink: 1, minWidth: 0, textAlign: 'right' },
+  value: { flexGrow: 1, minWidth: 0, textAlign: 'right' },
 });
 
 function listFacts(registration) {

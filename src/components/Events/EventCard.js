@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
-  time: { flexGrow: 1, flexShrink: 1 },
+  time: { flexGrow: 1 },
 });
 
 function EventCard({ event, style }) {

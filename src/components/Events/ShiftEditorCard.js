@@ -14,7 +14,7 @@ const STEP_BUTTON_PROPS = { fill: 'surfaceVariant', size: 36, iconSize: 20 };
 
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 12, paddingTop: 18 },
-  timeRow: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16, gap: 8 },
+  timeRow: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16, columnGap: 8 },
   timeColumn: { gap: 16 },
   time: { flex: 1 },
   stacked: { minWidth: '100%' },

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 4,
   },
-  wideSummary: { minWidth: '100%' },
+  stackedSummary: { minWidth: '100%' },
   text: { flexShrink: 1 },
   button: { minWidth: 112, paddingHorizontal: 10 },
   overlap: { paddingBottom: 4 },
@@ -101,7 +101,7 @@ function ShiftRow({ event, slot }) {
           onPress={() =>
             openScreen('EventAttendees', { eventId: event.id, slotId: slot.id })
           }
-          style={[styles.summary, isTextLarge && styles.wideSummary]}
+          style={[styles.summary, isTextLarge && styles.stackedSummary]}
         >
           <View style={styles.text}>
             <ThemedText variant="titleSmall">{time}</ThemedText>

@@ -4,7 +4,7 @@ import { useLargeText } from '../../utils/useLargeText';
 import DateTimeBox from './DateTimeBox';
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16, gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16, columnGap: 8 },
   date: { flex: 6 },
   time: { flex: 5 },
   stacked: { minWidth: '100%' },

@@ -24,19 +24,11 @@ const styles = StyleSheet.create({
 });
 
 /** Looks like a TextField, shows `valueText`, and opens a picker through `onPress`. */
-function PickerField({
-  label,
-  valueText,
-  icon = 'chevron-down',
-  error,
-  hint,
-  onPress,
-  style,
-}) {
+function PickerField({ label, valueText, error, hint, onPress }) {
   const { colors } = useTheme();
   const labelColor = error ? 'error' : 'onSurfaceVariant';
   return (
-    <View style={style}>
+    <View>
       <PressableSurface
         isRow
         aria-label={valueText ? `${label}, ${valueText}` : label}
@@ -66,7 +58,7 @@ function PickerField({
         >
           {valueText || label}
         </ThemedText>
-        <GlyphIcon name={icon} size={22} />
+        <GlyphIcon name="chevron-down" size={22} />
       </PressableSurface>
       <FieldMessage error={error} hint={hint} />
     </View>

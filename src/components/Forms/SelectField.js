@@ -4,7 +4,7 @@ import OptionSheet from '../Dialogs/OptionSheet';
 import PickerField from './PickerField';
 
 /** A form field that picks one of `options`, each `{value, label, description}`, from a sheet. */
-function SelectField({ form, name, label, options, hint, style }) {
+function SelectField({ form, name, label, options, hint }) {
   const { field, fieldState } = useController({ control: form.control, name });
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -17,7 +17,6 @@ function SelectField({ form, name, label, options, hint, style }) {
         error={fieldState.error}
         hint={hint}
         onPress={() => setIsOpen(true)}
-        style={style}
       />
       <OptionSheet
         isVisible={isOpen}

@@ -62,7 +62,6 @@ function TextField({
   hint,
   lineCount,
   nextName,
-  background = 'surface',
   style,
   ...props
 }) {
@@ -105,7 +104,7 @@ function TextField({
         outlineStyle={styles.outline}
         style={[
           !lineCount && styles.singleLine,
-          { backgroundColor: colors[background] },
+          { backgroundColor: colors.surface },
         ]}
         right={
           isPassword && (

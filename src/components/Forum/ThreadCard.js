@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   unreadDot: { width: 8, height: 8, borderRadius: RADII.pill },
   title: { marginTop: 8, marginBottom: 2 },
   footer: { marginTop: 10 },
-  author: { flexGrow: 1, flexShrink: 1, maxWidth: '85%', marginLeft: 2 },
+  author: { flexGrow: 1, maxWidth: '85%', marginLeft: 2 },
 });
 
 function ThreadCard({ thread }) {

@@ -12,7 +12,9 @@ function MemberRow({ profile, style, ...props }) {
     <ListRow
       leading={<MemberAvatar profile={profile} />}
       title={getDisplayName(profile)}
-      accessory={props.trailing === undefined && <RoleTag role={profile?.role} />}
+      accessory={
+        props.trailing === undefined && <RoleTag role={profile?.role} />
+      }
       style={[styles.row, style]}
       {...props}
     />

@@ -74,7 +74,6 @@ function ImageField({
   form,
   name,
   label,
-  hint,
   shape = 'wide',
   initialUrl,
   placeholder,
@@ -192,7 +191,7 @@ function ImageField({
           </View>
         )}
       </View>
-      <FieldMessage error={field.error} hint={hint} />
+      <FieldMessage error={field.error} />
     </View>
   );
 }

@@ -74,7 +74,6 @@ function CaseActions({ reportCase }) {
   return (
     <View style={styles.row}>
       <ButtonRow maxButtonWidth={190} style={styles.buttons}>
-        {' '}
         <PillButton
           isSmall
           tone="neutral"
@@ -89,7 +88,7 @@ function CaseActions({ reportCase }) {
           onPress={() => confirmDecision('remove')}
           style={styles.button}
         />
-      </ButtonRow>{' '}
+      </ButtonRow>
       {menuActions.length > 0 && (
         <IconAction
           icon="dots-horizontal"

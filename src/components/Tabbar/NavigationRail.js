@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   account: { alignItems: 'center', gap: 16 },
 });
 
-/** The wide layout's replacement for the tab bar. It scrolls on a phone in landscape. */
+/** The wide layout's replacement for the tab bar. It scrolls in a short window. */
 function NavigationRail({ selectedTabName }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
