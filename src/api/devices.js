@@ -16,3 +16,10 @@ export function useSignOutDevice() {
     mutationFn: (deviceId) => sendRequest('DELETE', `/me/devices/${deviceId}`),
   });
 }
+
+export function useSignOutOtherDevices() {
+  return useResourceMutation({
+    resources: ['devices'],
+    mutationFn: () => sendRequest('DELETE', '/me/other-devices'),
+  });
+}

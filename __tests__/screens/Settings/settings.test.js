@@ -158,6 +158,19 @@ test('another device is signed out from the list', async () => {
   await expect(member.call('GET', '/me')).rejects.toThrow('401');
 });
 
+test('all other devices are signed out at once', async () => {
+  await renderApp({
+    actor: await logInAs(member.profile.email),
+    path: 'settings/devices',
+  });
+  await pressControl('Sign out all other devices');
+
+  await pressDialogButton('Sign out everywhere else?', 'Sign out');
+
+  await screen.findByText('Your other devices are signed out');
+  await expect(member.call('GET', '/me')).rejects.toThrow('401');
+});
+
 test('the email changes once its code is entered', async () => {
   const email = createUniqueEmail();
   await renderApp({ actor: member, path: 'settings/email' });

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from rostrum.accounts.authentication import Caller
 from rostrum.accounts.models import AuthSession
 from rostrum.accounts.schemas import DeviceRead
-from rostrum.accounts.sessions import revoke_sessions
+from rostrum.accounts.sessions import revoke_other_sessions, revoke_sessions
 from rostrum.context import Context
 from rostrum.errors import NotFoundError
 from rostrum.members.models import Profile
@@ -40,3 +40,8 @@ async def sign_out_device(context: Context, viewer: Profile, device_id: UUID) ->
         raise NotFoundError("Device", device_id)
     await revoke_sessions(context, AuthSession.id == device_id)
     await publish_invalidation(context, [topics.get_profile_topic(viewer.id)], "devices")
+
+
+async def sign_out_other_devices(context: Context, caller: Caller) -> None:
+    await revoke_other_sessions(context, caller)
+    await publish_invalidation(context, [topics.get_profile_topic(caller.profile.id)], "devices")

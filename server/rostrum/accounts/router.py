@@ -130,3 +130,8 @@ async def sign_out_device(
     context: RequestContext, viewer: SignedInProfile, device_id: UUID
 ) -> None:
     await devices.sign_out_device(context, viewer, device_id)
+
+
+@open_router.delete("/me/other-devices", status_code=204)
+async def sign_out_other_devices(context: RequestContext, caller: SignedInCaller) -> None:
+    await devices.sign_out_other_devices(context, caller)

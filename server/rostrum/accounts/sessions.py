@@ -69,6 +69,12 @@ async def revoke_sessions(context: Context, *conditions: ColumnElement[bool]) ->
     await close_sockets(context, session_topics, CloseCode.UNAUTHORIZED)
 
 
+async def revoke_other_sessions(context: Context, caller: Caller) -> None:
+    await revoke_sessions(
+        context, AuthSession.profile_id == caller.profile.id, AuthSession.id != caller.session_id
+    )
+
+
 async def log_out(context: Context, caller: Caller) -> None:
     await revoke_sessions(context, AuthSession.id == caller.session_id)
     await publish_invalidation(context, [topics.get_profile_topic(caller.profile.id)], "devices")
@@ -104,7 +110,5 @@ async def change_password(context: Context, caller: Caller, request: PasswordUpd
     )
     if session_id is None:
         raise UnauthorizedError("unauthorized", "The session was revoked")
-    await revoke_sessions(
-        context, AuthSession.profile_id == profile.id, AuthSession.id != caller.session_id
-    )
+    await revoke_other_sessions(context, caller)
     await publish_invalidation(context, [topics.get_profile_topic(profile.id)], "me", "devices")

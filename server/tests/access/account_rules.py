@@ -68,6 +68,7 @@ RULES = [
     ),
     Rule("GET /me/devices", SIGNED_IN),
     Rule("DELETE /me/devices/{device_id}", OWNER),
+    Rule("DELETE /me/other-devices", SIGNED_IN),
     Rule("PUT /me/push-token", SIGNED_IN, {"token": "token", "platform": "ios"}),
     Rule(
         "POST /me/application",

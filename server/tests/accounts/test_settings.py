@@ -67,3 +67,17 @@ async def test_device_of_another_member_cannot_be_signed_out(member, president):
     response = await president.delete(f"/me/devices/{await find_current_device_id(member)}")
 
     assert get_error(response) == (404, "not_found")
+
+
+async def test_signing_out_other_devices_keeps_only_the_current_one(factory, member):
+    await factory.log_in_again(member)
+
+    await member.delete("/me/other-devices")
+
+    assert [device["isCurrent"] for device in await member.list_items("/me/devices")] == [True]
+
+
+async def test_signing_out_other_devices_does_not_affect_another_member(member, president):
+    await member.delete("/me/other-devices")
+
+    assert (await president.get("/me")).status_code == 200
