@@ -4,11 +4,13 @@ from datetime import timedelta
 
 from rostrum.clock import get_current_time
 
+# Read once, so that the times of a test that runs across midnight stay on one day.
+START_OF_DAY = get_current_time().replace(hour=0, minute=0, second=0, microsecond=0)
+
 
 def get_time(hour, day_offset=2):
-    """Return `hour` UTC on the day that is `day_offset` days from now."""
-    midnight = get_current_time().replace(hour=0, minute=0, second=0, microsecond=0)
-    return (midnight + timedelta(days=day_offset, hours=hour)).isoformat()
+    """Return `hour` UTC on the day that is `day_offset` days after `START_OF_DAY`."""
+    return (START_OF_DAY + timedelta(days=day_offset, hours=hour)).isoformat()
 
 
 def build_slot(start_hour, end_hour, max_volunteers=2):
