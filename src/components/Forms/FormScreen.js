@@ -5,6 +5,7 @@ import { useViewer } from '../../stores/session';
 import { translate } from '../../utils/translation';
 import { useWideLayout } from '../../utils/useWideLayout';
 import BrandFrame from '../Auth/BrandFrame';
+import OfflineBanner from '../Screens/OfflineBanner';
 import ScreenFrame from '../Screens/ScreenFrame';
 import ScreenHeader from '../Screens/ScreenHeader';
 import FormBody from './FormBody';
@@ -17,7 +18,7 @@ const KEYBOARD_CLEARANCE = 96;
 
 const styles = StyleSheet.create({
   content: { padding: SCREEN_MARGIN, paddingBottom: 32 },
-  brandHeader: { marginLeft: -SCREEN_MARGIN },
+  brandHeader: { marginHorizontal: -SCREEN_MARGIN },
 });
 
 /**
@@ -63,7 +64,10 @@ function FormScreen({
   if (isWide && !viewer) {
     return (
       <BrandFrame>
-        <View style={styles.brandHeader}>{header}</View>
+        <View style={styles.brandHeader}>
+          {header}
+          <OfflineBanner />
+        </View>
         <FormBody {...bodyProps} />
       </BrandFrame>
     );
