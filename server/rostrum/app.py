@@ -21,6 +21,9 @@ from rostrum.routes import add_routes
 from rostrum.schemas import ErrorResponse
 from rostrum.services import Services
 
+# At Python's default of 700, one batch of messages triggers several collections.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
@@ -68,4 +71,5 @@ def create_production_app() -> FastAPI:
     app = create_app(settings, create_production_services(settings))
     # These objects live as long as the process. Scanning them would pause every full collection.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
