@@ -24,7 +24,7 @@ from rostrum.roster.importing.schemas import (
 from rostrum.roster.importing.spreadsheets import read_spreadsheet, require_row_limit
 from rostrum.roster.models import Invitation
 
-PARSING_POOL = ThreadPoolExecutor(max_workers=1, thread_name_prefix="roster-import")
+parsing_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="roster-import")
 
 
 def parse_file(content: bytes, options: ImportOptions) -> ImportPreviewRead:
@@ -96,7 +96,7 @@ async def preview_import(
     default_chapter = await get_active_chapter(context, chapter_id)
     await context.release_connection()
     loop = asyncio.get_running_loop()
-    preview = await loop.run_in_executor(PARSING_POOL, parse_file, content, options)
+    preview = await loop.run_in_executor(parsing_executor, parse_file, content, options)
 
     session = context.session
     valid_rows = [row for row in preview.rows if row.problem is None]
