@@ -56,6 +56,10 @@ export function useEvent(eventId) {
   });
 }
 
+export function fetchEvent(eventId) {
+  return sendRequest('GET', `/events/${eventId}`, { schema: zEventRead });
+}
+
 export function useEventAttendees(eventId, slotId) {
   return usePagedQuery({
     resource: 'event',

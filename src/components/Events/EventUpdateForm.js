@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useUpdateEvent } from '../../api/events';
+import { fetchEvent, useUpdateEvent } from '../../api/events';
 import { zEventUpdate } from '../../api/schemas.gen';
 import { closeScreen } from '../../navigation/navigationRef';
 import { showSnackbar } from '../../stores/overlays';
@@ -20,23 +19,20 @@ function countDisplacedVolunteers(event, keptSlots) {
 /** `event` stays live while the form keeps the values, and the revision, that it opened with. */
 function EventUpdateForm({ event }) {
   const update = useUpdateEvent(event.id);
-  const [hasSeenConflict, setHasSeenConflict] = useState(false);
   const form = useApiForm({
     schema: zEventUpdate,
     // Parsing keeps only the fields of the request.
     defaultValues: zEventUpdate.parse(event),
     async onSubmit(values) {
-      const { revision } = hasSeenConflict ? event : values;
-      await update.mutateAsync(
-        { ...values, revision },
-        {
-          onError(error) {
-            if (error.code === 'event_edited') {
-              setHasSeenConflict(true);
-            }
-          },
+      try {
+        await update.mutateAsync(values);
+      } catch (error) {
+        if (error.code === 'event_edited') {
+          // The next save replaces this revision. `event` may not have been refetched yet.
+          form.setValue('revision', (await fetchEvent(event.id)).revision);
         }
-      );
+        throw error;
+      }
       showSnackbar(translate('events.editor.saved'));
       closeScreen();
     },
