@@ -13,7 +13,11 @@ const MAX_REQUEST_SIZE = 100;
 
 // `summaries[id]` is null for a deleted account. `currentIds` holds the ids that are known or
 // requested since the socket last connected; replacing it makes every mounted hook refetch.
-const useProfileStore = createAccountStore({ summaries: {}, currentIds: null });
+const useProfileStore = createAccountStore({
+  summaries: {},
+  currentIds: null,
+  isRestored: false,
+});
 
 const queuedIds = new Set();
 
@@ -23,8 +27,9 @@ function isSameSummary(first, second) {
 
 function cacheSummaries() {
   const viewer = getViewer();
-  const { summaries } = useProfileStore.getState();
-  if (viewer) {
+  const { summaries, isRestored } = useProfileStore.getState();
+  // An earlier write would replace the cached summaries that are not in memory yet.
+  if (viewer && isRestored) {
     writeCache(
       viewer.id,
       CACHE_NAME,
@@ -84,7 +89,9 @@ export async function restoreProfiles(accountId) {
   );
   useProfileStore.setState(({ summaries }) => ({
     summaries: { ...cachedSummaries, ...summaries },
+    isRestored: true,
   }));
+  setTimeout(cacheSummaries, 0);
 }
 
 export function getProfileSummary(profileId) {
