@@ -60,6 +60,8 @@ test('a failed sign-up keeps what was typed', async () => {
 
   await pressControl('Send application');
 
-  await screen.findByText(/Check your connection and try again/);
+  await screen.findByText(
+    'You’re offline. Check your connection and try again.'
+  );
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ana Ruiz');
 });

@@ -146,7 +146,9 @@ test('a failed suspension keeps the typed reason', async () => {
 
   await pressControl('Suspend');
 
-  await screen.findByText(/Check your connection and try again/);
+  await screen.findByText(
+    'You’re offline. Check your connection and try again.'
+  );
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Repeated spam');
 });
 

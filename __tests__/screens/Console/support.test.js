@@ -64,7 +64,9 @@ test('a failed reply keeps its text', async () => {
 
   await pressControl('Send reply');
 
-  await screen.findByText(/Check your connection and try again/);
+  await screen.findByText(
+    'You’re offline. Check your connection and try again.'
+  );
   expect(screen.getByLabelText('Reply')).toHaveDisplayValue('Any news?');
 });
 

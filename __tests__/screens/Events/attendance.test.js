@@ -115,7 +115,11 @@ test('an RSVP without a connection shows an error', async () => {
 
   await pressControl('RSVP');
 
-  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(
+      'You’re offline. Check your connection and try again.'
+    )
+  ).toBeOnTheScreen();
 });
 
 test('a shift schedules a reminder one hour before it', async () => {

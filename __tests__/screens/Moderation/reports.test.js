@@ -76,7 +76,9 @@ test('a report that fails keeps its note', async () => {
 
   await pressControl('Send report');
 
-  await screen.findByText(/Check your connection/);
+  await screen.findByText(
+    'You’re offline. Check your connection and try again.'
+  );
   expect(screen.getByDisplayValue('Third time this week')).toBeOnTheScreen();
 });
 
