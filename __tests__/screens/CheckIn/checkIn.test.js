@@ -159,8 +159,8 @@ test('an offline admission survives a restart and then syncs', async () => {
 });
 
 test('the saved list refuses a second entry after an offline restart', async () => {
-  const { ticket, query } = await openCheckIn();
-  await waitForStoredText('Spring Convention');
+  const { ticket, path, query } = await openCheckIn();
+  await waitForStoredText(`"${path}"`);
   setAirplaneMode(true);
   await scanCode(ticket.id);
   await screen.findByText('1 to sync');

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { isUnavailableError } from '../../api/ApiError';
 import FailureState from './FailureState';
 import ListSkeleton from './ListSkeleton';
@@ -7,6 +8,15 @@ export function hasUsableData(query) {
   return query.data !== undefined && !isUnavailableError(query.error);
 }
 
+/** A refetch clears `query.error`. An unavailable item keeps its error, so that no skeleton flashes. */
+function useDisplayedError(query) {
+  const [unavailableError, setUnavailableError] = useState(null);
+  if (isUnavailableError(query.error) && !unavailableError) {
+    setUnavailableError(query.error);
+  }
+  return query.error ?? (query.errorUpdateCount > 0 ? unavailableError : null);
+}
+
 /** Chooses between `skeleton`, the failure state and `children(data)` for one query. */
 function RequestState({
   query,
@@ -14,13 +24,14 @@ function RequestState({
   isCompact,
   children,
 }) {
+  const error = useDisplayedError(query);
   if (hasUsableData(query)) {
     return children(query.data);
   }
-  if (query.error) {
+  if (error) {
     return (
       <FailureState
-        error={query.error}
+        error={error}
         onRetry={query.refetch}
         isCompact={isCompact}
       />
